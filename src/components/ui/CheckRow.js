@@ -1,0 +1,25 @@
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+/**
+ * Other props go to `ListRow`.
+ * @param {{title: string, subtitle?: string, checked: boolean, onChange: (checked: boolean) => void}} props
+ */
+export function CheckRow({ checked, onChange, ...rowProps }) {
+  return (
+    <ListRow
+      accessibilityRole="checkbox"
+      aria-checked={checked}
+      chevron={false}
+      onPress={() => onChange(!checked)}
+      leading={
+        <Icon
+          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={checked ? 'success' : 'mutedText'}
+        />
+      }
+      {...rowProps}
+    />
+  );
+}

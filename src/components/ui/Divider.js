@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import { useThemeColors } from '../../hooks/useThemeColors';
+
+export function Divider() {
+  const colors = useThemeColors();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}

@@ -1,0 +1,7 @@
+export { darkColors, lightColors, wheelColors } from './colors';
+export { FONT_ASSETS } from './fonts';
+export { getTabBarOptions } from './navigation';
+export { radius } from './radius';
+export { shadows } from './shadows';
+export { CONTROL_HEIGHT, PAGE_MARGIN, spacing, TOUCH_TARGET } from './spacing';
+export { fontFamily, typography } from './typography';
