@@ -1,0 +1,53 @@
+"""The dev entry: the production routes and services, with stand-ins handed in."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.demo.seed import seed_demo_company
+from dev.fakes import FakeCodeSender
+from dev.memory_database import create_memory_engine, open_memory_database
+from dev.routes import create_dev_router
+from dev.settings import MEMORY_DATABASE_URL, DevSettings
+from rimsmith.adapters.clock import SystemClock
+from rimsmith.app import create_app
+from rimsmith.core.database import create_database_engine
+from rimsmith.core.runtime import Runtime
+
+JWT_SECRET = "development-secret-that-protects-nothing"
+
+
+def create_dev_runtime(database_url: str, code_sender: FakeCodeSender) -> Runtime:
+    is_in_memory = database_url == MEMORY_DATABASE_URL
+    return Runtime(
+        engine=create_memory_engine() if is_in_memory else create_database_engine(database_url),
+        jwt_secret=JWT_SECRET,
+        clock=SystemClock(),
+        code_sender=code_sender,
+        mail_sender=code_sender,
+    )
+
+
+@asynccontextmanager
+async def prepare_memory_database(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    async with open_memory_database(runtime.engine):
+        if DevSettings().seed_demo:
+            await seed_demo_company(runtime)
+        yield
+
+
+def create_dev_app() -> FastAPI:
+    database_url = DevSettings().database_url
+    code_sender = FakeCodeSender()
+    app = create_app(create_dev_runtime(database_url, code_sender))
+    app.include_router(create_dev_router(code_sender))
+    if database_url == MEMORY_DATABASE_URL:
+        app.include_router(APIRouter(lifespan=prepare_memory_database))
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    return app

@@ -1,0 +1,38 @@
+"""Stand-ins for the clock and for outside services."""
+
+import logging
+import re
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+
+logger = logging.getLogger("uvicorn.error")
+
+
+@dataclass
+class FakeClock:
+    time: datetime
+
+    def get_time(self) -> datetime:
+        # Successive requests never share a time, as with a real clock.
+        self.time += timedelta(microseconds=1)
+        return self.time
+
+    def advance_time(self, duration: timedelta) -> None:
+        self.time += duration
+
+
+@dataclass
+class FakeCodeSender:
+    """A CodeSender and MailSender that logs each sign-in code and keeps the latest."""
+
+    codes: dict[str, str] = field(default_factory=dict)
+
+    async def send_code(self, phone: str, code: str) -> None:
+        self.record_code(phone, code)
+
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        self.record_code(recipient, re.findall(r"[0-9]{6}", body)[0])
+
+    def record_code(self, identifier: str, code: str) -> None:
+        self.codes[identifier] = code
+        logger.info("Sign-in code for %s: %s", identifier, code)

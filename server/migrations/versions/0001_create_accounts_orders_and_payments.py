@@ -1,0 +1,622 @@
+"""Create accounts, orders and payments"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "phone",
+            sa.String(length=16).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=16), "mysql"
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "email",
+            sa.String(length=320).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=320), "mysql"
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_accounts_phone")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "companies",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column(
+            "code",
+            sa.String(length=16).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=16), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("loyalty_earn_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("loyalty_max_redeem_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("storage_fee_per_month", sa.BigInteger(), nullable=False),
+        sa.Column("section_access", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code", name=op.f("uq_companies_code")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "locks",
+        sa.Column("entity_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.PrimaryKeyConstraint("entity_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column(
+            "key_hash",
+            sa.String(length=64).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=64), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column(
+            "identifier",
+            sa.String(length=320).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=320), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(length=200), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("identifier"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("account_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_auth_sessions_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
+    )
+    op.create_table(
+        "branches",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("address", sa.String(length=120), nullable=True),
+        sa.Column("phone", sa.String(length=16), nullable=True),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("workstations", sa.Integer(), nullable=False),
+        sa.Column("open_hours", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_branches_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_branches_company_id"), "branches", ["company_id"], unique=False)
+    op.create_table(
+        "order_counters",
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "services",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_services_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_services_company_id"), "services", ["company_id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("account_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "OWNER",
+                "MANAGER",
+                "TECHNICIAN",
+                "CLIENT",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_used_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_users_account_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "account_id", "company_id", name=op.f("uq_users_account_id_company_id")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_users_company_id_role"), "users", ["company_id", "role"], unique=False)
+    op.create_table(
+        "clients",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column(
+            "phone",
+            sa.String(length=16).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=16), "mysql"
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "email",
+            sa.String(length=320).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=320), "mysql"
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "search_key",
+            sa.String(length=400).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=400), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.Column("loyalty_points", sa.BigInteger(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("order_defaults", sa.JSON(), nullable=True),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_clients_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "email", name=op.f("uq_clients_company_id_email")),
+        sa.UniqueConstraint("company_id", "phone", name=op.f("uq_clients_company_id_phone")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_clients_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_last_activity_at"),
+        "clients",
+        ["company_id", "last_activity_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_search_key"),
+        "clients",
+        ["company_id", "search_key"],
+        unique=False,
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "code",
+            sa.String(length=16).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=16), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "OWNER",
+                "MANAGER",
+                "TECHNICIAN",
+                "CLIENT",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("branch_ids", sa.JSON(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("accepted_by", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.ForeignKeyConstraint(["accepted_by"], ["users.id"], name=op.f("fk_invites_accepted_by")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_invites_accepted_by"), "invites", ["accepted_by"], unique=False)
+    op.create_index(
+        op.f("ix_invites_company_id_expires_at"),
+        "invites",
+        ["company_id", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "user_branches",
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_user_branches_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_branches_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "branch_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_user_branches_branch_id"), "user_branches", ["branch_id"], unique=False
+    )
+    op.create_table(
+        "vehicles",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("make", sa.String(length=120), nullable=False),
+        sa.Column("plate", sa.String(length=16), nullable=False),
+        sa.Column(
+            "search_key",
+            sa.String(length=400).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=400), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_vehicles_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_vehicles_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_vehicles_client_id"), "vehicles", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_vehicles_company_id_search_key_client_id"),
+        "vehicles",
+        ["company_id", "search_key", "client_id"],
+        unique=False,
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("vehicle_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("technician_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("wheel_count", sa.Integer(), nullable=False),
+        sa.Column("diameter", sa.Integer(), nullable=False),
+        sa.Column("finish", sa.String(length=120), nullable=True),
+        sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "RECEIVED",
+                "IN_REPAIR",
+                "PAINTING",
+                "QUALITY_CHECK",
+                "READY",
+                "ISSUED",
+                "CANCELLED",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("points_used", sa.BigInteger(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("paid", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "is_unpaid",
+            sa.Boolean(),
+            sa.Computed("paid < total AND stage <> 'CANCELLED'", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("loyalty_earn_pct", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("points_earned", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("stage_changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("issued_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_orders_branch_id")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_orders_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_orders_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["technician_id"], ["users.id"], name=op.f("fk_orders_technician_id")
+        ),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_orders_vehicle_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_orders_company_id_number")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_orders_branch_id_number"), "orders", ["branch_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_client_id_number"), "orders", ["client_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_is_unpaid_number"),
+        "orders",
+        ["company_id", "is_unpaid", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_stage_number"),
+        "orders",
+        ["company_id", "stage", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_technician_id_number"), "orders", ["technician_id", "number"], unique=False
+    )
+    op.create_index(op.f("ix_orders_vehicle_id"), "orders", ["vehicle_id"], unique=False)
+    op.create_table(
+        "loyalty_entries",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "EARNED",
+                "CORRECTED",
+                "SPENT",
+                "RETURNED",
+                name="loyaltyentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("points", sa.BigInteger(), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_loyalty_entries_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_loyalty_entries_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_loyalty_entries_client_id_at"),
+        "loyalty_entries",
+        ["client_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_loyalty_entries_order_id"), "loyalty_entries", ["order_id"], unique=False
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("event_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "CREATED",
+                "EDITED",
+                "STAGE_CHANGED",
+                "DEBT_ALLOWED",
+                "PAYMENT_RECEIVED",
+                "REFUNDED",
+                "PAID_FROM_BALANCE",
+                "MOVED_TO_BALANCE",
+                name="ordereventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "from_stage",
+            sa.Enum(
+                "RECEIVED",
+                "IN_REPAIR",
+                "PAINTING",
+                "QUALITY_CHECK",
+                "READY",
+                "ISSUED",
+                "CANCELLED",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "to_stage",
+            sa.Enum(
+                "RECEIVED",
+                "IN_REPAIR",
+                "PAINTING",
+                "QUALITY_CHECK",
+                "READY",
+                "ISSUED",
+                "CANCELLED",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum("CASH", "CARD", "TRANSFER", name="paymentmethod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("changed_fields", sa.JSON(), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_order_events_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "order_id", "event_index", name=op.f("uq_order_events_order_id_event_index")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_order_events_user_id"), "order_events", ["user_id"], unique=False)
+    op.create_table(
+        "order_lines",
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("service_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["services.id"], name=op.f("fk_order_lines_service_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "line_index"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_order_lines_service_id"), "order_lines", ["service_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("PAYMENT", "REFUND", name="paymentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("unallocated", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("CASH", "CARD", "TRANSFER", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(length=1000), nullable=True),
+        sa.Column("has_conflict", sa.Boolean(), nullable=False),
+        sa.Column("received_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_payments_branch_id")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_payments_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
+        sa.ForeignKeyConstraint(
+            ["received_by"], ["users.id"], name=op.f("fk_payments_received_by")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_payments_branch_id_at"), "payments", ["branch_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_client_id_unallocated"),
+        "payments",
+        ["client_id", "unallocated"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_at"), "payments", ["company_id", "at"], unique=False
+    )
+    op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
+    op.create_index(op.f("ix_payments_received_by"), "payments", ["received_by"], unique=False)
+    op.create_table(
+        "allocations",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("payment_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum("ORDER", "REFUND", name="allocationtarget", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_allocations_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_allocations_payment_id"), "allocations", ["payment_id"], unique=False)
+    op.create_index(op.f("ix_allocations_target_id"), "allocations", ["target_id"], unique=False)

@@ -1,0 +1,35 @@
+from rimsmith.access.roles import Role, Section
+from rimsmith.branches.schemas import BranchResponse
+from rimsmith.companies.schemas import CompanyResponse
+from rimsmith.core.schemas import ApiModel
+
+
+class AccountResponse(ApiModel):
+    id: str
+    phone: str | None
+    email: str | None
+
+
+class ProfileUser(ApiModel):
+    id: str
+    company_id: str
+    name: str
+    phone: str | None
+    role: Role
+    branch_ids: list[str]
+    client_id: str | None
+
+
+class Profile(ApiModel):
+    """All that the app needs to draw its navigation."""
+
+    account: AccountResponse
+    user: ProfileUser | None
+    company: CompanyResponse | None
+    role: Role | None
+    sections: list[Section]
+    branches: list[BranchResponse]
+
+
+class SessionResponse(Profile):
+    token: str

@@ -1,0 +1,77 @@
+"""Assembles the application from the domain routers."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, Depends, FastAPI
+from pydantic.alias_generators import to_camel
+
+from rimsmith.access.dependencies import get_identity
+from rimsmith.accounts.router import router as accounts_router
+from rimsmith.auth.router import public_router as sign_in_router
+from rimsmith.auth.router import router as auth_router
+from rimsmith.branches.router import router as branches_router
+from rimsmith.clients.router import router as clients_router
+from rimsmith.companies.router import router as companies_router
+from rimsmith.core.body_limit import BodyLimitMiddleware
+from rimsmith.core.error_handlers import ErrorResponse, register_error_handlers
+from rimsmith.core.runtime import Runtime
+from rimsmith.health.router import router as health_router
+from rimsmith.home.router import router as home_router
+from rimsmith.invites.router import router as invites_router
+from rimsmith.orders.router import router as orders_router
+from rimsmith.payments.router import router as payments_router
+from rimsmith.price_list.router import router as price_list_router
+from rimsmith.users.router import router as users_router
+from rimsmith.vehicles.router import router as vehicles_router
+
+PUBLIC_ROUTERS = (health_router, sign_in_router)
+AUTHENTICATED_ROUTERS = (
+    accounts_router,
+    auth_router,
+    branches_router,
+    clients_router,
+    companies_router,
+    home_router,
+    invites_router,
+    orders_router,
+    payments_router,
+    price_list_router,
+    users_router,
+    vehicles_router,
+)
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    yield
+    await runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a runtime, which is enough to describe the API."""
+    app = FastAPI(
+        title="Rimsmith API",
+        version="0.1.0",
+        lifespan=run_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+
+    authenticated_router = APIRouter(dependencies=[Depends(get_identity)])
+    for router in AUTHENTICATED_ROUTERS:
+        authenticated_router.include_router(router)
+    for router in (*PUBLIC_ROUTERS, authenticated_router):
+        app.include_router(router)
+    return app
+
+
+def create_app(runtime: Runtime) -> FastAPI:
+    app = create_api()
+    app.state.runtime = runtime
+    return app

@@ -1,0 +1,28 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from rimsmith.access.permissions import ClientCreator, ClientReader
+from rimsmith.clients import service
+from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse
+from rimsmith.core.pagination import Page
+from rimsmith.core.schemas import Id
+
+router = APIRouter(tags=["clients"])
+
+
+@router.get("/clients")
+async def list_clients(
+    context: ClientReader, query: Annotated[ClientQuery, Query()]
+) -> Page[ClientResponse]:
+    return await service.list_clients(context, query)
+
+
+@router.post("/clients", status_code=201)
+async def create_client(context: ClientCreator, request: ClientCreate) -> ClientResponse:
+    return ClientResponse.model_validate(await service.create_client(context, request))
+
+
+@router.get("/clients/{client_id}")
+async def get_client(context: ClientReader, client_id: Id) -> ClientResponse:
+    return ClientResponse.model_validate(await service.get_client(context, client_id))

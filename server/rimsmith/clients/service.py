@@ -1,0 +1,94 @@
+from datetime import datetime
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from rimsmith.access.context import Caller, Context
+from rimsmith.access.roles import Role
+from rimsmith.clients.models import Client
+from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse
+from rimsmith.clients.search import build_client_condition
+from rimsmith.core.database import find_by_id, get_by_id, insert_entity
+from rimsmith.core.errors import InvalidInputError, RuleViolationError
+from rimsmith.core.locks import acquire_lock, lock_rows
+from rimsmith.core.pagination import Page, fetch_page
+
+
+class ClientExistsError(RuleViolationError):
+    code = "client_exists"
+
+
+def select_clients(caller: Caller) -> Select[Client]:
+    statement = select(Client).where(Client.company_id == caller.company.id)
+    if caller.role == Role.CLIENT:
+        return statement.where(Client.id == caller.client_id)
+    return statement
+
+
+def select_clients_with_vehicles(caller: Caller) -> Select[Client]:
+    return select_clients(caller).options(selectinload(Client.vehicles))
+
+
+async def get_client(context: Context, client_id: str) -> Client:
+    return await get_by_id(context.session, select_clients_with_vehicles(context.caller), client_id)
+
+
+async def lock_client(context: Context, client_id: str) -> Client:
+    """Lock the client, which guards their orders, payments, balance and points."""
+    return await get_by_id(context.session, lock_rows(select_clients(context.caller)), client_id)
+
+
+async def list_clients(context: Context, query: ClientQuery) -> Page[ClientResponse]:
+    """List clients, most recently active first."""
+    statement = select_clients_with_vehicles(context.caller)
+    if query.search:
+        statement = statement.where(await build_client_condition(context, Client.id, query.search))
+    page = await fetch_page(context.session, statement, query, (Client.last_activity_at, Client.id))
+    return page.map_rows(ClientResponse.model_validate)
+
+
+async def create_client(context: Context, request: ClientCreate) -> Client:
+    company_id = context.caller.company.id
+    await acquire_lock(context.session, company_id)
+    statement = select_clients_with_vehicles(context.caller)
+    stored_client = await find_by_id(context.session, statement, request.id)
+    if stored_client:
+        return stored_client
+
+    await check_contacts(context, request.id, request.phone, request.email)
+    return await insert_client(context.session, company_id, request, context.now)
+
+
+async def insert_client(
+    session: AsyncSession, company_id: str, request: ClientCreate, now: datetime
+) -> Client:
+    client = Client(
+        **request.model_dump(),
+        company_id=company_id,
+        vehicles=[],
+        last_activity_at=now,
+        created_at=now,
+    )
+    client.update_search_key()
+    return await insert_entity(session, client)
+
+
+async def check_contacts(
+    context: Context, client_id: str, phone: str | None, email: str | None
+) -> None:
+    """Raise unless there is a contact and no other client has it. Needs the company lock."""
+    if not phone and not email:
+        raise InvalidInputError("phone or email is required", fields={"phone": "contact_required"})
+
+    for column, value in ((Client.phone, phone), (Client.email, email)):
+        if value is None:
+            continue
+        statement = select_clients(context.caller).where(column == value, Client.id != client_id)
+        other_client = await context.session.scalar(statement)
+        if other_client:
+            raise ClientExistsError(
+                f"client_id={other_client.id} already has this {column.key}",
+                fields={column.key: ClientExistsError.code},
+                details={"clientId": other_client.id, "clientName": other_client.name},
+            )

@@ -1,0 +1,29 @@
+from fastapi import APIRouter
+
+from rimsmith.access.dependencies import AnyAccount
+from rimsmith.access.permissions import AnyMember, SettingsEditor
+from rimsmith.accounts.profiles import enter_company
+from rimsmith.accounts.schemas import SessionResponse
+from rimsmith.companies import service
+from rimsmith.companies.schemas import CompanyCreate, CompanyResponse, CompanyUpdate
+from rimsmith.core.runtime import RuntimeDependency
+
+router = APIRouter(tags=["companies"])
+
+
+@router.post("/companies", status_code=201)
+async def create_company(
+    context: AnyAccount, request: CompanyCreate, runtime: RuntimeDependency
+) -> SessionResponse:
+    owner = await service.create_company(context, request)
+    return await enter_company(runtime, context, owner)
+
+
+@router.get("/company")
+async def get_company(context: AnyMember) -> CompanyResponse:
+    return CompanyResponse.model_validate(context.caller.company)
+
+
+@router.patch("/company")
+async def update_company(context: SettingsEditor, request: CompanyUpdate) -> CompanyResponse:
+    return CompanyResponse.model_validate(await service.update_company(context, request))

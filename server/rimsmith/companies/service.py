@@ -1,0 +1,35 @@
+from rimsmith.access.context import AccountContext, Context
+from rimsmith.access.roles import Role
+from rimsmith.branches.models import Branch
+from rimsmith.companies.models import Company
+from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
+from rimsmith.core.database import insert_entity
+from rimsmith.invites.join_codes import generate_join_code
+from rimsmith.orders.models import OrderCounter
+from rimsmith.users.memberships import create_membership, find_membership
+from rimsmith.users.models import User
+
+
+async def create_company(context: AccountContext, request: CompanyCreate) -> User:
+    """Create a company with its first branch, and return the owner's membership."""
+    stored_owner = await find_membership(context, request.id)
+    if stored_owner and stored_owner.active:
+        return stored_owner
+
+    company = Company(
+        id=request.id,
+        name=request.name,
+        currency=request.currency,
+        code=generate_join_code(),
+        created_at=context.now,
+    )
+    await insert_entity(context.session, company)
+    branch = Branch(**request.branch.model_dump(), company_id=company.id, created_at=context.now)
+    context.session.add_all([branch, OrderCounter(company_id=company.id)])
+    return await create_membership(context, company.id, request.owner_name, Role.OWNER, [])
+
+
+async def update_company(context: Context, request: CompanyUpdate) -> Company:
+    company = context.caller.company
+    company.apply_changes(request.get_changes())
+    return company

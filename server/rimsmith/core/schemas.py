@@ -1,0 +1,82 @@
+"""Base classes and validated field types for request and response bodies."""
+
+from datetime import UTC, datetime
+from decimal import Decimal
+from typing import Annotated, Any, ClassVar
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    ValidationInfo,
+    WithJsonSchema,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+from rimsmith.core.models import generate_id
+
+MAX_AMOUNT = 99_999_999_999
+MAX_NAME_LENGTH = 120
+MAX_NOTE_LENGTH = 1000
+UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
+
+Id = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
+ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH)]
+Name = Annotated[ShortText, StringConstraints(min_length=1)]
+Note = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH)]
+Reason = Annotated[Note, StringConstraints(min_length=1)]
+Phone = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^\+[1-9][0-9]{6,14}$")]
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
+PositiveAmount = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT)]
+Percent = Annotated[
+    Decimal,
+    Field(ge=0, le=100, decimal_places=2),
+    PlainSerializer(float, when_used="json"),
+    WithJsonSchema({"type": "number", "minimum": 0, "maximum": 100}),
+]
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
+]
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        populate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class CreateModel(ApiModel):
+    """A create request. Repeating its id returns the stored record."""
+
+    id: Id = Field(default_factory=generate_id)
+
+
+class PatchModel(ApiModel):
+    """A partial update. An omitted field keeps its value; only nullable_fields accept null."""
+
+    nullable_fields: ClassVar[tuple[str, ...]] = ()
+
+    @field_validator("*")
+    @classmethod
+    def reject_null(cls, value: object, info: ValidationInfo) -> object:
+        if value is None and info.field_name not in cls.nullable_fields:
+            raise PydanticCustomError("missing", "Value must not be null")
+        return value
+
+    def get_changes(self, *excluded_fields: str) -> dict[str, Any]:
+        return self.model_dump(exclude_unset=True, exclude=set(excluded_fields))
+
+
+class Acknowledgement(ApiModel):
+    ok: bool = True

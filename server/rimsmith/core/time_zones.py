@@ -1,0 +1,21 @@
+"""Conversions to branch-local time."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from pydantic import BaseModel
+
+
+def convert_to_local(moment: datetime, time_zone: str) -> datetime:
+    return moment.astimezone(ZoneInfo(time_zone))
+
+
+def localize_datetimes(response: BaseModel, time_zone: str) -> None:
+    """Give every datetime in response the offset of time_zone; phones cannot convert zones."""
+    for field_name, value in response:
+        if isinstance(value, datetime):
+            setattr(response, field_name, convert_to_local(value, time_zone))
+        elif isinstance(value, list):
+            for item in value:
+                if isinstance(item, BaseModel):
+                    localize_datetimes(item, time_zone)

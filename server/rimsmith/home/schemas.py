@@ -1,0 +1,24 @@
+from rimsmith.core.schemas import ApiModel, Id
+from rimsmith.orders.schemas import OrderSummary
+
+
+class HomeQuery(ApiModel):
+    branch_id: Id | None = None
+
+
+class HomeOrders(ApiModel):
+    has_orders: bool
+    # The app derives the stage counts from these, so that queued changes count too.
+    open_orders: list[OrderSummary]
+
+
+class SetupProgress(ApiModel):
+    has_services: bool
+    has_team: bool
+
+
+class HomeResponse(ApiModel):
+    """The staff Home screen. A part is null when the caller lacks its section."""
+
+    orders: HomeOrders | None
+    setup: SetupProgress | None

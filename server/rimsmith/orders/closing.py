@@ -1,0 +1,41 @@
+"""What issuing and cancelling an order do to money and points."""
+
+from rimsmith.access.context import Context
+from rimsmith.clients.models import Client
+from rimsmith.loyalty.service import record_spent_points, update_earned_points
+from rimsmith.orders.errors import UnpaidBalanceError
+from rimsmith.orders.history import record_event
+from rimsmith.orders.models import Order, OrderEvent, OrderEventKind
+from rimsmith.orders.rules import has_unpaid_balance
+from rimsmith.payments import ledger
+
+
+async def issue_order(context: Context, order: Order, client: Client, *, allow_debt: bool) -> None:
+    if has_unpaid_balance(order.total, order.paid):
+        if not (allow_debt and context.caller.is_manager):
+            raise UnpaidBalanceError(
+                f"order_id={order.id} has balance={order.balance}; expected balance <= 0"
+            )
+        event = OrderEvent(kind=OrderEventKind.DEBT_ALLOWED, amount=order.balance)
+        record_event(context, order, event, order.stage_changed_at)
+    else:
+        await move_to_client_balance(context, order, -order.balance)
+
+    order.issued_at = order.stage_changed_at
+    order.loyalty_earn_pct = context.caller.company.loyalty_earn_pct
+    await ledger.settle_debts(context, client)
+    update_earned_points(context, client, order)
+
+
+async def cancel_order(context: Context, order: Order, client: Client) -> None:
+    record_spent_points(context, client, order, -order.points_used)
+    await move_to_client_balance(context, order, order.paid)
+    await ledger.settle_debts(context, client)
+
+
+async def move_to_client_balance(context: Context, order: Order, amount: int) -> None:
+    if amount == 0:
+        return
+    await ledger.release_from_order(context, order, amount)
+    event = OrderEvent(kind=OrderEventKind.MOVED_TO_BALANCE, amount=amount)
+    record_event(context, order, event, order.stage_changed_at)

@@ -1,0 +1,164 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field, computed_field
+
+from rimsmith.clients.schemas import ClientSummary
+from rimsmith.core.models import generate_id
+from rimsmith.core.pagination import PageQuery
+from rimsmith.core.schemas import (
+    Amount,
+    ApiModel,
+    CreateModel,
+    Id,
+    Note,
+    PatchModel,
+    ShortText,
+    Timestamp,
+)
+from rimsmith.orders.models import OrderEventKind, Stage
+from rimsmith.payments.models import PaymentMethod
+from rimsmith.payments.schemas import PaymentResponse
+
+WheelCount = Annotated[int, Field(strict=True, ge=1, le=8)]
+Diameter = Annotated[int, Field(strict=True, ge=8, le=32)]
+
+
+class OrderLineInput(ApiModel):
+    service_id: Id
+    qty: int = Field(strict=True, ge=1, le=99)
+    price: Amount | None = None
+
+
+OrderLineInputs = Annotated[list[OrderLineInput], Field(min_length=1, max_length=50)]
+
+
+class OrderCreate(CreateModel):
+    branch_id: Id
+    client_id: Id
+    vehicle_id: Id | None = None
+    technician_id: Id | None = None
+    wheel_count: WheelCount
+    diameter: Diameter
+    lines: OrderLineInputs
+    discount: Amount = 0
+    points_used: Amount = 0
+    finish: ShortText | None = None
+    note: Note | None = None
+    due_at: Timestamp | None = None
+    at: Timestamp | None = None
+
+
+class OrderUpdate(PatchModel):
+    nullable_fields = ("vehicle_id", "technician_id", "finish", "note", "due_at", "at")
+
+    version: int = Field(strict=True, ge=1)
+    edit_id: Id = Field(default_factory=generate_id)
+    branch_id: Id | None = None
+    vehicle_id: Id | None = None
+    technician_id: Id | None = None
+    wheel_count: WheelCount | None = None
+    diameter: Diameter | None = None
+    lines: OrderLineInputs | None = None
+    discount: Amount | None = None
+    points_used: Amount | None = None
+    finish: ShortText | None = None
+    note: Note | None = None
+    due_at: Timestamp | None = None
+    at: Timestamp | None = None
+
+
+class StageChange(CreateModel):
+    from_stage: Stage = Field(alias="from")
+    to_stage: Stage = Field(alias="to")
+    allow_debt: bool = False
+    at: Timestamp | None = None
+
+
+class OrderFilters(ApiModel):
+    branch_id: Id | None = None
+    client_id: Id | None = None
+    technician_id: Id | None = None
+
+
+class OrderQuery(PageQuery, OrderFilters):
+    stage: Stage | None = None
+    active: bool | None = Field(default=None, description="True: open orders. False: final ones.")
+    unpaid: bool = False
+    search: ShortText | None = None
+
+
+class OrderCounts(ApiModel):
+    active: int
+    unpaid: int
+
+
+class OrderSummary(ApiModel):
+    """A row of an order list. Datetimes carry the branch's offset."""
+
+    id: str
+    number: int
+    version: int
+    stage: Stage
+    branch_id: str
+    client_id: str
+    client_name: str
+    client_phone: str | None
+    vehicle_id: str | None
+    vehicle_make: str | None
+    vehicle_plate: str | None
+    technician_id: str | None
+    technician_name: str | None
+    wheel_count: int
+    diameter: int
+    finish: str | None
+    total: int
+    paid: int
+    due_at: datetime | None
+    created_at: datetime
+    stage_changed_at: datetime
+    issued_at: datetime | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def balance(self) -> int:
+        """Nothing is due on a cancelled order."""
+        return 0 if self.stage == Stage.CANCELLED else self.total - self.paid
+
+
+class OrderLineResponse(ApiModel):
+    service_id: str
+    name: str
+    qty: int
+    price: int
+
+
+class OrderEventResponse(ApiModel):
+    id: str
+    kind: OrderEventKind
+    user_id: str
+    user_name: str
+    at: datetime
+    from_stage: Stage | None = Field(alias="from")
+    to_stage: Stage | None = Field(alias="to")
+    amount: int | None
+    method: PaymentMethod | None
+    changed_fields: list[str] | None
+
+
+class OrderResponse(OrderSummary):
+    """The order card."""
+
+    discount: int
+    points_used: int
+    points_earned: int
+    note: str | None
+    client: ClientSummary
+    lines: list[OrderLineResponse]
+    payments: list[PaymentResponse]
+    history: list[OrderEventResponse]
+
+    def remove_staff_notes(self) -> None:
+        self.note = None
+        for payment in self.payments:
+            payment.reason = None

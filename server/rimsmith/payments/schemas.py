@@ -1,0 +1,43 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from rimsmith.core.schemas import ApiModel, CreateModel, Id, PositiveAmount, Reason, Timestamp
+from rimsmith.payments.models import PaymentKind, PaymentMethod
+
+
+class PaymentFields(CreateModel):
+    """The fields that payments and refunds share."""
+
+    branch_id: Id
+    client_id: Id
+    order_id: Id | None = None
+    amount: PositiveAmount
+    method: PaymentMethod
+    at: Timestamp | None = None
+
+
+class PaymentCreate(PaymentFields):
+    expected_paid: int | None = Field(
+        default=None, strict=True, ge=0, description="The order's `paid` as the device saw it."
+    )
+
+
+class RefundCreate(PaymentFields):
+    """Refunds the deposit of an open order, and otherwise the client's prepayment."""
+
+    reason: Reason
+
+
+class PaymentResponse(ApiModel):
+    id: str
+    kind: PaymentKind
+    branch_id: str
+    client_id: str
+    order_id: str | None
+    amount: int
+    method: PaymentMethod
+    reason: str | None
+    has_conflict: bool
+    received_by: str
+    at: datetime

@@ -1,0 +1,36 @@
+"""Production settings, read from environment variables."""
+
+from typing import Annotated, Self
+
+from pydantic import Field, HttpUrl, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from rimsmith.adapters.mail_sender import SmtpSecurity
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        alias_generator=str.upper, env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    database_url: Annotated[str, Field(pattern=r"^mysql\+aiomysql://.+/.+", repr=False)]
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: Annotated[str, Field(min_length=32, repr=False)]
+
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str | None = None
+    smtp_password: Annotated[str, Field(repr=False)] = ""
+    smtp_from: str = ""
+
+    sms_webhook_url: HttpUrl | None = None
+    webhook_token: Annotated[str | None, Field(repr=False)] = None
+
+    @model_validator(mode="after")
+    def check_senders(self) -> Self:
+        if self.smtp_host and not self.smtp_from:
+            raise ValueError("SMTP_FROM is required when SMTP_HOST is set")
+        return self

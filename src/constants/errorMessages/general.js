@@ -1,0 +1,22 @@
+export const GENERAL_ERROR_MESSAGES = {
+  network: 'No connection',
+  timeout: 'The server is taking too long to answer.',
+  unavailable: 'The server is busy. Please try again in a moment.',
+  unauthorized: 'Please sign in again.',
+  forbidden: 'You don’t have access to this.',
+  not_found: 'This was removed, or you no longer have access to it.',
+  duplicate_record: 'This already exists.',
+  too_large: 'This is too large to send.',
+  rate_limited: 'Too many tries. Please wait a few minutes.',
+  invalid_input: 'Some details aren’t valid. Check them and try again.',
+
+  missing: 'Fill this in',
+  string_too_short: 'Fill this in',
+  string_too_long: 'This is too long',
+  too_short: 'Choose at least one',
+  too_long: 'That is too many',
+  greater_than: 'This is too small',
+  greater_than_equal: 'This is too small',
+  less_than: 'This is too large',
+  less_than_equal: 'This is too large',
+};

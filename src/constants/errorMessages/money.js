@@ -1,0 +1,3 @@
+export const MONEY_ERROR_MESSAGES = {
+  refund_limit: 'That is more than can be refunded',
+};
