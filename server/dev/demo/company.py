@@ -1,0 +1,60 @@
+"""The company, its branches and its staff."""
+
+from dev.demo.members import ANNA, IVAN, LENA, MAX, OWNER, TOM
+from dev.demo.state import DemoState
+from dev.demo.timeline import CLOSING_TIME, OPEN_WEEKDAYS, OPENING_TIME, TIME_ZONE
+from rimsmith.access.callers import load_caller
+from rimsmith.auth.service import start_session
+from rimsmith.branches.schemas import BranchCreate
+from rimsmith.branches.service import create_branch
+from rimsmith.companies.schemas import CompanyCreate
+from rimsmith.companies.service import create_company
+from rimsmith.invites.joining import join_company
+from rimsmith.invites.schemas import InviteCreate, JoinRequest
+from rimsmith.invites.service import create_invite
+
+RIVERSIDE = "Riverside"
+AIRPORT_ROAD = "Airport Road"
+
+STAFF_BRANCHES = {
+    ANNA: (RIVERSIDE, AIRPORT_ROAD),
+    MAX: (RIVERSIDE,),
+    LENA: (AIRPORT_ROAD,),
+    TOM: (RIVERSIDE,),
+    IVAN: (RIVERSIDE, AIRPORT_ROAD),
+}
+
+
+def build_branch(name: str, address: str, phone: str, workstations: int) -> BranchCreate:
+    return BranchCreate(
+        name=name,
+        address=address,
+        phone=phone,
+        time_zone=TIME_ZONE.key,
+        workstations=workstations,
+        open_hours=dict.fromkeys(OPEN_WEEKDAYS, (f"{OPENING_TIME:%H:%M}", f"{CLOSING_TIME:%H:%M}")),
+    )
+
+
+async def seed_company(state: DemoState) -> None:
+    riverside = build_branch(RIVERSIDE, "14 Mill Lane", "+442079460001", workstations=3)
+    airport_road = build_branch(AIRPORT_ROAD, "208 Airport Road", "+442079460002", workstations=2)
+    request = CompanyCreate(
+        name="Northside Wheels", currency="EUR", owner_name=OWNER.name, branch=riverside
+    )
+    context = await start_session(state.session, OWNER.identifier, state.timeline.current_time)
+    owner = await create_company(context, request)
+    state.callers[OWNER.name] = await load_caller(state.session, owner.id)
+    await create_branch(state.build_context(OWNER.name), airport_road)
+    state.branch_ids = {RIVERSIDE: riverside.id, AIRPORT_ROAD: airport_road.id}
+
+
+async def seed_staff(state: DemoState) -> None:
+    for member, branch_names in STAFF_BRANCHES.items():
+        branch_ids = [state.branch_ids[name] for name in branch_names]
+        request = InviteCreate.model_validate({"role": member.role, "branch_ids": branch_ids})
+        invite = await create_invite(state.build_context(OWNER.name), request)
+        context = await start_session(state.session, member.identifier, state.timeline.current_time)
+        join_request = JoinRequest(code=invite.code, name=member.name)
+        user = await join_company(context, join_request, remote_address="127.0.0.1")
+        state.callers[member.name] = await load_caller(state.session, user.id)

@@ -1,0 +1,39 @@
+"""Creates the demo company through the production services."""
+
+from random import Random
+
+from sqlalchemy import select
+
+from dev.demo.clients import seed_clients
+from dev.demo.company import seed_company, seed_staff
+from dev.demo.open_orders import seed_open_orders
+from dev.demo.past_orders import seed_past_orders
+from dev.demo.price_list import seed_price_list
+from dev.demo.state import DemoState
+from dev.demo.timeline import Timeline
+from rimsmith.companies.models import Company
+from rimsmith.core.database import has_rows
+from rimsmith.core.runtime import Runtime
+
+RANDOM_SEED = 1
+
+# A seeder creates its initial records directly and passes later ones to timeline.schedule_step.
+SEEDERS = (
+    seed_company,
+    seed_staff,
+    seed_price_list,
+    seed_clients,
+    seed_past_orders,
+    seed_open_orders,
+)
+
+
+async def seed_demo_company(runtime: Runtime) -> None:
+    """Seed the database in one transaction, unless it has a company."""
+    async with runtime.begin_transaction() as session:
+        if await has_rows(session, select(Company.id)):
+            return
+        state = DemoState(session, Timeline(runtime.clock.get_time()), Random(RANDOM_SEED))
+        for run_seeder in SEEDERS:
+            await run_seeder(state)
+        await state.timeline.run_steps()
