@@ -6,6 +6,7 @@ export const GENERAL_ERROR_MESSAGES = {
   forbidden: 'You don’t have access to this.',
   not_found: 'This was removed, or you no longer have access to it.',
   duplicate_record: 'This already exists.',
+  storage_failed: 'This couldn’t be saved on the phone. Free up some space and try again.',
   too_large: 'This is too large to send.',
   rate_limited: 'Too many tries. Please wait a few minutes.',
   invalid_input: 'Some details aren’t valid. Check them and try again.',

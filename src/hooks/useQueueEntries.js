@@ -1,0 +1,5 @@
+import { useQueueStore } from '../stores/queueStore';
+
+export function useActiveEntries() {
+  return useQueueStore((state) => state.activeEntries);
+}

@@ -1,0 +1,39 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { useQueueStore } from '../../stores/queueStore';
+import { subscribeToResume } from '../connectivity';
+import { reportError } from '../crashReports';
+import { selectActiveEntries } from './entries';
+import { OfflineQueue } from './OfflineQueue';
+import { OPERATIONS } from './operations';
+import { createQueueStorage } from './queueStorage';
+
+let queue = null;
+let unsubscribeFromResume = null;
+
+function publishEntries(entries) {
+  useQueueStore.setState({ entries, activeEntries: selectActiveEntries(entries) });
+}
+
+export async function openOfflineQueue(userId) {
+  queue = new OfflineQueue({
+    storage: createQueueStorage(userId),
+    operations: OPERATIONS,
+    isOnline: () => onlineManager.isOnline(),
+    onChange: publishEntries,
+    onError: reportError,
+  });
+  unsubscribeFromResume = subscribeToResume(() => queue.resumeSending());
+  await queue.open();
+}
+
+export function closeOfflineQueue() {
+  unsubscribeFromResume?.();
+  queue?.close();
+  queue = null;
+}
+
+/** @see OfflineQueue#submitEntry */
+export function submitEntry(fields) {
+  return queue.submitEntry(fields);
+}
