@@ -1,0 +1,60 @@
+const path = require('node:path');
+
+const APPLICATION_ID = 'com.rimsmith.app';
+const BRAND_BACKGROUND_COLOR = '#061426';
+
+const CAMERA_PERMISSION = 'Rimsmith uses the camera for photos of wheels and for video calls.';
+const MICROPHONE_PERMISSION = 'Rimsmith uses the microphone for voice messages and calls.';
+const PHOTO_LIBRARY_PERMISSION = 'Rimsmith lets you add your photos to orders and chats.';
+
+module.exports = ({ projectRoot }) => {
+  // dev/ reuses this configuration, and Expo resolves assets against the project root.
+  const getAssetPath = (fileName) =>
+    path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+
+  return {
+    name: 'Rimsmith',
+    slug: 'rimsmith',
+    scheme: 'rimsmith',
+    version: require('./package.json').version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      infoPlist: {
+        NSCameraUsageDescription: CAMERA_PERMISSION,
+        NSMicrophoneUsageDescription: MICROPHONE_PERMISSION,
+        NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION,
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      // A restored backup would replay another phone's offline queue.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: BRAND_BACKGROUND_COLOR,
+      },
+    },
+    web: { favicon: getAssetPath('favicon.png') },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      'expo-status-bar',
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-font',
+      'expo-localization',
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('splash-icon.png'),
+          imageWidth: 160,
+          backgroundColor: BRAND_BACKGROUND_COLOR,
+        },
+      ],
+      // The plugin uploads source maps during the native build, which fails without a project.
+      ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native'] : []),
+    ],
+    experiments: { reactCompiler: true },
+  };
+};

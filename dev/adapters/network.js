@@ -1,0 +1,12 @@
+// In Chromium netinfo listens to navigator.connection, which can miss an emulated reconnect.
+export const network = {
+  subscribe(_probeUrl, listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    const controller = new AbortController();
+
+    window.addEventListener('online', notifyListener, { signal: controller.signal });
+    window.addEventListener('offline', notifyListener, { signal: controller.signal });
+    notifyListener();
+    return () => controller.abort();
+  },
+};

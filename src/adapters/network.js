@@ -1,0 +1,17 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export const network = {
+  subscribe(probeUrl, listener) {
+    // configure() drops existing listeners, so it runs first.
+    NetInfo.configure({
+      reachabilityUrl: probeUrl,
+      reachabilityTest: async (response) => response.status === 200,
+      // Android's own check tests for the public internet, not for the API.
+      useNativeReachability: false,
+    });
+    // Both flags are null until they are known, which counts as online.
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      listener(isConnected !== false && isInternetReachable !== false),
+    );
+  },
+};

@@ -1,0 +1,5 @@
+// Expo inlines EXPO_PUBLIC_ variables at build time.
+export const productionConfig = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+};

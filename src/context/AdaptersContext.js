@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+
+/**
+ * Native capabilities, supplied by the entry point.
+ *
+ * @typedef {object} Adapters
+ * @property {{getItem: Function, setItem: Function, removeItem: Function}} secureStore
+ * @property {{subscribe: (probeUrl: string, listener: (isOnline: boolean) => void) => Function}} network
+ * @property {{shareText: (text: string) => Promise<void>}} share
+ * @property {import('react').ComponentType} SheetTextInput
+ * @property {import('react').ComponentType} DatePicker Takes react-native-date-picker's modal props.
+ * @property {import('react').ComponentType} [SignInShortcuts] Rendered under the sign-in form.
+ */
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {Adapters} */
+export function useAdapters() {
+  return use(AdaptersContext);
+}

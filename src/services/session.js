@@ -1,0 +1,126 @@
+import { useBranchStore } from '../stores/branchStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { ApiError } from '../utils/errors';
+import { fetchProfile, revokeToken } from './api/auth';
+import { setBearerToken } from './api/httpClient';
+import { reportError, setCrashReportUser } from './crashReports';
+import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
+import { closeQueryCache, deleteStoredQueryCache, openQueryCache } from './queryPersistence';
+import { createSessionStorage } from './sessionStorage';
+
+let storage = null;
+let lastTransition = Promise.resolve();
+
+/** Runs session changes one at a time, so that their storage writes never interleave. */
+function runTransition(transition) {
+  const result = lastTransition.then(transition);
+  lastTransition = result.catch(reportError);
+  return result;
+}
+
+/** A failed background request is repeated on the next resume; any other error is a defect. */
+function reportUnlessApiError(error) {
+  if (!(error instanceof ApiError)) reportError(error);
+}
+
+async function activateSession(token, profile) {
+  setBearerToken(token);
+  setCrashReportUser(profile.user);
+  if (profile.user) {
+    await openQueryCache(profile.user.id);
+    await openOfflineQueue(profile.user.id);
+  }
+  useSessionStore.setState({ token, profile });
+}
+
+async function replaceSession(token, profile) {
+  await storage.saveSession(token, profile);
+  // The queue closes before the token changes, so no entry is sent as another user.
+  await closeOfflineQueue();
+  closeQueryCache();
+  await activateSession(token, profile);
+}
+
+async function revokePendingTokens() {
+  for (const token of await storage.loadPendingRevocations()) {
+    try {
+      await revokeToken(token);
+    } catch (error) {
+      const isAlreadyRevoked = error.status === 401;
+      if (!isAlreadyRevoked) throw error;
+    }
+    const excludeToken = (tokens) => tokens.filter((pendingToken) => pendingToken !== token);
+    await runTransition(() => storage.updatePendingRevocations(excludeToken));
+  }
+}
+
+async function applyProfile(token, profile) {
+  const session = useSessionStore.getState();
+  if (session.token !== token) return;
+  if (session.profile.user?.id !== profile.user?.id) return replaceSession(token, profile);
+
+  setCrashReportUser(profile.user);
+  useSessionStore.setState({ profile });
+  await storage.saveProfile(profile);
+}
+
+/** Opens the stored session without the network. Unreadable storage leads to sign-in. */
+export function restoreSession(secureStore) {
+  return runTransition(async () => {
+    storage = createSessionStorage(secureStore);
+    try {
+      const [session] = await Promise.all([
+        storage.loadSession(),
+        useBranchStore.persist.rehydrate(),
+      ]);
+      if (session) await activateSession(session.token, session.profile);
+    } catch (error) {
+      reportError(error);
+    }
+    useSessionStore.setState({ isRestored: true });
+  });
+}
+
+/** Takes the response of POST /auth/verify, /companies or /companies/join. */
+export function startSession({ token, ...profile }) {
+  return runTransition(() => replaceSession(token, profile));
+}
+
+/** Reloads the role, sections, company and branches. On failure the stored profile stays. */
+export async function refreshProfile() {
+  const { token } = useSessionStore.getState();
+  if (!token) return;
+
+  try {
+    const profile = await fetchProfile();
+    await runTransition(() => applyProfile(token, profile));
+  } catch (error) {
+    reportUnlessApiError(error);
+  }
+}
+
+export async function synchronizeSession() {
+  await Promise.all([refreshProfile(), revokePendingTokens().catch(reportUnlessApiError)]);
+}
+
+/** Ends the session on this phone. The user's queued writes stay stored for their next sign-in. */
+export function endSession() {
+  return runTransition(async () => {
+    useSessionStore.setState({ token: null, profile: null });
+    await closeOfflineQueue();
+    setBearerToken(null);
+    setCrashReportUser(null);
+    closeQueryCache();
+    await Promise.all([storage.deleteSession(), deleteStoredQueryCache()]);
+  });
+}
+
+/** Ends the session at once. Offline, the token is revoked after the next reconnect. */
+export async function signOut() {
+  const { token } = useSessionStore.getState();
+  if (!token) return;
+
+  await endSession();
+  await runTransition(() => storage.updatePendingRevocations((tokens) => [...tokens, token]));
+  await revokePendingTokens().catch(reportUnlessApiError);
+}
