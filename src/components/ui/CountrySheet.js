@@ -3,6 +3,7 @@ import { getCountryCallingCode } from 'libphonenumber-js';
 import { useState } from 'react';
 
 import { COUNTRY_NAMES } from '../../constants/countries';
+import { matchesSearch } from '../../utils/search';
 import { Divider } from './Divider';
 import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
@@ -15,19 +16,8 @@ const COUNTRIES = Object.entries(COUNTRY_NAMES).map(([code, name]) => ({
   callingCode: `+${getCountryCallingCode(code)}`,
 }));
 
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 function findCountries(searchText, selectedCode) {
-  const term = normalizeText(searchText);
-  const matches = COUNTRIES.filter(({ code, name, callingCode }) =>
-    normalizeText(`${name} ${callingCode} ${code}`).includes(term),
-  );
+  const matches = COUNTRIES.filter((country) => matchesSearch(searchText, Object.values(country)));
   return [
     ...matches.filter(({ code }) => code === selectedCode),
     ...matches.filter(({ code }) => code !== selectedCode),
