@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+import { DemoSignIn } from './DemoSignIn';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -18,7 +19,7 @@ function getMetroHostname() {
   return new URL(`http://${Constants.expoConfig.hostUri}`).hostname;
 }
 
-const adapters = { ...loadPlatformAdapters() };
+const adapters = { ...loadPlatformAdapters(), SignInShortcuts: DemoSignIn };
 const config = {
   // End-to-end tests set RIMSMITH_API_URL, because their server listens on a free port.
   apiUrl: globalThis.RIMSMITH_API_URL ?? `http://${getMetroHostname()}:${API_PORT}`,

@@ -23,7 +23,7 @@ from rimsmith.payments.models import PaymentMethod
 from rimsmith.payments.schemas import PaymentCreate
 from rimsmith.payments.service import create_payment
 
-RANDOM_ORDER_COUNT = 57
+RANDOM_ORDER_COUNT = 42
 FINISHES = ("Gloss black", "Satin graphite", "Hyper silver", "Matte bronze", "Gunmetal")
 SERVICE_QUANTITIES = (
     {COATING: 4},
