@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { createCompany } from '../../services/api/companies';
+import { nameSchema } from '../../utils/fieldSchemas';
+import { BranchFields } from '../branches/BranchFields';
+import { branchSchema, getDefaultBranchValues } from '../branches/branchSchema';
+import { FormTextField } from '../forms/FormTextField';
+import { SectionHeader } from '../ui/SectionHeader';
+import { CurrencyField, getDefaultCurrency } from './CurrencyField';
+import { MembershipFormScreen } from './MembershipFormScreen';
+
+const TEXT_FIELD_NAMES = ['ownerName', 'name', 'branch.name'];
+
+const companySchema = z.object({
+  ownerName: nameSchema,
+  name: nameSchema,
+  currency: z.string(),
+  branch: branchSchema,
+});
+
+/**
+ * A whole screen that creates a company with its first branch.
+ * @param {object} props
+ * @param {string} [props.userName] Prefills the owner's name.
+ * @param {(session: import('../../services/api/schema').SessionResponse) => Promise<void>} props.onCreated
+ */
+export function CreateCompanyForm({ userName = '', onCreated }) {
+  const scrollRef = useRef(null);
+  // Every attempt sends the same ids, so a retry after a lost response creates nothing twice.
+  const [companyId] = useState(randomUUID);
+  const [branchId] = useState(randomUUID);
+  const form = useForm({
+    resolver: zodResolver(companySchema),
+    defaultValues: {
+      ownerName: userName,
+      name: '',
+      currency: getDefaultCurrency(),
+      branch: getDefaultBranchValues(),
+    },
+  });
+  const { control } = form;
+
+  const submitForm = useFormSubmit(form, async (values) => {
+    const branch = { ...values.branch, id: branchId };
+    await onCreated(await createCompany({ ...values, id: companyId, branch }));
+  });
+
+  async function submitAndRevealError() {
+    await submitForm();
+    // An invalid text field scrolls into view when it takes focus; the open hours cannot.
+    const isInvalid = (name) => form.getFieldState(name).invalid;
+    if (isInvalid('branch.openHours') && !TEXT_FIELD_NAMES.some(isInvalid)) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <MembershipFormScreen
+      title="New workshop"
+      control={control}
+      submitLabel="Create workshop"
+      onSubmit={submitAndRevealError}
+      scrollRef={scrollRef}
+    >
+      <FormTextField
+        control={control}
+        name="ownerName"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('name')}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Workshop name"
+        placeholder="As your clients know it"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('branch.name')}
+      />
+      <CurrencyField control={control} name="currency" />
+      <SectionHeader title="First branch" />
+      <BranchFields control={control} />
+    </MembershipFormScreen>
+  );
+}
