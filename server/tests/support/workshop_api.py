@@ -1,0 +1,37 @@
+"""The order and payment requests that tests of every domain need."""
+
+from tests.support.api import ApiClient
+
+
+def build_payment_body(order, amount, **fields):
+    return {
+        "branchId": order["branchId"],
+        "clientId": order["clientId"],
+        "orderId": order["id"],
+        "amount": amount,
+        "method": "cash",
+        **fields,
+    }
+
+
+class WorkshopApi(ApiClient):
+    """Writes return the response; fetch_* methods return the current record."""
+
+    def fetch_order(self, order):
+        return self.fetch_record(f"/orders/{order['id']}")
+
+    def fetch_client(self, client):
+        return self.fetch_record(f"/clients/{client['id']}")
+
+    def edit_order(self, order, **changes):
+        return self.patch(f"/orders/{order['id']}", **{"version": order["version"], **changes})
+
+    def change_stage(self, order, to, **fields):
+        body = {"from": order["stage"], "to": to, **fields}
+        return self.post(f"/orders/{order['id']}/stage-events", **body)
+
+    def pay_order(self, order, amount, **fields):
+        return self.post("/payments", **build_payment_body(order, amount, **fields))
+
+    def refund_order(self, order, amount, reason="Client request", **fields):
+        return self.post("/refunds", **build_payment_body(order, amount, reason=reason, **fields))
