@@ -1,0 +1,23 @@
+import {
+  calculatePointsLimit,
+  calculateTotal,
+  getNextStage,
+  hasUnpaidBalance,
+} from '../../src/utils/orderRules';
+import cases from '../cases/orderRules.json';
+
+test.each(cases.totals)('calculateTotal: $name', ({ expected, ...order }) => {
+  expect(calculateTotal(order)).toBe(expected);
+});
+
+test.each(cases.pointsLimits)('calculatePointsLimit: $name', ({ expected, ...inputs }) => {
+  expect(calculatePointsLimit(inputs)).toBe(expected);
+});
+
+test.each(cases.nextStages)('getNextStage: $stage leads to $expected', ({ stage, expected }) => {
+  expect(getNextStage(stage)).toBe(expected);
+});
+
+test.each(cases.unpaidChecks)('hasUnpaidBalance: $name', ({ total, paid, expected }) => {
+  expect(hasUnpaidBalance({ stage: 'ready', total, paid })).toBe(expected);
+});
