@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Row } from './Row';
 import { TextButton } from './TextButton';
 import { Typography } from './Typography';
@@ -10,10 +12,14 @@ export function SectionHeader({ title, actionLabel, onAction, right }) {
         {title}
       </Typography>
       {actionLabel && onAction ? (
-        <TextButton inline label={actionLabel} onPress={onAction} />
+        <TextButton inline label={actionLabel} onPress={onAction} style={styles.action} />
       ) : (
         right
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignItems: 'flex-end' },
+});

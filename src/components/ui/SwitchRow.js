@@ -17,6 +17,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
             value={value}
             trackColor={{ false: colors.switchTrack, true: colors.primary }}
             thumbColor={colors.switchThumb}
+            activeThumbColor={colors.switchThumb}
           />
         </View>
       }

@@ -8,7 +8,7 @@ const SPOKE_PAIR_ANGLES = [0, 72, 144, 216, 288];
 export function WheelIllustration({ size = 96, rimColor = wheelColors.amber }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
-      <Circle r={50} fill={wheelColors.tire} />
+      <Circle r={49.6} fill={wheelColors.tire} stroke={wheelColors.brakeDisc} strokeWidth={0.6} />
       <Circle r={38.6} fill={wheelColors.barrel} stroke={rimColor} strokeWidth={3.6} />
       <Circle r={24} fill={wheelColors.brakeDisc} />
       <G stroke={rimColor} strokeWidth={3.8}>
