@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { fetchClient, fetchClients } from '../services/api/clients';
 import { getClientKey, getClientListKey } from '../services/clients/clientCache';
@@ -7,6 +7,9 @@ import {
   overlayClient,
   overlayClientList,
 } from '../services/clients/clientOverlay';
+import { queryClient } from '../services/queryClient';
+import { matchesSearch } from '../utils/search';
+import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
 
@@ -16,18 +19,39 @@ export function useClients(search = '') {
   const query = usePagedQuery({
     queryKey: getClientListKey(search),
     fetchPage: ({ cursor, signal }) => fetchClients({ search, cursor }, signal),
+    placeholderData: keepPreviousData,
   });
   return { ...query, items: overlayClientList(query.items, entries, search) };
 }
 
-export function useClient(clientId) {
+/** Searches as the user types. Without a server response, it filters the cached recent clients. */
+export function useClientSearch(searchText) {
+  const recentClients = useClients();
+  const results = useClients(useDebouncedValue(searchText.trim()));
+  if (results.data) return results;
+
+  const items = recentClients.items.filter(({ name, phone, email, vehicles }) =>
+    matchesSearch(searchText, [name, phone, email, ...vehicles.map(({ plate }) => plate)]),
+  );
+  return { ...results, items };
+}
+
+function getClientQueryOptions(clientId) {
+  return { queryKey: getClientKey(clientId), queryFn: () => fetchClient(clientId) };
+}
+
+export function loadClient(clientId) {
+  return queryClient.fetchQuery(getClientQueryOptions(clientId));
+}
+
+/** `fallbackClient` is returned until the profile loads, which offline it may never do. */
+export function useClient(clientId, fallbackClient) {
   const entries = useActiveEntries();
   const queuedClient = listQueuedClients(entries).find(({ id }) => id === clientId);
   const query = useQuery({
-    queryKey: getClientKey(clientId),
-    queryFn: () => fetchClient(clientId),
+    ...getClientQueryOptions(clientId),
     enabled: Boolean(clientId) && !queuedClient,
   });
-  const client = query.data ?? queuedClient;
+  const client = query.data ?? queuedClient ?? fallbackClient;
   return { ...query, data: client && overlayClient(client, entries) };
 }

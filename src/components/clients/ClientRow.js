@@ -1,0 +1,27 @@
+import { formatPhone } from '../../utils/phone';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { InitialsAvatar } from '../ui/InitialsAvatar';
+import { PlateTag } from '../ui/PlateTag';
+import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
+
+export function ClientRow({ client, onPress }) {
+  const plate = client.vehicles.at(-1)?.plate;
+  return (
+    <Card padding="md" onPress={onPress}>
+      <Row gap="md">
+        <InitialsAvatar name={client.name} />
+        <Column flex gap="xxs">
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {client.name}
+          </Typography>
+          <Typography variant="caption" color="mutedText" numberOfLines={1}>
+            {formatPhone(client.phone) || client.email}
+          </Typography>
+        </Column>
+        {plate ? <PlateTag plate={plate} /> : null}
+      </Row>
+    </Card>
+  );
+}

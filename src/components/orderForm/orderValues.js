@@ -1,0 +1,78 @@
+const DEFAULT_WHEEL_COUNT = 4;
+const DEFAULT_DIAMETER = 18;
+
+/** Returns the values that depend on the client: their last vehicle and wheels, and no points. */
+export function getClientValues({ orderDefaults, vehicles }) {
+  const vehicle = orderDefaults
+    ? vehicles.find(({ id }) => id === orderDefaults.vehicleId)
+    : vehicles.at(-1);
+  return {
+    vehicle: vehicle ?? null,
+    wheelCount: orderDefaults?.wheelCount ?? DEFAULT_WHEEL_COUNT,
+    diameter: orderDefaults?.diameter ?? DEFAULT_DIAMETER,
+    pointsUsed: 0,
+  };
+}
+
+export function createInitialValues(client, branchId) {
+  return {
+    ...getClientValues(client),
+    branchId,
+    technician: null,
+    lines: [],
+    discount: 0,
+    finish: '',
+    note: '',
+    dueAt: null,
+  };
+}
+
+export function toFormValues(order) {
+  const { branchId, vehicleId, technicianId, wheelCount, diameter, discount, pointsUsed, dueAt } =
+    order;
+  return {
+    branchId,
+    vehicle: vehicleId
+      ? { id: vehicleId, make: order.vehicleMake, plate: order.vehiclePlate }
+      : null,
+    technician: technicianId ? { id: technicianId, name: order.technicianName } : null,
+    wheelCount,
+    diameter,
+    lines: order.lines.map((line) => ({ ...line, followsWheelCount: line.qty === wheelCount })),
+    discount,
+    pointsUsed,
+    finish: order.finish ?? '',
+    note: order.note ?? '',
+    dueAt,
+  };
+}
+
+export function createLine({ id, name, price }, wheelCount) {
+  return { serviceId: id, name, price, qty: wheelCount, followsWheelCount: true };
+}
+
+export function applyWheelCount(lines, wheelCount) {
+  return lines.map((line) => (line.followsWheelCount ? { ...line, qty: wheelCount } : line));
+}
+
+/** Returns a primitive that is equal for two values that the server would store identically. */
+function toComparableValue(name, value) {
+  if (value === null || value === '') return null;
+  if (name === 'vehicle' || name === 'technician') return value.id;
+  if (name === 'dueAt') return Date.parse(value);
+  if (name === 'lines') return JSON.stringify(value, ['serviceId', 'qty', 'price']);
+  return value;
+}
+
+export function getChangedValues(initialValues, values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        toComparableValue(name, value) !== toComparableValue(name, initialValues[name]),
+    ),
+  );
+}
+
+export function hasChangedValues(initialValues, values) {
+  return Object.keys(getChangedValues(initialValues, values)).length > 0;
+}
