@@ -1,0 +1,49 @@
+import { Linking } from 'react-native';
+
+import { useEmployees } from '../../hooks/useEmployees';
+import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { showToast } from '../../stores/toastStore';
+import { formatPhone } from '../../utils/phone';
+import { ActionTile } from '../ui/ActionTile';
+import { Row } from '../ui/Row';
+
+async function openDialer(phone) {
+  try {
+    await Linking.openURL(`tel:${phone}`);
+  } catch {
+    showToast(`The call didn’t start. The number is ${formatPhone(phone)}`, { tone: 'warning' });
+  }
+}
+
+export function OrderActionTiles({ order, onOpenSheet }) {
+  const { canEdit, canRecordPayment } = useOrderPermissions(order);
+  // Prefetched so that Assign also works after the connection drops.
+  useEmployees({ enabled: canEdit });
+
+  const tiles = [
+    canRecordPayment && {
+      label: 'Payment',
+      icon: 'card-outline',
+      onPress: () => onOpenSheet('payment'),
+    },
+    order.clientPhone && {
+      label: 'Call',
+      icon: 'call-outline',
+      onPress: () => openDialer(order.clientPhone),
+    },
+    canEdit && {
+      label: 'Assign',
+      icon: 'person-add-outline',
+      onPress: () => onOpenSheet('assign'),
+    },
+  ].filter(Boolean);
+  if (tiles.length === 0) return null;
+
+  return (
+    <Row>
+      {tiles.map((tile) => (
+        <ActionTile key={tile.label} {...tile} />
+      ))}
+    </Row>
+  );
+}

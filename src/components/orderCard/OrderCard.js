@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { formatOrderNumber } from '../orders/orderText';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StatusPill } from '../ui/StatusPill';
+import { ClientSection } from './ClientSection';
+import { HistorySection } from './HistorySection';
+import { NoteSection } from './NoteSection';
+import { OrderActionTiles } from './OrderActionTiles';
+import { OrderFooter } from './OrderFooter';
+import { OrderNotices } from './OrderNotices';
+import { ServicesSection } from './ServicesSection';
+import { ActiveSheet } from './sheets/ActiveSheet';
+import { SummarySection } from './SummarySection';
+
+export function OrderCard({ order, onRefresh }) {
+  const [sheetName, setSheetName] = useState(null);
+
+  return (
+    <>
+      <Screen
+        header={<OrderHeader order={order} onOpenSheet={setSheetName} />}
+        footer={<OrderFooter order={order} onOpenSheet={setSheetName} />}
+        // The server has nothing to return for an unsent order.
+        onRefresh={order.number === null ? undefined : onRefresh}
+      >
+        <OrderNotices order={order} />
+        <SummarySection order={order} onOpenSheet={setSheetName} />
+        <OrderActionTiles order={order} onOpenSheet={setSheetName} />
+        <ServicesSection order={order} />
+        <NoteSection order={order} />
+        <ClientSection order={order} />
+        <HistorySection order={order} />
+      </Screen>
+      {sheetName ? (
+        <ActiveSheet key={sheetName} name={sheetName} setName={setSheetName} order={order} />
+      ) : null}
+    </>
+  );
+}
+
+function OrderHeader({ order, onOpenSheet }) {
+  const { canEdit } = useOrderPermissions(order);
+
+  return (
+    <ScreenHeader
+      title={order.number === null ? 'Order · New' : `Order ${formatOrderNumber(order)}`}
+      subtitle={
+        order.isPending ? (
+          <StatusPill tone="warning" icon="time-outline" label="Not sent yet" />
+        ) : null
+      }
+      right={
+        canEdit ? (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More actions"
+            onPress={() => onOpenSheet('menu')}
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { STAGE_SEQUENCE } from '../../constants/stages';
+import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { formatRelativeDateTime } from '../../utils/dates';
+import { describeDueDate, describeWheels } from '../orders/orderText';
+import { StagePill } from '../orders/StagePill';
+import { Card } from '../ui/Card';
+import { PlateTag } from '../ui/PlateTag';
+import { ProgressSegments } from '../ui/ProgressSegments';
+import { Row } from '../ui/Row';
+import { TextButton } from '../ui/TextButton';
+import { Typography } from '../ui/Typography';
+
+// In these stages the work has ended, so the time of the stage replaces the due date.
+const STAGE_TIME_LABELS = { ready: 'Ready since', issued: 'Issued', cancelled: 'Cancelled' };
+
+function describeTiming({ stage, stageChangedAt, dueAt }) {
+  const stageTimeLabel = STAGE_TIME_LABELS[stage];
+  if (stageTimeLabel)
+    return { text: `${stageTimeLabel} ${formatRelativeDateTime(stageChangedAt)}` };
+  if (!dueAt) return { text: 'No due date' };
+
+  const dueDate = describeDueDate(dueAt);
+  return dueDate.isLate ? dueDate : { text: `Due ${formatRelativeDateTime(dueAt)}` };
+}
+
+export function SummarySection({ order, onOpenSheet }) {
+  const { canEdit } = useOrderPermissions(order);
+  const technicianName = order.technicianName ?? 'Not assigned';
+  const timing = describeTiming(order);
+
+  return (
+    <Card gap="md" testID="order-summary">
+      <Row>
+        <Typography flex variant="heading">
+          {order.clientName}
+        </Typography>
+        <StagePill stage={order.stage} />
+      </Row>
+      <Row>
+        {order.vehiclePlate ? <PlateTag plate={order.vehiclePlate} /> : null}
+        <Typography flex variant="caption" color="mutedText">
+          {[describeWheels(order), order.finish].filter(Boolean).join(' · ')}
+        </Typography>
+      </Row>
+      <ProgressSegments
+        label="Order progress"
+        total={STAGE_SEQUENCE.length}
+        completed={STAGE_SEQUENCE.indexOf(order.stage) + 1}
+      />
+      <Row wrap justify="space-between">
+        {canEdit ? (
+          <TextButton
+            inline
+            label={technicianName}
+            accessibilityLabel={`Technician: ${technicianName}`}
+            trailingIcon="chevron-down"
+            color="mutedText"
+            onPress={() => onOpenSheet('assign')}
+          />
+        ) : (
+          <Typography variant="caption" color="mutedText">
+            {technicianName}
+          </Typography>
+        )}
+        <Typography
+          variant={timing.isLate ? 'captionStrong' : 'caption'}
+          color={timing.isLate ? 'danger' : 'mutedText'}
+        >
+          {timing.text}
+        </Typography>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { STAGES } from '../../../constants/stages';
+import { getPreviousStage } from '../../../utils/orderRules';
+import { ActionSheet } from '../../ui/ActionSheet';
+import { openOrderEditor } from '../navigation';
+import { moveOrder } from '../orderActions';
+
+export function MenuSheet({ order, onClose, onOpenSheet }) {
+  const previousStage = getPreviousStage(order.stage);
+  const actions = [
+    { label: 'Edit order', icon: 'create-outline', onPress: () => openOrderEditor(order) },
+    previousStage && {
+      label: `Back to ${STAGES[previousStage].label}`,
+      icon: 'arrow-undo-outline',
+      onPress: () => moveOrder(order, previousStage),
+    },
+    {
+      label: 'Cancel order',
+      icon: 'close-circle-outline',
+      danger: true,
+      onPress: () => onOpenSheet('cancel'),
+    },
+  ].filter(Boolean);
+
+  return <ActionSheet visible title="Order actions" actions={actions} onClose={onClose} />;
+}

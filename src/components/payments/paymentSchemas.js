@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { PAYMENT_METHODS } from '../../constants/paymentMethods';
+import { createAmountSchema, createOptionalTextSchema } from '../../utils/fieldSchemas';
+
+const MAX_REASON_LENGTH = 500;
+
+export function createPaymentSchema(currencyDigits) {
+  return z.object({
+    amount: createAmountSchema(currencyDigits).pipe(
+      z.number().positive('Enter an amount above zero'),
+    ),
+    method: z.enum(Object.keys(PAYMENT_METHODS)),
+  });
+}
+
+export function createRefundSchema({ currencyDigits, formatAmount }, maxAmount) {
+  return createPaymentSchema(currencyDigits)
+    .extend({
+      reason: createOptionalTextSchema(MAX_REASON_LENGTH).pipe(z.string('Enter a reason')),
+    })
+    .refine(({ amount }) => amount <= maxAmount, {
+      path: ['amount'],
+      error: `You can refund up to ${formatAmount(maxAmount)}`,
+    });
+}
