@@ -29,7 +29,8 @@ export function Screen({
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
-  const footerHeight = footer ? measuredFooterHeight : 0;
+  // Without a footer, the button that follows the focused field must clear the keyboard.
+  const actionHeight = footer ? measuredFooterHeight : CONTROL_HEIGHT + spacing.md;
   const bottomInset = footer ? 0 : insets.bottom;
   const paddingBottom = spacing.xxxl + bottomInset + (floatingButton ? CONTROL_HEIGHT : 0);
 
@@ -49,7 +50,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + spacing.xxxl}
+          bottomOffset={actionHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh ? <PullToRefresh onRefresh={onRefresh} /> : undefined}
           style={styles.fill}
