@@ -1,0 +1,13 @@
+import { Skeleton } from '../ui/Skeleton';
+import { SkeletonList } from '../ui/SkeletonList';
+
+export function HomeSkeleton() {
+  return (
+    <>
+      <Skeleton width="45%" height={22} />
+      <Skeleton height={70} shape="control" />
+      <Skeleton width="45%" height={22} />
+      <SkeletonList count={3} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useMoney } from '../../hooks/useMoney';
+import { createService, updateService } from '../../services/settingsWrites';
+import { showToast } from '../../stores/toastStore';
+import { FormAmountField } from '../forms/FormAmountField';
+import { FormError } from '../forms/FormError';
+import { FormTextField } from '../forms/FormTextField';
+import { ActionButton } from '../ui/ActionButton';
+import { Row } from '../ui/Row';
+import { createServiceSchema } from './serviceSchemas';
+
+const BLANK_VALUES = { name: '', price: '', durationMin: '60' };
+
+/** Edits `service`, or creates one without it. */
+export function ServiceForm({ service, onSaved }) {
+  const { currency, currencyDigits, formatAmountInput } = useMoney();
+  const [newServiceId] = useState(() => randomUUID());
+  const form = useForm({
+    resolver: zodResolver(createServiceSchema(currencyDigits)),
+    defaultValues: service
+      ? {
+          name: service.name,
+          price: formatAmountInput(service.price),
+          durationMin: String(service.durationMin),
+        }
+      : BLANK_VALUES,
+  });
+  const { control } = form;
+
+  async function saveService(values, successMessage) {
+    if (service) await updateService(service.id, values);
+    else await createService({ id: newServiceId, ...values });
+    showToast(successMessage);
+    onSaved();
+  }
+
+  const submitForm = useFormSubmit(form, (values) => saveService(values, 'Service saved'));
+  const toggleArchived = useFormSubmit(form, (values) => {
+    const active = !service.active;
+    return saveService({ ...values, active }, active ? 'Service restored' : 'Service archived');
+  });
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label="Name" autoFocus={!service} />
+      <Row gap="md" align="flex-start">
+        <FormAmountField flex control={control} name="price" label="Price" currency={currency} />
+        <FormTextField
+          flex
+          control={control}
+          name="durationMin"
+          label="Duration"
+          suffix="min"
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+      </Row>
+      <FormError control={control} />
+      <ActionButton label="Save service" onPress={submitForm} />
+      {service ? (
+        <ActionButton
+          variant="secondary"
+          icon={service.active ? 'archive-outline' : 'arrow-undo-outline'}
+          label={service.active ? 'Archive' : 'Restore'}
+          onPress={toggleArchived}
+        />
+      ) : null}
+    </>
+  );
+}

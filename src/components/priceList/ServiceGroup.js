@@ -1,0 +1,33 @@
+import { useMoney } from '../../hooks/useMoney';
+import { Column } from '../ui/Column';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+
+function formatDuration(durationMin) {
+  const hours = Math.floor(durationMin / 60);
+  const minutes = durationMin % 60;
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+export function ServiceGroup({ title, services, onSelect }) {
+  const { formatAmount } = useMoney();
+  if (services.length === 0) return null;
+  return (
+    <Column gap="md">
+      <SectionHeader title={title} />
+      <ListCard>
+        {services.map((service) => (
+          <ListRow
+            key={service.id}
+            title={service.name}
+            subtitle={formatDuration(service.durationMin)}
+            value={formatAmount(service.price)}
+            color={service.active ? 'text' : 'mutedText'}
+            onPress={() => onSelect(service)}
+          />
+        ))}
+      </ListCard>
+    </Column>
+  );
+}
