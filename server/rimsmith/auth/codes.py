@@ -5,7 +5,7 @@ import secrets
 from datetime import datetime, timedelta
 
 from passlib.hash import pbkdf2_sha256
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rimsmith.auth.models import SignInCode
@@ -64,7 +64,9 @@ async def create_code(
     await ADDRESS_LIMIT.count_request(session, remote_address, now)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
-    await session.merge(
+    # A verification may delete the previous row at any time, so it cannot be read and updated.
+    await session.execute(delete(SignInCode).where(SignInCode.identifier == identifier))
+    session.add(
         SignInCode(
             identifier=identifier,
             code_hash=await asyncio.to_thread(pbkdf2_sha256.hash, code),

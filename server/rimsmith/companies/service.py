@@ -4,6 +4,7 @@ from rimsmith.branches.models import Branch
 from rimsmith.companies.models import Company
 from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
 from rimsmith.core.database import insert_entity
+from rimsmith.core.locks import acquire_lock
 from rimsmith.invites.join_codes import generate_join_code
 from rimsmith.orders.models import OrderCounter
 from rimsmith.users.memberships import create_membership, find_membership
@@ -12,6 +13,7 @@ from rimsmith.users.models import User
 
 async def create_company(context: AccountContext, request: CompanyCreate) -> User:
     """Create a company with its first branch, and return the owner's membership."""
+    await acquire_lock(context.session, request.id)
     stored_owner = await find_membership(context, request.id)
     if stored_owner and stored_owner.active:
         return stored_owner

@@ -40,6 +40,14 @@ def render_error(error: ApiError) -> JSONResponse:
     return render_response(error.status_code, body)
 
 
+def get_field_path(issue: dict[str, Any]) -> str:
+    # For malformed JSON, loc holds a character offset instead of a field.
+    if issue["type"] == "json_invalid":
+        return "body"
+    # The first element of loc is the request part, such as "body" or "query".
+    return ".".join(map(str, issue["loc"][1:])) or "body"
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
@@ -47,8 +55,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:
-        # The first element of loc is the request part, such as "body" or "query".
-        issues = {".".join(map(str, issue["loc"][1:])) or "body": issue for issue in error.errors()}
+        issues = {get_field_path(issue): issue for issue in error.errors()}
         message = "; ".join(f"{path}: {issue['msg']}" for path, issue in issues.items())
         fields = {path: issue["type"] for path, issue in issues.items()}
         return render_error(InvalidInputError(message, fields=fields))
@@ -57,6 +64,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
         if error.status_code == TooLargeError.status_code:
             return render_error(TooLargeError(error.detail))
+        # FastAPI raises this for a body that it cannot decode, such as invalid UTF-8.
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return render_error(InvalidInputError(error.detail, fields={"body": "json_invalid"}))
         code = HTTPStatus(error.status_code).name.lower()
         return render_response(error.status_code, ErrorResponse(code=code, message=error.detail))
 

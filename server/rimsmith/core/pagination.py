@@ -12,14 +12,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from rimsmith.core.errors import InvalidInputError
-from rimsmith.core.models import UtcDateTime
-from rimsmith.core.schemas import ApiModel, Timestamp
+from rimsmith.core.models import ID_TYPE, UtcDateTime
+from rimsmith.core.schemas import ApiModel, Id, Timestamp
 
 ItemT = TypeVar("ItemT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 TIMESTAMP_KEY: TypeAdapter[Any] = TypeAdapter(Timestamp)
 INTEGER_KEY: TypeAdapter[Any] = TypeAdapter(Annotated[int, Field(gt=-(2**63), lt=2**63)])
+ID_KEY: TypeAdapter[Any] = TypeAdapter(Id)
 STRING_KEY: TypeAdapter[Any] = TypeAdapter(str)
 
 
@@ -89,6 +90,9 @@ def get_key_adapter(column: InstrumentedAttribute[Any]) -> TypeAdapter[Any]:
         return TIMESTAMP_KEY
     if isinstance(column.type, Integer):
         return INTEGER_KEY
+    # MySQL refuses to compare an ASCII column with other characters.
+    if column.type is ID_TYPE:
+        return ID_KEY
     return STRING_KEY
 
 

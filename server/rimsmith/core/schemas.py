@@ -27,6 +27,15 @@ MAX_NAME_LENGTH = 120
 MAX_NOTE_LENGTH = 1000
 UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 
+
+def validate_percent_scale(percent: Decimal) -> Decimal:
+    # pydantic's decimal_places accepts 1e-999999999, which the driver would expand in full.
+    rounded_percent = round(percent, 2)
+    if rounded_percent != percent:
+        raise PydanticCustomError("decimal_max_places", "Value must have at most 2 decimal places")
+    return rounded_percent
+
+
 Id = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH)]
 Name = Annotated[ShortText, StringConstraints(min_length=1)]
@@ -38,7 +47,8 @@ Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
 PositiveAmount = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT)]
 Percent = Annotated[
     Decimal,
-    Field(ge=0, le=100, decimal_places=2),
+    Field(ge=0, le=100),
+    AfterValidator(validate_percent_scale),
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": 100}),
 ]
