@@ -10,6 +10,7 @@ import { nameSchema } from '../../utils/fieldSchemas';
 import { BranchFields } from '../branches/BranchFields';
 import { branchSchema, getDefaultBranchValues } from '../branches/branchSchema';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextFieldProps } from '../forms/getNextFieldProps';
 import { SectionHeader } from '../ui/SectionHeader';
 import { CurrencyField, getDefaultCurrency } from './CurrencyField';
 import { MembershipFormScreen } from './MembershipFormScreen';
@@ -73,9 +74,7 @@ export function CreateCompanyForm({ userName = '', onCreated }) {
         label="Your name"
         autoComplete="name"
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('name')}
+        {...getNextFieldProps(form, 'name')}
       />
       <FormTextField
         control={control}
@@ -83,9 +82,7 @@ export function CreateCompanyForm({ userName = '', onCreated }) {
         label="Workshop name"
         placeholder="As your clients know it"
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('branch.name')}
+        {...getNextFieldProps(form, 'branch.name')}
       />
       <CurrencyField control={control} name="currency" />
       <SectionHeader title="First branch" />

@@ -7,6 +7,7 @@ import { joinCompany } from '../../services/api/companies';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { IntroText } from '../auth/IntroText';
 import { FormTextField } from '../forms/FormTextField';
+import { getNextFieldProps } from '../forms/getNextFieldProps';
 import { MembershipFormScreen } from './MembershipFormScreen';
 
 const JOIN_CODE_LENGTH = 8;
@@ -54,9 +55,7 @@ export function JoinCompanyForm({ userName = '', onJoined }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('name')}
+        {...getNextFieldProps(form, 'name')}
       />
       <FormTextField
         control={control}
