@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
 import { createAmountSchema, createOptionalTextSchema } from '../../utils/fieldSchemas';
 
-const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = 1000;
 
 export function createPaymentSchema(currencyDigits) {
   return z.object({
