@@ -1,14 +1,7 @@
+const { getField, tapButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 
 const ORDER_CARD_URL = /\/orders\/[\da-f-]{32,36}$/;
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 /** Taps `buttonName`, waits for the order card and returns the order as the server stored it. */
 async function saveOrder(page, workshop, buttonName = 'Save order') {
