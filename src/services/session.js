@@ -36,7 +36,7 @@ async function activateSession(token, profile) {
 async function replaceSession(token, profile) {
   await storage.saveSession(token, profile);
   // The queue closes before the token changes, so no entry is sent as another user.
-  await closeOfflineQueue();
+  closeOfflineQueue();
   closeQueryCache();
   await activateSession(token, profile);
 }
@@ -107,7 +107,7 @@ export async function synchronizeSession() {
 export function endSession() {
   return runTransition(async () => {
     useSessionStore.setState({ token: null, profile: null });
-    await closeOfflineQueue();
+    closeOfflineQueue();
     setBearerToken(null);
     setCrashReportUser(null);
     closeQueryCache();
