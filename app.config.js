@@ -37,7 +37,6 @@ module.exports = ({ projectRoot }) => {
         backgroundColor: BRAND_BACKGROUND_COLOR,
       },
     },
-    web: { favicon: getAssetPath('favicon.png') },
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-status-bar',

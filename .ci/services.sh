@@ -12,9 +12,10 @@ clean_up() {
 trap clean_up EXIT
 
 install_chromium() {
-  if command -v chromium >/dev/null; then return; fi
+  if command -v chromium-headless-shell >/dev/null; then return; fi
   apt-get update -qq
-  DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends chromium >/dev/null
+  DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends \
+    chromium-headless-shell >/dev/null
 }
 
 # Debian packages neither MySQL nor mailpit.

@@ -28,7 +28,7 @@ export function DemoSignIn() {
     refetchInterval: (query) => (query.state.data ? false : POLL_INTERVAL_MS),
   });
   const signIn = useMutation({ mutationFn: startDemoSession });
-  if (!demoUsers) return null;
+  if (!demoUsers?.length) return null;
 
   return (
     <Column gap="xs" align="center">

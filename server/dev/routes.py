@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from dev.demo.members import DEMO_LOGINS, DemoMember
 from dev.fakes import FakeCodeSender
+from dev.settings import DevSettings
 from rimsmith.accounts.profiles import build_session_response
 from rimsmith.accounts.schemas import SessionResponse
 from rimsmith.auth.schemas import CodeRequest
@@ -24,7 +25,7 @@ def create_dev_router(code_sender: FakeCodeSender) -> APIRouter:
 
     @router.get("/demo-users")
     async def list_demo_users() -> list[DemoMember]:
-        return list(DEMO_LOGINS)
+        return list(DEMO_LOGINS) if DevSettings().seed_demo else []
 
     @router.post("/sessions")
     async def create_session(

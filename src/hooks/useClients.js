@@ -4,11 +4,11 @@ import { fetchClient, fetchClients } from '../services/api/clients';
 import { getClientKey, getClientListKey } from '../services/clients/clientCache';
 import {
   listQueuedClients,
+  matchesClientSearch,
   overlayClient,
   overlayClientList,
 } from '../services/clients/clientOverlay';
 import { queryClient } from '../services/queryClient';
-import { matchesSearch } from '../utils/search';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
@@ -30,9 +30,7 @@ export function useClientSearch(searchText) {
   const results = useClients(useDebouncedValue(searchText.trim()));
   if (results.data) return results;
 
-  const items = recentClients.items.filter(({ name, phone, email, vehicles }) =>
-    matchesSearch(searchText, [name, phone, email, ...vehicles.map(({ plate }) => plate)]),
-  );
+  const items = recentClients.items.filter((client) => matchesClientSearch(client, searchText));
   return { ...results, items };
 }
 

@@ -38,7 +38,7 @@ export function hasUnpaidBalance(order) {
 }
 
 /** Returns `percent` of `amount` in whole points, rounded down, without floating-point error. */
-function calculatePoints(amount, percent, currencyDigits) {
+export function calculatePoints(amount, percent, currencyDigits) {
   const basisPoints = BigInt(Math.round(percent * 100));
   const divisor = BigInt(convertPointsToAmount(10_000, currencyDigits));
   return Number((BigInt(amount) * basisPoints) / divisor);

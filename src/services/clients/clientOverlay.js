@@ -15,7 +15,7 @@ export function listQueuedClients(entries) {
   return entries.filter(({ type }) => type === 'createClient').map(({ preview }) => preview.client);
 }
 
-function matchesClientSearch({ name, phone, email, vehicles }, search) {
+export function matchesClientSearch({ name, phone, email, vehicles }, search) {
   return matchesSearch(search, [name, phone, email, ...vehicles.map(({ plate }) => plate)]);
 }
 
