@@ -1,8 +1,5 @@
+const { tapButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function addPricedOrder(workshop, price, fields) {
   const service = await workshop.addService({ price });
@@ -26,7 +23,7 @@ test('acceptance 3: a technician cannot issue an order with a balance', async ({
   const order = await addPricedOrder(workshop, 50_000, { stage: 'ready', technicianId: user.id });
   const page = await openApp(technician, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Issue').click();
+  await tapButton(page, 'Issue');
 
   await expect(page.getByText('Unpaid balance')).toBeVisible();
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['Not now']);
@@ -40,10 +37,10 @@ test('acceptance 6: issuing an order paid 10000 earns 500 points', async ({
   const order = await addPricedOrder(workshop, 1_000_000, { stage: 'ready' });
   const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Issue').click();
-  await getButton(page, 'Take €10,000 payment').click();
-  await getButton(page, 'Record €10,000 in cash').click();
-  await getButton(page, 'Issue order').click();
+  await tapButton(page, 'Issue');
+  await tapButton(page, 'Take €10,000 payment');
+  await tapButton(page, 'Record €10,000 in cash');
+  await tapButton(page, 'Issue order');
 
   await expect(page.getByText('+500 points')).toBeVisible();
   await expectStoredOrder(workshop, order, { stage: 'issued', client: { loyaltyPoints: 500 } });
@@ -53,7 +50,7 @@ test('tap budget: the next stage takes 1 tap', async ({ workshop, openApp }) => 
   const order = await workshop.addOrder();
   const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Start repair').click();
+  await tapButton(page, 'Start repair');
 
   await expect(page.getByTestId('order-summary')).toContainText('In repair');
   await expectStoredOrder(workshop, order, { stage: 'inRepair' });
@@ -63,8 +60,8 @@ test('tap budget: a full payment takes 2 taps', async ({ workshop, openApp }) =>
   const order = await addPricedOrder(workshop, 42_000);
   const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Payment').click();
-  await getButton(page, 'Record €420 in cash').click();
+  await tapButton(page, 'Payment');
+  await tapButton(page, 'Record €420 in cash');
 
   await expect(page.getByTestId('footer-amount')).toHaveText('Balance€0');
   await expectStoredOrder(workshop, order, { paid: 42_000 });
@@ -74,8 +71,8 @@ test('a manager issues an unpaid order as debt', async ({ workshop, openApp }) =
   const order = await addPricedOrder(workshop, 50_000, { stage: 'ready' });
   const page = await openApp(await workshop.addManager(), { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Issue').click();
-  await getButton(page, 'Issue with debt').click();
+  await tapButton(page, 'Issue');
+  await tapButton(page, 'Issue with debt');
 
   await expect(page.getByText('Allowed a debt of €500')).toBeVisible();
   await expectStoredOrder(workshop, order, { stage: 'issued', client: { balance: 50_000 } });
@@ -86,10 +83,10 @@ test('cancelling an order offers to refund its deposit', async ({ workshop, open
   await workshop.addPayment(order, { amount: 20_000, method: 'card' });
   const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Cancel order').click();
-  await getButton(page, 'Yes, cancel it').click();
-  await getButton(page, 'Refund €200 by card').click();
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Cancel order');
+  await tapButton(page, 'Yes, cancel it');
+  await tapButton(page, 'Refund €200 by card');
 
   await expect(page.getByTestId('order-history')).toContainText('Refunded €200 by card');
   await expectStoredOrder(workshop, order, { stage: 'cancelled', client: { balance: 0 } });
@@ -99,9 +96,9 @@ test('giving change records only the balance', async ({ workshop, openApp }) => 
   const order = await addPricedOrder(workshop, 460_000);
   const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
 
-  await getButton(page, 'Payment').click();
+  await tapButton(page, 'Payment');
   await page.getByLabel('Amount').fill('5000');
-  await getButton(page, 'Give €400 change').click();
+  await tapButton(page, 'Give €400 change');
 
   await expect(page.getByText('Received €4,600 in cash')).toBeVisible();
   await expectStoredOrder(workshop, order, { paid: 460_000 });

@@ -5,6 +5,7 @@ import { useActiveEntries } from '../../hooks/useQueueEntries';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { radius, spacing } from '../../theme';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { PendingPill } from '../orders/PendingPill';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
@@ -57,9 +58,7 @@ function HistoryRow({ event, isNewest, isOldest, isPending, isFlagged }) {
         <Typography variant="caption" color="mutedText">
           {event.userName} · {formatRelativeDateTime(event.at)}
         </Typography>
-        {isPending ? (
-          <StatusPill tone="warning" icon="time-outline" label="Waiting to send" />
-        ) : null}
+        {isPending ? <PendingPill /> : null}
         {isFlagged ? <StatusPill tone="danger" icon="flag-outline" label="Needs checking" /> : null}
       </Column>
     </Row>

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatOrderNumber } from '../orders/orderText';
+import { PendingPill } from '../orders/PendingPill';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { StatusPill } from '../ui/StatusPill';
 import { ClientSection } from './ClientSection';
 import { HistorySection } from './HistorySection';
 import { NoteSection } from './NoteSection';
@@ -48,11 +48,7 @@ function OrderHeader({ order, onOpenSheet }) {
   return (
     <ScreenHeader
       title={order.number === null ? 'Order · New' : `Order ${formatOrderNumber(order)}`}
-      subtitle={
-        order.isPending ? (
-          <StatusPill tone="warning" icon="time-outline" label="Not sent yet" />
-        ) : null
-      }
+      subtitle={order.isPending ? <PendingPill /> : null}
       right={
         canEdit ? (
           <IconButton
