@@ -31,6 +31,7 @@ export function ServiceForm({ service, onSaved }) {
       : BLANK_VALUES,
   });
   const { control } = form;
+  const isArchived = service?.active === false;
 
   async function saveService(values, successMessage) {
     if (service) await updateService(service.id, values);
@@ -40,10 +41,12 @@ export function ServiceForm({ service, onSaved }) {
   }
 
   const submitForm = useFormSubmit(form, (values) => saveService(values, 'Service saved'));
-  const toggleArchived = useFormSubmit(form, (values) => {
-    const active = !service.active;
-    return saveService({ ...values, active }, active ? 'Service restored' : 'Service archived');
-  });
+  const toggleArchived = useFormSubmit(form, (values) =>
+    saveService(
+      { ...values, active: isArchived },
+      isArchived ? 'Service restored' : 'Service archived',
+    ),
+  );
 
   return (
     <>
@@ -65,8 +68,8 @@ export function ServiceForm({ service, onSaved }) {
       {service ? (
         <ActionButton
           variant="secondary"
-          icon={service.active ? 'archive-outline' : 'arrow-undo-outline'}
-          label={service.active ? 'Archive' : 'Restore'}
+          icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
+          label={isArchived ? 'Restore' : 'Archive'}
           onPress={toggleArchived}
         />
       ) : null}
