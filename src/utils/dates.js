@@ -31,6 +31,11 @@ export function getIsoDate(isoString) {
   return isoString.slice(0, 10);
 }
 
+/** Returns the wall-clock time: "2027-03-28T09:00:00". */
+export function removeUtcOffset(isoString) {
+  return isoString.slice(0, 19);
+}
+
 export function getUtcOffsetMinutes(isoString) {
   const offsetMatch = isoString.match(OFFSET_PATTERN);
   if (!offsetMatch) return 0;

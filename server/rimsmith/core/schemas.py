@@ -1,8 +1,8 @@
 """Base classes and validated field types for request and response bodies."""
 
-from datetime import UTC, datetime
+from datetime import date, datetime
 from decimal import Decimal
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -27,6 +27,8 @@ MAX_NAME_LENGTH = 120
 MAX_NOTE_LENGTH = 1000
 UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 
+DateT = TypeVar("DateT", bound=date)
+
 
 def validate_percent_scale(percent: Decimal) -> Decimal:
     # pydantic's decimal_places accepts 1e-999999999, which the driver would expand in full.
@@ -34,6 +36,12 @@ def validate_percent_scale(percent: Decimal) -> Decimal:
     if rounded_percent != percent:
         raise PydanticCustomError("decimal_max_places", "Value must have at most 2 decimal places")
     return rounded_percent
+
+
+def validate_year(value: DateT) -> DateT:
+    if not 2000 <= value.year < 2100:
+        raise PydanticCustomError("year_out_of_range", "Year must be from 2000 to 2099")
+    return value
 
 
 Id = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
@@ -52,9 +60,9 @@ Percent = Annotated[
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": 100}),
 ]
-Timestamp = Annotated[
-    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
-]
+Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+# Without an offset it is branch-local; see time_zones.resolve_local_time.
+BranchTime = Annotated[datetime, AfterValidator(validate_year)]
 
 
 class ApiModel(BaseModel):

@@ -1,6 +1,6 @@
 """Conversions to branch-local time."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
@@ -8,6 +8,11 @@ from pydantic import BaseModel
 
 def convert_to_local(moment: datetime, time_zone: str) -> datetime:
     return moment.astimezone(ZoneInfo(time_zone))
+
+
+def resolve_local_time(moment: datetime, time_zone: str) -> datetime:
+    """Return moment in UTC, reading one that has no offset as wall-clock time in time_zone."""
+    return moment.replace(tzinfo=moment.tzinfo or ZoneInfo(time_zone)).astimezone(UTC)
 
 
 def localize_datetimes(response: BaseModel, time_zone: str) -> None:

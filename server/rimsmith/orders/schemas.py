@@ -9,6 +9,7 @@ from rimsmith.core.pagination import PageQuery
 from rimsmith.core.schemas import (
     Amount,
     ApiModel,
+    BranchTime,
     CreateModel,
     Id,
     Note,
@@ -45,7 +46,7 @@ class OrderCreate(CreateModel):
     points_used: Amount = 0
     finish: ShortText | None = None
     note: Note | None = None
-    due_at: Timestamp | None = None
+    due_at: BranchTime | None = None
     at: Timestamp | None = None
 
 
@@ -64,7 +65,7 @@ class OrderUpdate(PatchModel):
     points_used: Amount | None = None
     finish: ShortText | None = None
     note: Note | None = None
-    due_at: Timestamp | None = None
+    due_at: BranchTime | None = None
     at: Timestamp | None = None
 
 

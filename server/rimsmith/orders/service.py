@@ -11,6 +11,7 @@ from rimsmith.clients.schemas import OrderDefaults
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.locks import lock_rows
+from rimsmith.core.time_zones import resolve_local_time
 from rimsmith.orders.errors import (
     OrderClosedError,
     TechnicianUnavailableError,
@@ -34,12 +35,13 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
     if stored_order:
         return stored_order
 
-    await get_branch(context, request.branch_id)
+    branch = await get_branch(context, request.branch_id)
     await check_vehicle(context, request.vehicle_id, client.id)
     await check_technician(context, request.technician_id, request.branch_id)
     created_at = context.resolve_action_time(request.at)
     order = Order(
-        **request.model_dump(exclude={"lines", "points_used", "at"}),
+        **request.model_dump(exclude={"lines", "points_used", "due_at", "at"}),
+        due_at=request.due_at and resolve_local_time(request.due_at, branch.time_zone),
         company_id=client.company_id,
         lines=await build_lines(context, request.lines, saved_lines=[]),
         number=await allocate_order_number(context),
@@ -88,6 +90,9 @@ async def collect_changes(context: Context, order: Order, request: OrderUpdate) 
     """Return the values in request that differ from those of order."""
     await context.session.refresh(order, ["lines"])
     values = request.get_changes("version", "edit_id", "at", "lines")
+    if request.due_at:
+        branch = await get_branch(context, request.branch_id or order.branch_id)
+        values["due_at"] = resolve_local_time(request.due_at, branch.time_zone)
     changes = {name: value for name, value in values.items() if value != getattr(order, name)}
     if request.lines:
         lines = await build_lines(context, request.lines, order.lines)

@@ -128,3 +128,9 @@ def test_negative_price_is_reported_at_its_line(owner_api, build_order_body):
     response = owner_api.post("/orders", **build_order_body(total=-1))
 
     assert read_invalid_fields(response) == ["lines.0.price"]
+
+
+def test_due_date_without_offset_takes_the_offset_of_that_day(owner_api, build_order_body):
+    order = owner_api.create_record("/orders", **build_order_body(dueAt="2027-03-29T17:00:00"))
+
+    assert order["dueAt"] == "2027-03-29T17:00:00+02:00"

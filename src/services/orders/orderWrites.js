@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { useQueueStore } from '../../stores/queueStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { toOffsetIsoString } from '../../utils/dates';
+import { removeUtcOffset, toOffsetIsoString } from '../../utils/dates';
 import { calculateTotal } from '../../utils/orderRules';
 import { submitEntry } from '../offlineQueue';
 import { toOrderSummary } from './orderOverlay';
@@ -33,6 +33,8 @@ function getProfile() {
 function toRequestFields({ vehicle, technician, lines, ...fields }) {
   if (vehicle !== undefined) fields.vehicleId = vehicle?.id ?? null;
   if (technician !== undefined) fields.technicianId = technician?.id ?? null;
+  // The phone knows only the branch's current offset, so the server resolves the wall-clock time.
+  if (fields.dueAt) fields.dueAt = removeUtcOffset(fields.dueAt);
   if (lines) fields.lines = lines.map(({ serviceId, qty, price }) => ({ serviceId, qty, price }));
   return fields;
 }
