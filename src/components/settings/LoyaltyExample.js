@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useMoney } from '../../hooks/useMoney';
 import { percentSchema } from '../../utils/fieldSchemas';
-import { calculatePointsLimit, convertPointsToAmount } from '../../utils/orderRules';
+import { calculatePoints, convertPointsToAmount } from '../../utils/orderRules';
 import { formatCount } from '../../utils/plural';
 import { MoneyCard } from '../ui/MoneyCard';
 
@@ -17,15 +17,7 @@ export function LoyaltyExample({ control }) {
   function formatPoints(percentText) {
     const { success, data: percent } = percentSchema.safeParse(percentText);
     if (!success) return '– points';
-    // Earned and redeemable points are both a percentage of the total, rounded down.
-    const points = calculatePointsLimit({
-      subtotal: total,
-      discount: 0,
-      availablePoints: Infinity,
-      maxRedeemPct: percent,
-      currencyDigits,
-    });
-    return formatCount(points, 'point');
+    return formatCount(calculatePoints(total, percent, currencyDigits), 'point');
   }
 
   return (
