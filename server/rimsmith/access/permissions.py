@@ -1,7 +1,7 @@
 """Which roles and sections may call which operations.
 
-A route names one of these aliases as the type of its `context` parameter. Which rows the caller
-then reaches is decided by the domain's `select_*` statement.
+A route names one of these aliases as the type of its `context` parameter. The domain's `select_*`
+statement then limits the rows to the caller's scope.
 """
 
 from collections.abc import Collection

@@ -20,9 +20,9 @@ async def list_clients(
 
 @router.post("/clients", status_code=201)
 async def create_client(context: ClientCreator, request: ClientCreate) -> ClientResponse:
-    return ClientResponse.model_validate(await service.create_client(context, request))
+    return service.build_client_response(context, await service.create_client(context, request))
 
 
 @router.get("/clients/{client_id}")
 async def get_client(context: ClientReader, client_id: Id) -> ClientResponse:
-    return ClientResponse.model_validate(await service.get_client(context, client_id))
+    return service.build_client_response(context, await service.get_client(context, client_id))

@@ -1,3 +1,7 @@
+from typing import Self
+
+from rimsmith.access.context import Caller
+from rimsmith.access.roles import Role, Section
 from rimsmith.core.pagination import PageQuery
 from rimsmith.core.schemas import ApiModel, CreateModel, Email, Name, Phone, ShortText
 from rimsmith.vehicles.schemas import VehicleResponse
@@ -20,14 +24,25 @@ class OrderDefaults(ApiModel):
 
 
 class ClientSummary(ApiModel):
+    """balance and loyalty_points are null for a technician who lacks their section."""
+
     id: str
     user_id: str | None
     name: str
     phone: str | None
     email: str | None
-    balance: int
-    loyalty_points: int
+    balance: int | None
+    loyalty_points: int | None
     order_count: int
+
+    def redact_for_caller(self, caller: Caller) -> Self:
+        if caller.role != Role.TECHNICIAN:
+            return self
+        if Section.MONEY not in caller.sections:
+            self.balance = None
+        if Section.LOYALTY not in caller.sections:
+            self.loyalty_points = None
+        return self
 
 
 class ClientResponse(ClientSummary):

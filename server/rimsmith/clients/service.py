@@ -30,6 +30,10 @@ def select_clients_with_vehicles(caller: Caller) -> Select[Client]:
     return select_clients(caller).options(selectinload(Client.vehicles))
 
 
+def build_client_response(context: Context, client: Client) -> ClientResponse:
+    return ClientResponse.model_validate(client).redact_for_caller(context.caller)
+
+
 async def get_client(context: Context, client_id: str) -> Client:
     return await get_by_id(context.session, select_clients_with_vehicles(context.caller), client_id)
 
@@ -45,7 +49,7 @@ async def list_clients(context: Context, query: ClientQuery) -> Page[ClientRespo
     if query.search:
         statement = statement.where(await build_client_condition(context, Client.id, query.search))
     page = await fetch_page(context.session, statement, query, (Client.last_activity_at, Client.id))
-    return page.map_rows(ClientResponse.model_validate)
+    return page.map_rows(lambda client: build_client_response(context, client))
 
 
 async def create_client(context: Context, request: ClientCreate) -> Client:

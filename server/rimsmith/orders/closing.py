@@ -7,12 +7,19 @@ from rimsmith.orders.errors import UnpaidBalanceError
 from rimsmith.orders.history import record_event
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind
 from rimsmith.orders.rules import has_unpaid_balance
+from rimsmith.orders.schemas import StageChange
 from rimsmith.payments import ledger
 
 
-async def issue_order(context: Context, order: Order, client: Client, *, allow_debt: bool) -> None:
+def is_debt_allowed(context: Context, order: Order, request: StageChange) -> bool:
+    if not request.allow_debt or not context.caller.is_manager:
+        return False
+    return request.max_debt is None or order.balance <= request.max_debt
+
+
+async def issue_order(context: Context, order: Order, client: Client, request: StageChange) -> None:
     if has_unpaid_balance(order.total, order.paid):
-        if not (allow_debt and context.caller.is_manager):
+        if not is_debt_allowed(context, order, request):
             raise UnpaidBalanceError(
                 f"order_id={order.id} has balance={order.balance}; expected balance <= 0"
             )

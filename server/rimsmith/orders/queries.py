@@ -123,7 +123,7 @@ async def get_order_card(context: Context, order_id: str) -> OrderResponse:
     )
     card = OrderResponse(
         **row._asdict(),
-        client=ClientSummary.model_validate(row.Client),
+        client=ClientSummary.model_validate(row.Client).redact_for_caller(context.caller),
         lines=[OrderLineResponse.model_validate(line) for line in lines],
         payments=[PaymentResponse.model_validate(payment) for payment in payments],
         history=await list_events(context, order_id),

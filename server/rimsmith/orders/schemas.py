@@ -73,6 +73,9 @@ class StageChange(CreateModel):
     from_stage: Stage = Field(alias="from")
     to_stage: Stage = Field(alias="to")
     allow_debt: bool = False
+    max_debt: int | None = Field(
+        default=None, strict=True, ge=0, description="The debt that the manager saw and allowed."
+    )
     at: Timestamp | None = None
 
 

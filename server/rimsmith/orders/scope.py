@@ -1,4 +1,4 @@
-"""Which orders a caller reaches."""
+"""Order statements scoped to the caller."""
 
 from sqlalchemy import Select, select
 

@@ -38,7 +38,7 @@ async def change_stage(context: Context, order_id: str, request: StageChange) ->
     record_event(context, order, event, order.stage_changed_at)
 
     if order.stage == Stage.ISSUED:
-        await issue_order(context, order, client, allow_debt=request.allow_debt)
+        await issue_order(context, order, client, request)
     elif order.stage == Stage.CANCELLED:
         await cancel_order(context, order, client)
 

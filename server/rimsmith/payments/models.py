@@ -42,7 +42,7 @@ class Payment(Entity):
     reason: Mapped[str | None] = mapped_column(String(MAX_NOTE_LENGTH))
     has_conflict: Mapped[bool] = mapped_column(default=False)
     received_by: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
-    # When the money changed hands; created_at is when the server learned of it.
+    # The transaction time. created_at is the insert time, which is later for an offline payment.
     at: Mapped[datetime]
     created_at: Mapped[datetime]
 

@@ -50,3 +50,9 @@ def test_reads_require_orders_section(manager_api, set_sections, path):
     set_sections("manager", ["clients", "money"])
 
     assert read_error(manager_api.get(path)) == (403, "forbidden")
+
+
+def test_card_hides_client_balance_and_points_from_technician(technician_api, create_order):
+    client = technician_api.fetch_order(create_order())["client"]
+
+    assert (client["balance"], client["loyaltyPoints"]) == (None, None)

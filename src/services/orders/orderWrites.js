@@ -140,12 +140,18 @@ export function updateOrder(order, values) {
 export function changeStage(order, stage, { allowDebt = false } = {}) {
   const transition = { from: order.stage, to: stage };
   const event = createEvent(order.branchId, { kind: 'stageChanged', ...transition });
-  // Issuing fixes the total and the debt, so it must not overtake a rejected edit or payment.
+  // Issuing fixes the total and the debt, so it must not be sent after a rejected edit or payment.
   const dependencyTypes =
     stage === 'issued' ? ['changeStage', 'updateOrder', 'createPayment'] : ['changeStage'];
   return submitOrderEntry(order, dependencyTypes, {
     type: 'changeStage',
-    request: { ...transition, id: event.id, allowDebt, at: event.at },
+    request: {
+      ...transition,
+      id: event.id,
+      allowDebt,
+      maxDebt: Math.max(0, order.balance),
+      at: event.at,
+    },
     preview: { event },
   });
 }
