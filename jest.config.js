@@ -3,8 +3,6 @@ const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/test/(services|theme|utils)/';
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  // expo-font imports expo-asset without declaring it, and npm nests that package under expo.
-  modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
 };

@@ -2,7 +2,12 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { exitWithError } = require('../../dev/scripts/environment');
 
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },

@@ -1,5 +1,7 @@
-import { useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 
+import { SheetContext } from '../context/SheetContext';
 import { reportError } from '../services/crashReports';
 import { ApiError, getErrorMessage, getFieldErrorMessage } from '../utils/errors';
 
@@ -18,6 +20,17 @@ function showSubmitError(form, error, fieldNames) {
   });
 }
 
+/** Makes the enclosing sheet, if there is one, ask before it discards a changed form. */
+function useSheetDiscardGuard(control) {
+  const setHasChanges = useContext(SheetContext);
+  const { isDirty } = useFormState({ control });
+
+  useEffect(() => {
+    setHasChanges?.(isDirty);
+    return () => setHasChanges?.(false);
+  }, [isDirty, setHasChanges]);
+}
+
 /**
  * Returns a react-hook-form submit handler. When `onSubmit` rejects, field errors appear at their
  * fields and any other error in `errors.root`, with the error code as its `type`.
@@ -26,6 +39,7 @@ function showSubmitError(form, error, fieldNames) {
 export function useFormSubmit(form, onSubmit, { fieldNames = {} } = {}) {
   // The keyboard's submit key and a second tap can both fire before the button is disabled.
   const isSubmittingRef = useRef(false);
+  useSheetDiscardGuard(form.control);
 
   async function submitValues(values) {
     try {

@@ -4,6 +4,7 @@ import { formatAmountInput, parseAmount, validateAmount } from './money';
 import { parsePhone } from './phone';
 
 export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 const PERCENT_DIGITS = 2;
 const PERCENT_SCALE = 10 ** PERCENT_DIGITS;
@@ -32,6 +33,7 @@ export function createOptionalTextSchema(maxLength) {
 }
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name');
+export const reasonSchema = createTextSchema(MAX_NOTE_LENGTH).min(1, 'Enter a reason');
 
 /** Text to minor units. With `isOptional`, blank becomes 0. */
 export function createAmountSchema(currencyDigits, { isOptional = false } = {}) {

@@ -10,6 +10,7 @@ import { endSession } from '../../src/services/session';
 import { createSessionStorage } from '../../src/services/sessionStorage';
 import { useBranchStore } from '../../src/stores/branchStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
+import { hideToast } from '../../src/stores/toastStore';
 import { createFakeAdapters } from './fakeAdapters';
 import { createProfile } from './profiles';
 
@@ -28,6 +29,7 @@ afterEach(async () => {
   if (useSessionStore.getState().isRestored) await act(endSession);
   useSessionStore.setState(useSessionStore.getInitialState());
   useBranchStore.setState(useBranchStore.getInitialState());
+  hideToast();
   mockApi.reset();
 });
 

@@ -1,17 +1,12 @@
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { DiscardSheet } from '../ui/Sheet';
 
 /** @param {{guard: ReturnType<typeof import('../../hooks/useDiscardGuard').useDiscardGuard>}} props */
 export function DiscardChangesSheet({ guard }) {
   return (
-    <ConfirmSheet
+    <DiscardSheet
       visible={guard.isConfirming}
-      onClose={guard.keepEditing}
-      onConfirm={guard.discardChanges}
-      title="Discard changes?"
-      message="What you entered here hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      variant="danger"
+      onKeep={guard.keepEditing}
+      onDiscard={guard.discardChanges}
     />
   );
 }

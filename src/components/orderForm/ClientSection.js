@@ -67,5 +67,5 @@ export function ClientSection({ control, client, onChangeClient }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { rowGap: 0, rowGap: 0 },
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   createAmountSchema,
   createOptionalTextSchema,
 } from '../../utils/fieldSchemas';
@@ -14,7 +15,6 @@ export const MIN_DIAMETER = 8;
 export const MAX_DIAMETER = 32;
 export const MAX_QUANTITY = 99;
 const MAX_LINE_COUNT = 50;
-const MAX_NOTE_LENGTH = 1000;
 
 const lineSchema = z.object({
   serviceId: z.string(),

@@ -6,12 +6,12 @@ import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
 import { PlateTag } from '../ui/PlateTag';
 import { Row } from '../ui/Row';
-import { StatusPill } from '../ui/StatusPill';
 import { Typography } from '../ui/Typography';
 import { openOrder } from './orderNavigation';
 import { OrderRowFooter } from './OrderRowFooter';
 import { describeWheels, formatOrderNumber } from './orderText';
 import { OrderThumbnail } from './OrderThumbnail';
+import { PendingPill } from './PendingPill';
 import { StagePill } from './StagePill';
 
 export function OrderRow({ order }) {
@@ -38,7 +38,7 @@ export function OrderRow({ order }) {
       <OrderRowFooter order={order} />
       {order.isPending ? (
         <Row>
-          <StatusPill tone="warning" icon="cloud-upload-outline" label="Waiting to send" />
+          <PendingPill />
         </Row>
       ) : null}
     </Card>

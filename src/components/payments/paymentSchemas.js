@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
-import { createAmountSchema, createOptionalTextSchema } from '../../utils/fieldSchemas';
-
-const MAX_REASON_LENGTH = 1000;
+import { createAmountSchema, reasonSchema } from '../../utils/fieldSchemas';
 
 export function createPaymentSchema(currencyDigits) {
   return z.object({
@@ -17,7 +15,7 @@ export function createPaymentSchema(currencyDigits) {
 export function createRefundSchema({ currencyDigits, formatAmount }, maxAmount) {
   return createPaymentSchema(currencyDigits)
     .extend({
-      reason: createOptionalTextSchema(MAX_REASON_LENGTH).pipe(z.string('Enter a reason')),
+      reason: reasonSchema,
     })
     .refine(({ amount }) => amount <= maxAmount, {
       path: ['amount'],

@@ -27,7 +27,7 @@ export function ActionTile({ icon, label, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  tile: { flex: 1, maxWidth: 96, alignItems: 'center', gap: spacing.xs },
   icon: {
     alignSelf: 'stretch',
     height: TOUCH_TARGET,

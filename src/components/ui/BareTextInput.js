@@ -2,9 +2,9 @@ import { useContext } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useAdapters } from '../../context/AdaptersContext';
+import { SheetContext } from '../../context/SheetContext';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { typography } from '../../theme';
-import { InsideSheetContext } from './InsideSheetContext';
 
 /**
  * A themed `TextInput` without a frame, usable on a screen and in a `Sheet`.
@@ -12,7 +12,7 @@ import { InsideSheetContext } from './InsideSheetContext';
  */
 export function BareTextInput({ variant = 'body', style, ...inputProps }) {
   const colors = useThemeColors();
-  const Input = useContext(InsideSheetContext) ? SheetInput : TextInput;
+  const Input = useContext(SheetContext) ? SheetInput : TextInput;
   // lineHeight is omitted: it shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography[variant];
   return (

@@ -11,12 +11,13 @@ import { SkeletonList } from './SkeletonList';
  */
 export function QueryView({ query, skeleton, children }) {
   if (query.data !== undefined) return children(query.data);
-  if (query.fetchStatus === 'paused') {
+  if (query.fetchStatus === 'paused' || query.error?.code === 'network') {
     return (
       <ErrorView
         icon="cloud-offline-outline"
         title="No connection"
         message="This will load as soon as you’re back online."
+        onRetry={query.refetch}
       />
     );
   }

@@ -1,12 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetContext } from '../../context/SheetContext';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { PAGE_MARGIN, radius, spacing } from '../../theme';
+import { ActionButton } from './ActionButton';
 import { Column } from './Column';
-import { InsideSheetContext } from './InsideSheetContext';
 import { Typography } from './Typography';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -27,13 +28,36 @@ export function Sheet({ visible, ...sheetProps }) {
   return visible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
+export function DiscardSheet({ visible, onKeep, onDiscard }) {
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onKeep}
+      title="Discard changes?"
+      subtitle="What you entered here hasn’t been saved."
+    >
+      <Column gap="sm">
+        <ActionButton label="Discard" variant="danger" onPress={onDiscard} />
+        <ActionButton label="Keep editing" variant="secondary" onPress={onKeep} />
+      </Column>
+    </Sheet>
+  );
+}
+
 function PresentedSheet({ onClose, title, subtitle, fullHeight, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
+  const [hasChanges, setHasChanges] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestClose() {
+    if (hasChanges) setIsConfirming(true);
+    else onClose();
+  }
 
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    requestClose();
     return true;
   });
 
@@ -55,13 +79,20 @@ function PresentedSheet({ onClose, title, subtitle, fullHeight, scroll = true, c
     if (isMountedRef.current) onClose();
   }
 
+  function renderGuardedBackdrop(backdropProps) {
+    // A numeric pressBehavior snaps to that index, which keeps the sheet open.
+    return (
+      <SheetBackdrop {...backdropProps} pressBehavior={0} onPress={() => setIsConfirming(true)} />
+    );
+  }
+
   const content = (
-    <InsideSheetContext value={true}>
+    <SheetContext value={setHasChanges}>
       <Column
         role="dialog"
         aria-label={title}
         gap="md"
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         flex={!scroll}
         style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
@@ -75,34 +106,44 @@ function PresentedSheet({ onClose, title, subtitle, fullHeight, scroll = true, c
         ) : null}
         {children}
       </Column>
-    </InsideSheetContext>
+    </SheetContext>
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The default merges all content into one accessibility element on iOS.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      enableDynamicSizing={!fullHeight}
-      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      topInset={insets.top + spacing.xxxl}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      containerComponent={SheetContainer}
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onDismiss={handleDismiss}
-    >
-      {scroll ? (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      ) : (
-        content
-      )}
-    </BottomSheetModal>
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        // The default merges all content into one accessibility element on iOS.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        stackBehavior="push"
+        enableDynamicSizing={!fullHeight}
+        snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xxxl}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        containerComponent={SheetContainer}
+        enablePanDownToClose={!hasChanges}
+        backdropComponent={hasChanges ? renderGuardedBackdrop : SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onDismiss={handleDismiss}
+      >
+        {scroll ? (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        ) : (
+          content
+        )}
+      </BottomSheetModal>
+      <DiscardSheet
+        visible={isConfirming}
+        onKeep={() => setIsConfirming(false)}
+        onDiscard={onClose}
+      />
+    </>
   );
 }
 

@@ -30,7 +30,7 @@ export function ToastHost() {
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOut}
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      style={[styles.host, { top: insets.top + CONTROL_HEIGHT + spacing.sm }]}
     >
       <Banner tone={toast.tone} title={toast.message} style={styles.toast} />
     </Animated.View>

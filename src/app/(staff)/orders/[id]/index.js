@@ -21,7 +21,7 @@ export default function OrderScreen() {
 
 function OrderLoader({ orderId }) {
   const query = useOrder(orderId);
-  // A cached card must not stay usable after the order was reassigned or moved out of reach.
+  // A cached card must not stay usable after the order left the user's scope.
   const isUnavailable = query.error?.status === 404;
   if (query.data && !isUnavailable)
     return <OrderCard order={query.data} onRefresh={query.refetch} />;
