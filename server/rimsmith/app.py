@@ -19,6 +19,7 @@ from rimsmith.core.runtime import Runtime
 from rimsmith.health.router import router as health_router
 from rimsmith.home.router import router as home_router
 from rimsmith.invites.router import router as invites_router
+from rimsmith.loyalty.router import router as loyalty_router
 from rimsmith.orders.router import router as orders_router
 from rimsmith.payments.router import router as payments_router
 from rimsmith.price_list.router import router as price_list_router
@@ -34,6 +35,7 @@ AUTHENTICATED_ROUTERS = (
     companies_router,
     home_router,
     invites_router,
+    loyalty_router,
     orders_router,
     payments_router,
     price_list_router,

@@ -66,6 +66,8 @@ ClientReader = Annotated[
 ClientCreator = Annotated[
     Context, require_grant(Grant(MANAGER_ROLES, *FORM_SECTIONS, Section.CLIENTS))
 ]
+ClientEditor = Annotated[Context, require_grant(Grant(MANAGER_ROLES, Section.CLIENTS))]
+LoyaltyReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.LOYALTY))]
 
 OrderReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.ORDERS))]
 OrderWorker = Annotated[Context, require_grant(Grant(STAFF_ROLES, Section.ORDERS))]

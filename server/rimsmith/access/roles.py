@@ -25,10 +25,11 @@ class Section(StrEnum):
 MANAGER_ROLES = (Role.OWNER, Role.MANAGER)
 STAFF_ROLES = (*MANAGER_ROLES, Role.TECHNICIAN)
 ALL_ROLES = tuple(Role)
+GRANTABLE_SECTIONS = tuple(section for section in Section if section != Section.SETTINGS)
 
 DEFAULT_SECTION_ACCESS = {
     Role.OWNER: list(Section),
-    Role.MANAGER: [section for section in Section if section != Section.SETTINGS],
+    Role.MANAGER: list(GRANTABLE_SECTIONS),
     Role.TECHNICIAN: [Section.ORDERS, Section.CHATS, Section.SALARIES],
     Role.CLIENT: [
         Section.ORDERS,

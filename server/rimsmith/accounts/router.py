@@ -1,8 +1,19 @@
 from fastapi import APIRouter
 
 from rimsmith.access.dependencies import AnyAccount
-from rimsmith.accounts import profiles
-from rimsmith.accounts.schemas import Profile
+from rimsmith.access.permissions import AnyMember
+from rimsmith.accounts import deletion, profiles, service
+from rimsmith.accounts.schemas import (
+    CompanySwitch,
+    Membership,
+    Profile,
+    ProfileUpdate,
+    SessionResponse,
+)
+from rimsmith.auth.schemas import CodeVerification
+from rimsmith.core.pagination import Page
+from rimsmith.core.runtime import RuntimeDependency
+from rimsmith.core.schemas import Acknowledgement
 
 router = APIRouter(tags=["accounts"])
 
@@ -10,3 +21,36 @@ router = APIRouter(tags=["accounts"])
 @router.get("/me")
 async def get_profile(context: AnyAccount) -> Profile:
     return await profiles.build_profile(context)
+
+
+@router.patch("/me")
+async def update_profile(
+    context: AnyMember, account_context: AnyAccount, request: ProfileUpdate
+) -> Profile:
+    context.caller.user.apply_changes(request.get_changes())
+    return await profiles.build_profile(account_context)
+
+
+@router.delete("/me")
+async def delete_account(context: AnyAccount) -> Acknowledgement:
+    await deletion.delete_account(context)
+    return Acknowledgement()
+
+
+@router.post("/me/contacts")
+async def add_contact(context: AnyAccount, request: CodeVerification) -> Profile:
+    await service.add_contact(context, request)
+    return await profiles.build_profile(context)
+
+
+@router.get("/me/memberships")
+async def list_memberships(context: AnyAccount) -> Page[Membership]:
+    return await service.list_active_memberships(context)
+
+
+@router.post("/companies/switch")
+async def switch_company(
+    context: AnyAccount, request: CompanySwitch, runtime: RuntimeDependency
+) -> SessionResponse:
+    user = await service.get_active_membership(context, request.company_id)
+    return await profiles.enter_company(runtime, context, user)

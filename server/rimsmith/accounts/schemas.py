@@ -1,7 +1,7 @@
 from rimsmith.access.roles import Role, Section
 from rimsmith.branches.schemas import BranchResponse
 from rimsmith.companies.schemas import CompanyResponse
-from rimsmith.core.schemas import ApiModel
+from rimsmith.core.schemas import ApiModel, Id, Name, PatchModel
 
 
 class AccountResponse(ApiModel):
@@ -33,3 +33,18 @@ class Profile(ApiModel):
 
 class SessionResponse(Profile):
     token: str
+
+
+class ProfileUpdate(PatchModel):
+    name: Name | None = None
+
+
+class Membership(ApiModel):
+    company_id: str
+    company_name: str
+    role: Role
+    is_last_owner: bool
+
+
+class CompanySwitch(ApiModel):
+    company_id: Id

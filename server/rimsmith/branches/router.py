@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from rimsmith.access.permissions import AnyMember, SettingsEditor
 from rimsmith.branches import service
-from rimsmith.branches.schemas import BranchCreate, BranchResponse
+from rimsmith.branches.schemas import BranchCreate, BranchResponse, BranchUpdate
 from rimsmith.core.pagination import Page, PageQuery
 from rimsmith.core.schemas import Id
 
@@ -27,4 +27,12 @@ async def create_branch(context: SettingsEditor, request: BranchCreate) -> Branc
 @router.get("/branches/{branch_id}")
 async def get_branch(context: AnyMember, branch_id: Id) -> BranchResponse:
     branch = await service.get_branch(context, branch_id)
+    return service.build_branch_response(branch, context.now)
+
+
+@router.patch("/branches/{branch_id}")
+async def update_branch(
+    context: SettingsEditor, branch_id: Id, request: BranchUpdate
+) -> BranchResponse:
+    branch = await service.update_branch(context, branch_id, request)
     return service.build_branch_response(branch, context.now)

@@ -4,7 +4,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from rimsmith.core.schemas import ApiModel, CreateModel, Name, Phone, ShortText
+from rimsmith.core.schemas import ApiModel, CreateModel, Name, PatchModel, Phone, ShortText
 
 TIME_ZONES = available_timezones()
 
@@ -38,6 +38,17 @@ class BranchCreate(CreateModel):
     time_zone: TimeZone
     workstations: WorkstationCount
     open_hours: OpenHours
+
+
+class BranchUpdate(PatchModel):
+    nullable_fields = ("address", "phone")
+
+    name: Name | None = None
+    address: ShortText | None = None
+    phone: Phone | None = None
+    time_zone: TimeZone | None = None
+    workstations: WorkstationCount | None = None
+    open_hours: OpenHours | None = None
 
 
 class BranchResponse(ApiModel):

@@ -4,8 +4,9 @@ from sqlalchemy import Select, select
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.branches.models import Branch
-from rimsmith.branches.schemas import BranchCreate, BranchResponse
+from rimsmith.branches.schemas import BranchCreate, BranchResponse, BranchUpdate
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
+from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.locks import acquire_lock
 from rimsmith.core.pagination import Page, PageQuery, fetch_page
 from rimsmith.core.time_zones import convert_to_local
@@ -30,6 +31,14 @@ async def get_branch(context: Context, branch_id: str) -> Branch:
     return await get_by_id(context.session, select_branches(context.caller), branch_id)
 
 
+async def check_branches(context: Context, branch_ids: list[str]) -> None:
+    """Raise unless branch_ids names at least one branch, and only the caller's."""
+    if not branch_ids:
+        raise InvalidInputError("branchIds must not be empty", fields={"branchIds": "too_short"})
+    for branch_id in set(branch_ids):
+        await get_branch(context, branch_id)
+
+
 async def list_all_branches(context: Context) -> list[BranchResponse]:
     statement = select_branches(context.caller).order_by(*SORT_COLUMNS)
     branches = await context.session.scalars(statement)
@@ -50,3 +59,9 @@ async def create_branch(context: Context, request: BranchCreate) -> Branch:
         return stored_branch
     branch = Branch(**request.model_dump(), company_id=company_id, created_at=context.now)
     return await insert_entity(context.session, branch)
+
+
+async def update_branch(context: Context, branch_id: str, request: BranchUpdate) -> Branch:
+    branch = await get_branch(context, branch_id)
+    branch.apply_changes(request.get_changes())
+    return branch

@@ -2,9 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from rimsmith.access.permissions import ClientCreator, ClientReader
+from rimsmith.access.permissions import ClientCreator, ClientEditor, ClientReader
 from rimsmith.clients import service
-from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse
+from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse, ClientUpdate
 from rimsmith.core.pagination import Page
 from rimsmith.core.schemas import Id
 
@@ -26,3 +26,11 @@ async def create_client(context: ClientCreator, request: ClientCreate) -> Client
 @router.get("/clients/{client_id}")
 async def get_client(context: ClientReader, client_id: Id) -> ClientResponse:
     return service.build_client_response(context, await service.get_client(context, client_id))
+
+
+@router.patch("/clients/{client_id}")
+async def update_client(
+    context: ClientEditor, client_id: Id, request: ClientUpdate
+) -> ClientResponse:
+    client = await service.update_client(context, client_id, request)
+    return service.build_client_response(context, client)

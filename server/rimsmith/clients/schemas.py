@@ -3,7 +3,7 @@ from typing import Self
 from rimsmith.access.context import Caller
 from rimsmith.access.roles import Role, Section
 from rimsmith.core.pagination import PageQuery
-from rimsmith.core.schemas import ApiModel, CreateModel, Email, Name, Phone, ShortText
+from rimsmith.core.schemas import ApiModel, CreateModel, Email, Name, PatchModel, Phone, ShortText
 from rimsmith.vehicles.schemas import VehicleResponse
 
 
@@ -13,6 +13,14 @@ class ClientQuery(PageQuery):
 
 class ClientCreate(CreateModel):
     name: Name
+    phone: Phone | None = None
+    email: Email | None = None
+
+
+class ClientUpdate(PatchModel):
+    nullable_fields = ("phone", "email")
+
+    name: Name | None = None
     phone: Phone | None = None
     email: Email | None = None
 

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,12 +8,14 @@ from sqlalchemy.orm import selectinload
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
 from rimsmith.clients.models import Client
-from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse
+from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse, ClientUpdate
 from rimsmith.clients.search import build_client_condition
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import InvalidInputError, RuleViolationError
 from rimsmith.core.locks import acquire_lock, lock_rows
 from rimsmith.core.pagination import Page, fetch_page
+
+CONTACT_FIELDS = ("phone", "email")
 
 
 class ClientExistsError(RuleViolationError):
@@ -60,7 +63,7 @@ async def create_client(context: Context, request: ClientCreate) -> Client:
     if stored_client:
         return stored_client
 
-    await check_contacts(context, request.id, request.phone, request.email)
+    await check_contacts(context, request.id, request.model_dump())
     return await insert_client(context.session, company_id, request, context.now)
 
 
@@ -78,21 +81,37 @@ async def insert_client(
     return await insert_entity(session, client)
 
 
-async def check_contacts(
-    context: Context, client_id: str, phone: str | None, email: str | None
-) -> None:
-    """Raise unless there is a contact and no other client has it. Needs the company lock."""
-    if not phone and not email:
+async def update_client(context: Context, client_id: str, request: ClientUpdate) -> Client:
+    await acquire_lock(context.session, context.caller.company.id)
+    client = await get_client(context, client_id)
+    changes = request.get_changes()
+    await check_contacts(
+        context, client.id, {"phone": client.phone, "email": client.email} | changes
+    )
+    client.apply_changes(changes)
+    client.update_search_key()
+    return client
+
+
+async def find_client_by_contact(
+    session: AsyncSession, company_id: str, field_name: str, value: str
+) -> Client | None:
+    statement = select(Client).filter_by(company_id=company_id, **{field_name: value})
+    return (await session.scalars(statement)).one_or_none()
+
+
+async def check_contacts(context: Context, client_id: str, values: dict[str, Any]) -> None:
+    """Raise unless values has a contact and no other client has it. Needs the company lock."""
+    contacts = {name: values[name] for name in CONTACT_FIELDS if values[name]}
+    if not contacts:
         raise InvalidInputError("phone or email is required", fields={"phone": "contact_required"})
 
-    for column, value in ((Client.phone, phone), (Client.email, email)):
-        if value is None:
-            continue
-        statement = select_clients(context.caller).where(column == value, Client.id != client_id)
-        other_client = await context.session.scalar(statement)
-        if other_client:
+    company_id = context.caller.company.id
+    for field_name, value in contacts.items():
+        holder = await find_client_by_contact(context.session, company_id, field_name, value)
+        if holder and holder.id != client_id:
             raise ClientExistsError(
-                f"client_id={other_client.id} already has this {column.key}",
-                fields={column.key: ClientExistsError.code},
-                details={"clientId": other_client.id, "clientName": other_client.name},
+                f"client_id={holder.id} already has this {field_name}",
+                fields={field_name: ClientExistsError.code},
+                details={"clientId": holder.id, "clientName": holder.name},
             )

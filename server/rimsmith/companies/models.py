@@ -23,6 +23,8 @@ class Company(Entity):
         JSON, default=DEFAULT_SECTION_ACCESS
     )
     created_at: Mapped[datetime]
+    # Set when the last owner deletes their account.
+    closed_at: Mapped[datetime | None]
 
     @property
     def currency_digits(self) -> int:

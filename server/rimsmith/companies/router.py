@@ -5,7 +5,8 @@ from rimsmith.access.permissions import AnyMember, SettingsEditor
 from rimsmith.accounts.profiles import enter_company
 from rimsmith.accounts.schemas import SessionResponse
 from rimsmith.companies import service
-from rimsmith.companies.schemas import CompanyCreate, CompanyResponse, CompanyUpdate
+from rimsmith.companies.currency import is_currency_locked
+from rimsmith.companies.schemas import CompanyCreate, CompanyResponse, CompanyUpdate, CurrencyLock
 from rimsmith.core.runtime import RuntimeDependency
 
 router = APIRouter(tags=["companies"])
@@ -27,3 +28,13 @@ async def get_company(context: AnyMember) -> CompanyResponse:
 @router.patch("/company")
 async def update_company(context: SettingsEditor, request: CompanyUpdate) -> CompanyResponse:
     return CompanyResponse.model_validate(await service.update_company(context, request))
+
+
+@router.post("/company/code")
+async def replace_company_code(context: SettingsEditor) -> CompanyResponse:
+    return CompanyResponse.model_validate(service.replace_company_code(context))
+
+
+@router.get("/company/currency-lock")
+async def get_currency_lock(context: SettingsEditor) -> CurrencyLock:
+    return CurrencyLock(is_locked=await is_currency_locked(context))

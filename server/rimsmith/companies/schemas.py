@@ -1,12 +1,12 @@
 from typing import Annotated
 
 from babel.numbers import is_currency
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from rimsmith.access.roles import Role, Section
 from rimsmith.branches.schemas import BranchCreate
-from rimsmith.core.schemas import ApiModel, CreateModel, Name, PatchModel, Percent
+from rimsmith.core.schemas import Amount, ApiModel, CreateModel, Name, PatchModel, Percent
 
 
 def validate_currency(currency: str) -> str:
@@ -30,6 +30,13 @@ class CompanyCreate(CreateModel):
 
 
 class CompanyUpdate(PatchModel):
+    name: Name | None = None
+    currency: Currency | None = None
+    storage_fee_per_month: Amount | None = None
+    section_access: dict[Role, list[Section]] | None = Field(
+        default=None,
+        description="Replaces the listed roles' sections. Owners keep all; only they get settings.",
+    )
     loyalty_earn_pct: Percent | None = None
     loyalty_max_redeem_pct: Percent | None = None
 
@@ -44,3 +51,7 @@ class CompanyResponse(ApiModel):
     loyalty_max_redeem_pct: Percent
     storage_fee_per_month: int
     section_access: dict[Role, list[Section]]
+
+
+class CurrencyLock(ApiModel):
+    is_locked: bool

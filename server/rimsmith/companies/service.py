@@ -1,6 +1,7 @@
 from rimsmith.access.context import AccountContext, Context
-from rimsmith.access.roles import Role
+from rimsmith.access.roles import GRANTABLE_SECTIONS, Role, Section
 from rimsmith.branches.models import Branch
+from rimsmith.companies.currency import change_currency
 from rimsmith.companies.models import Company
 from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
 from rimsmith.core.database import insert_entity
@@ -33,5 +34,25 @@ async def create_company(context: AccountContext, request: CompanyCreate) -> Use
 
 async def update_company(context: Context, request: CompanyUpdate) -> Company:
     company = context.caller.company
-    company.apply_changes(request.get_changes())
+    await acquire_lock(context.session, company.id)
+    await context.session.refresh(company)
+    if request.currency and request.currency != company.currency:
+        await change_currency(context, request.currency)
+    if request.section_access:
+        update_section_access(company, request.section_access)
+    company.apply_changes(request.get_changes("currency", "section_access"))
+    return company
+
+
+def update_section_access(company: Company, changes: dict[Role, list[Section]]) -> None:
+    section_access = dict(company.section_access)
+    for role, sections in changes.items():
+        if role != Role.OWNER:
+            section_access[role] = [name for name in GRANTABLE_SECTIONS if name in sections]
+    company.section_access = section_access
+
+
+def replace_company_code(context: Context) -> Company:
+    company = context.caller.company
+    company.code = generate_join_code()
     return company

@@ -14,6 +14,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.models import ID_TYPE, UtcDateTime
 from rimsmith.core.schemas import ApiModel, Id, Timestamp
+from rimsmith.core.time_zones import ModelT, build_local_response
 
 ItemT = TypeVar("ItemT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
@@ -41,6 +42,9 @@ class RowPage:
 
     def map_rows(self, build_item: Callable[[Any], ItemT]) -> Page[ItemT]:
         return Page(items=[build_item(row) for row in self.rows], next_cursor=self.next_cursor)
+
+    def map_local_rows(self, model: type[ModelT]) -> Page[ModelT]:
+        return self.map_rows(lambda row: build_local_response(model, row))
 
 
 async def fetch_page(

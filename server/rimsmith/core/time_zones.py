@@ -1,9 +1,13 @@
 """Conversions to branch-local time."""
 
 from datetime import UTC, datetime
+from typing import Any, TypeVar
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel
+from sqlalchemy import Row
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
 def convert_to_local(moment: datetime, time_zone: str) -> datetime:
@@ -24,3 +28,10 @@ def localize_datetimes(response: BaseModel, time_zone: str) -> None:
             for item in value:
                 if isinstance(item, BaseModel):
                     localize_datetimes(item, time_zone)
+
+
+def build_local_response(model: type[ModelT], row: Row[*tuple[Any, ...]]) -> ModelT:
+    """Build model from the columns of row, with datetimes in the row's time_zone."""
+    response = model(**row._asdict())
+    localize_datetimes(response, row.time_zone)
+    return response

@@ -15,5 +15,6 @@ class Invite(Entity):
     code: Mapped[str] = mapped_column(build_exact_string(16), unique=True)
     role: Mapped[Role]
     branch_ids: Mapped[list[str]] = mapped_column(JSON)
+    client_id: Mapped[str | None] = mapped_column(ForeignKey("clients.id"), index=True)
     expires_at: Mapped[datetime]
     accepted_by: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from rimsmith.access.roles import Role
 from rimsmith.core.schemas import ApiModel, CreateModel, Id, Name
 from rimsmith.invites.join_codes import normalize_join_code
+from rimsmith.users.schemas import BranchIds
 
 JoinCode = Annotated[
     str, StringConstraints(min_length=1, max_length=32), AfterValidator(normalize_join_code)
@@ -13,8 +14,9 @@ JoinCode = Annotated[
 
 
 class InviteCreate(CreateModel):
-    role: Literal[Role.MANAGER, Role.TECHNICIAN]
-    branch_ids: list[Id] = Field(min_length=1, max_length=100)
+    role: Literal[Role.MANAGER, Role.TECHNICIAN, Role.CLIENT]
+    branch_ids: BranchIds = Field(default_factory=list)
+    client_id: Id | None = None
 
 
 class InviteResponse(ApiModel):
@@ -22,6 +24,7 @@ class InviteResponse(ApiModel):
     code: str
     role: Role
     branch_ids: list[str]
+    client_id: str | None
     expires_at: datetime
 
 

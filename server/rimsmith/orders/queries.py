@@ -3,7 +3,7 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, func, or_, select, true
 
 from rimsmith.access.context import Context
 from rimsmith.access.roles import Role
@@ -13,7 +13,7 @@ from rimsmith.clients.schemas import ClientSummary
 from rimsmith.clients.search import build_contact_condition, build_plate_condition
 from rimsmith.core.errors import NotFoundError
 from rimsmith.core.pagination import Page, fetch_page
-from rimsmith.core.time_zones import localize_datetimes
+from rimsmith.core.time_zones import build_local_response, localize_datetimes
 from rimsmith.orders.history import list_events
 from rimsmith.orders.models import FINAL_STAGES, OPEN_STAGES, Order, OrderLine
 from rimsmith.orders.schemas import (
@@ -55,12 +55,6 @@ def select_summaries(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_summary(row: Row[*tuple[Any, ...]]) -> OrderSummary:
-    summary = OrderSummary(**row._asdict())
-    localize_datetimes(summary, row.time_zone)
-    return summary
-
-
 def select_filtered_orders(context: Context, query: OrderFilters) -> Select[Order]:
     filters = query.model_dump(include=set(OrderFilters.model_fields), exclude_none=True)
     return select_orders(context.caller).filter_by(**filters)
@@ -87,13 +81,13 @@ async def list_orders(context: Context, query: OrderQuery) -> Page[OrderSummary]
     if query.search:
         orders = orders.where(await build_search_condition(context, query.search))
     page = await fetch_page(context.session, select_summaries(orders), query, [Order.number])
-    return page.map_rows(build_summary)
+    return page.map_local_rows(OrderSummary)
 
 
 async def list_open_orders(context: Context, query: OrderFilters) -> list[OrderSummary]:
     orders = select_filtered_orders(context, query).where(Order.stage.in_(OPEN_STAGES))
     rows = await context.session.execute(select_summaries(orders).order_by(Order.number.desc()))
-    return [build_summary(row) for row in rows]
+    return [build_local_response(OrderSummary, row) for row in rows]
 
 
 async def count_orders(context: Context, query: OrderFilters) -> OrderCounts:

@@ -1,5 +1,7 @@
 """An account's own memberships."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import select
 
 from rimsmith.access.context import AccountContext
@@ -13,6 +15,12 @@ async def find_membership(context: AccountContext, company_id: str) -> User | No
         User.account_id == context.identity.account.id, User.company_id == company_id
     )
     return (await context.session.scalars(statement)).one_or_none()
+
+
+async def list_memberships(context: AccountContext) -> Sequence[User]:
+    """List memberships by company id, which is the order for locking several companies."""
+    statement = select(User).where(User.account_id == context.identity.account.id)
+    return (await context.session.scalars(statement.order_by(User.company_id))).all()
 
 
 async def create_membership(

@@ -1,11 +1,13 @@
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import date, datetime
+from decimal import Decimal
 
 from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rimsmith.access.roles import Role
-from rimsmith.core.models import TABLE_OPTIONS, Base, Entity
+from rimsmith.accounts.models import Account
+from rimsmith.core.models import TABLE_OPTIONS, Base, Entity, MinorUnits
 from rimsmith.core.schemas import MAX_NAME_LENGTH
 
 
@@ -32,9 +34,12 @@ class User(Entity):
     name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
+    base_salary: Mapped[MinorUnits] = mapped_column(default=0)
+    piece_rate_pct: Mapped[Decimal] = mapped_column(default=Decimal(0))
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
 
+    account: Mapped[Account | None] = relationship(lazy="raise")
     branch_links: Mapped[list[UserBranch]] = relationship(
         cascade="all, delete-orphan", lazy="selectin"
     )
@@ -49,3 +54,17 @@ class User(Entity):
 
     def works_at_branch(self, branch_id: str) -> bool:
         return self.role == Role.OWNER or branch_id in self.branch_ids
+
+
+class PayTerms(Base):
+    """An employee's pay and status, in effect from month until their next row."""
+
+    __tablename__ = "pay_terms"
+
+    user_id: Mapped[str] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    month: Mapped[date] = mapped_column(primary_key=True)
+    base_salary: Mapped[MinorUnits]
+    piece_rate_pct: Mapped[Decimal]
+    active: Mapped[bool]
+    # Differs from active in the month of a deactivation, which still earns base pay.
+    has_active_day: Mapped[bool]

@@ -1,0 +1,42 @@
+"""Deletes an account. The workshop's orders, payments and client records stay."""
+
+from sqlalchemy import delete, update
+
+from rimsmith.access.context import AccountContext
+from rimsmith.auth.models import AuthSession, SignInCode
+from rimsmith.clients.linking import unlink_client
+from rimsmith.companies.models import Company
+from rimsmith.core.locks import acquire_lock
+from rimsmith.users.employment import is_last_owner, set_active
+from rimsmith.users.memberships import list_memberships
+from rimsmith.users.models import User
+
+
+async def delete_account(context: AccountContext) -> None:
+    session, account = context.session, context.identity.account
+    for user in await list_memberships(context):
+        await end_membership(context, user)
+
+    contacts = [contact for contact in (account.phone, account.email) if contact]
+    await session.execute(delete(SignInCode).where(SignInCode.identifier.in_(contacts)))
+    await session.execute(delete(AuthSession).where(AuthSession.account_id == account.id))
+    await session.delete(account)
+
+
+async def end_membership(context: AccountContext, user: User) -> None:
+    await acquire_lock(context.session, user.company_id)
+    await context.session.refresh(user)
+    if await is_last_owner(context.session, user):
+        await close_company(context, user.company_id)
+    await unlink_client(context.session, user.id)
+    await set_active(context.session, user, context.now, active=False)
+    user.account_id = None
+
+
+async def close_company(context: AccountContext, company_id: str) -> None:
+    await context.session.execute(
+        update(Company).where(Company.id == company_id).values(closed_at=context.now)
+    )
+    await context.session.execute(
+        update(User).where(User.company_id == company_id).values(active=False)
+    )

@@ -1,0 +1,64 @@
+"""An account's contacts and memberships."""
+
+from rimsmith.access.context import AccountContext
+from rimsmith.accounts.schemas import Membership
+from rimsmith.auth.codes import consume_code
+from rimsmith.auth.schemas import CodeVerification, get_sign_in_method
+from rimsmith.auth.service import find_account
+from rimsmith.clients.linking import add_client_contact
+from rimsmith.companies.models import Company
+from rimsmith.core.errors import NotFoundError, RuleViolationError
+from rimsmith.core.locks import acquire_lock
+from rimsmith.core.pagination import Page
+from rimsmith.users.employment import is_last_owner
+from rimsmith.users.memberships import find_membership, list_memberships
+from rimsmith.users.models import User
+
+
+class ContactInUseError(RuleViolationError):
+    code = "contact_in_use"
+
+
+class ContactAlreadySetError(RuleViolationError):
+    code = "contact_already_set"
+
+
+async def add_contact(context: AccountContext, request: CodeVerification) -> None:
+    account = context.identity.account
+    field_name = get_sign_in_method(request.identifier).value
+    if getattr(account, field_name) == request.identifier:
+        return
+    if getattr(account, field_name):
+        raise ContactAlreadySetError(f"account_id={account.id} already has a {field_name}")
+
+    # The code is checked first, so that only the contact's holder learns that it has an account.
+    await consume_code(context.session, request, context.now)
+    if await find_account(context.session, request.identifier):
+        raise ContactInUseError(f"this {field_name} belongs to another account")
+
+    for user in await list_memberships(context):
+        await acquire_lock(context.session, user.company_id)
+        await add_client_contact(context.session, user.id, field_name, request.identifier)
+    setattr(account, field_name, request.identifier)
+
+
+async def list_active_memberships(context: AccountContext) -> Page[Membership]:
+    users = [user for user in await list_memberships(context) if user.active]
+    return Page(items=[await build_membership(context, user) for user in users], next_cursor=None)
+
+
+async def build_membership(context: AccountContext, user: User) -> Membership:
+    company = await context.session.get_one(Company, user.company_id)
+    return Membership(
+        company_id=company.id,
+        company_name=company.name,
+        role=user.role,
+        is_last_owner=await is_last_owner(context.session, user),
+    )
+
+
+async def get_active_membership(context: AccountContext, company_id: str) -> User:
+    user = await find_membership(context, company_id)
+    if user is None or not user.active:
+        raise NotFoundError(f"the account has no active membership in company_id={company_id}")
+    return user

@@ -1,0 +1,61 @@
+"""Changes to an employee's role, branches, pay and status."""
+
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rimsmith.access.context import Context
+from rimsmith.access.roles import Role
+from rimsmith.branches.service import check_branches
+from rimsmith.core.database import has_rows
+from rimsmith.core.errors import RuleViolationError
+from rimsmith.core.locks import acquire_lock
+from rimsmith.users.models import User
+from rimsmith.users.pay_terms import record_pay_terms
+from rimsmith.users.schemas import UserUpdate
+from rimsmith.users.service import get_employee
+
+
+class LastOwnerError(RuleViolationError):
+    code = "last_owner"
+
+
+async def is_last_owner(session: AsyncSession, user: User) -> bool:
+    if user.role != Role.OWNER or not user.active:
+        return False
+    other_owners = select(User).where(
+        User.company_id == user.company_id, User.role == Role.OWNER, User.active, User.id != user.id
+    )
+    return not await has_rows(session, other_owners)
+
+
+async def update_employee(context: Context, user_id: str, request: UserUpdate) -> User:
+    await acquire_lock(context.session, context.caller.company.id)
+    user = await get_employee(context, user_id)
+    # The caller's own row was read before the lock.
+    await context.session.refresh(user)
+
+    role = request.role or user.role
+    loses_ownership = role != Role.OWNER or request.active is False
+    if loses_ownership and await is_last_owner(context.session, user):
+        raise LastOwnerError(f"user_id={user.id} is the company's last active owner")
+
+    if role == Role.OWNER:
+        user.assign_branches([])
+    else:
+        branch_ids = user.branch_ids if request.branch_ids is None else request.branch_ids
+        await check_branches(context, branch_ids)
+        user.assign_branches(branch_ids)
+
+    was_active = user.active
+    user.apply_changes(request.get_changes("branch_ids"))
+    await record_pay_terms(context.session, user, context.now, was_active=was_active)
+    return user
+
+
+async def set_active(session: AsyncSession, user: User, now: datetime, *, active: bool) -> None:
+    was_active = user.active
+    user.active = active
+    if user.role != Role.CLIENT:
+        await record_pay_terms(session, user, now, was_active=was_active)
