@@ -4,11 +4,13 @@ import { Stack } from 'expo-router';
 import { NavigationTheme } from '../components/shell/NavigationTheme';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useAccess } from '../hooks/useAccess';
+import { useSession } from '../hooks/useSession';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
 export default function RootLayout() {
   const { isStaff } = useAccess();
+  const { isSignedIn } = useSession();
 
   return (
     <NavigationTheme>
@@ -19,6 +21,9 @@ export default function RootLayout() {
           </Stack.Protected>
           <Stack.Protected guard={!isStaff}>
             <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="account" />
           </Stack.Protected>
         </Stack>
       </BottomSheetModalProvider>

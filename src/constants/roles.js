@@ -1,1 +1,6 @@
-export const ROLE_LABELS = { owner: 'Owner', manager: 'Manager', technician: 'Technician' };
+export const ROLE_LABELS = {
+  owner: 'Owner',
+  manager: 'Manager',
+  technician: 'Technician',
+  client: 'Client',
+};

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { configureHttpClient } from '../services/api/httpClient';
 import { subscribeToResume, trackConnectivity } from '../services/connectivity';
-import { endSession, restoreSession, synchronizeSession } from '../services/session';
+import { endSession, recheckAccess, restoreSession, synchronizeSession } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../theme/fonts';
 
@@ -13,7 +13,7 @@ export function useAppStartup({ network, secureStore }, { apiUrl }) {
   const isRestored = useSessionStore((state) => state.isRestored);
 
   useEffect(() => {
-    configureHttpClient({ apiUrl, onUnauthorized: endSession });
+    configureHttpClient({ apiUrl, onUnauthorized: endSession, onForbidden: recheckAccess });
     trackConnectivity(network, apiUrl);
     restoreSession(secureStore);
   }, [apiUrl, network, secureStore]);

@@ -76,3 +76,12 @@ export function closeQueryCache() {
 export function deleteStoredQueryCache() {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
+
+/** Discards the data of every query, in memory and in storage. Mounted queries load again. */
+export async function resetQueryCache(userId) {
+  // A throttled write of the current persister would store the discarded data again.
+  stopPersisting?.();
+  queryClient.resetQueries();
+  await deleteStoredQueryCache();
+  await openQueryCache(userId);
+}

@@ -3,13 +3,20 @@ import { useSessionStore } from '../stores/sessionStore';
 import { ApiError } from '../utils/errors';
 import { fetchProfile, revokeToken } from './api/auth';
 import { setBearerToken } from './api/httpClient';
+import { hasLostAccess } from './cacheAccess';
 import { reportError, setCrashReportUser } from './crashReports';
 import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
-import { closeQueryCache, deleteStoredQueryCache, openQueryCache } from './queryPersistence';
+import {
+  closeQueryCache,
+  deleteStoredQueryCache,
+  openQueryCache,
+  resetQueryCache,
+} from './queryPersistence';
 import { createSessionStorage } from './sessionStorage';
 
 let storage = null;
 let lastTransition = Promise.resolve();
+let isCheckingAccess = false;
 
 /** Runs session changes one at a time, so that their storage writes never interleave. */
 function runTransition(transition) {
@@ -61,6 +68,8 @@ async function applyProfile(token, profile) {
 
   setCrashReportUser(profile.user);
   useSessionStore.setState({ profile });
+  // The cache is reset first: after an interruption, the stored profile triggers the reset again.
+  if (hasLostAccess(session.profile, profile)) await resetQueryCache(profile.user.id);
   await storage.saveProfile(profile);
 }
 
@@ -81,22 +90,32 @@ export function restoreSession(secureStore) {
   });
 }
 
-/** Takes the response of POST /auth/verify, /companies or /companies/join. */
+/** Takes the response of POST /auth/verify, /companies, /companies/join or /companies/switch. */
 export function startSession({ token, ...profile }) {
   return runTransition(() => replaceSession(token, profile));
 }
 
-/** Reloads the role, sections, company and branches. On failure the stored profile stays. */
-export async function refreshProfile() {
+/** Applies the profile that `requestProfile` resolves to, unless the session changed meanwhile. */
+export async function updateProfile(requestProfile) {
   const { token } = useSessionStore.getState();
   if (!token) return;
 
-  try {
-    const profile = await fetchProfile();
-    await runTransition(() => applyProfile(token, profile));
-  } catch (error) {
-    reportUnlessApiError(error);
-  }
+  const profile = await requestProfile();
+  await runTransition(() => applyProfile(token, profile));
+}
+
+/** Reloads the role, sections, company and branches. On failure the stored profile stays. */
+export function refreshProfile() {
+  return updateProfile(fetchProfile).catch(reportUnlessApiError);
+}
+
+/** Handles a 403. Those that arrive during the refresh, including its own, start no other. */
+export async function recheckAccess() {
+  if (isCheckingAccess) return;
+
+  isCheckingAccess = true;
+  await refreshProfile();
+  isCheckingAccess = false;
 }
 
 export async function synchronizeSession() {

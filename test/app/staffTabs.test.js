@@ -95,11 +95,11 @@ describe('More and settings', () => {
     await renderApp({ url: '/more', role: 'manager' });
 
     expect(await screen.findByText('Anna Novak')).toBeOnTheScreen();
-    expect(screen.queryByText('Price list')).toBeNull();
+    expect(screen.queryByText('Settings')).toBeNull();
   });
 
   test('a confirmed sign-out opens sign-in', async () => {
-    const app = await renderApp({ url: '/more' });
+    const app = await renderApp({ url: '/account' });
     await pressButton(/Sign out/);
     await pressButton('Yes, sign out');
 

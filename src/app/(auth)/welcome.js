@@ -37,6 +37,7 @@ export default function WelcomeScreen() {
         <Typography variant="caption" color="mutedText" align="center">
           Signed in as {account?.email ?? formatPhone(account?.phone)}
         </Typography>
+        <TextButton label="Manage account" onPress={() => router.navigate('/account')} />
         <TextButton label="Sign out" onPress={signOut} />
       </Column>
     </Screen>

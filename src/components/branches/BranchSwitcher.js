@@ -20,8 +20,8 @@ export function listBranchOptions(branches) {
   return [...options, ALL_BRANCHES_OPTION];
 }
 
-/** The `eyebrow` of a `TabHeader`. With a single branch it is a plain label. */
-export function BranchSwitcher() {
+/** A header control; with one branch, a plain label. `onChange` receives null for all branches. */
+export function BranchSwitcher({ onChange }) {
   const { branch, branchId, branches, isAllBranches, selectBranch } = useCurrentBranch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!branch) return null;
@@ -35,6 +35,11 @@ export function BranchSwitcher() {
         </Typography>
       </Row>
     );
+  }
+
+  function changeBranch(nextBranchId) {
+    selectBranch(nextBranchId);
+    onChange?.(nextBranchId);
   }
 
   const label = isAllBranches ? ALL_BRANCHES_OPTION.label : branch.name;
@@ -55,7 +60,7 @@ export function BranchSwitcher() {
         title="Branch"
         options={listBranchOptions(branches)}
         value={branchId}
-        onChange={selectBranch}
+        onChange={changeBranch}
       />
     </>
   );

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { ROLE_LABELS } from '../../constants/roles';
 import { useSession } from '../../hooks/useSession';
 import { formatPhone } from '../../utils/phone';
@@ -14,7 +16,11 @@ export function ProfileCard() {
   const { account, user, company, role } = useSession();
   if (!user) return null;
   return (
-    <Card gap="md">
+    <Card
+      gap="md"
+      accessibilityLabel={`Account: ${user.name}, ${company.name}`}
+      onPress={() => router.navigate('/account')}
+    >
       <Row gap="lg">
         <InitialsAvatar name={user.name} size={64} />
         <Column flex gap="xxs">
@@ -23,6 +29,7 @@ export function ProfileCard() {
             {account.email ?? formatPhone(account.phone)}
           </Typography>
         </Column>
+        <Icon name="chevron-forward" size={18} color="mutedText" />
       </Row>
       <Divider />
       <Row>

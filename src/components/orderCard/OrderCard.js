@@ -10,6 +10,7 @@ import { ClientSection } from './ClientSection';
 import { HistorySection } from './HistorySection';
 import { NoteSection } from './NoteSection';
 import { OrderActionTiles } from './OrderActionTiles';
+import { OrderBranchSwitcher } from './OrderBranchSwitcher';
 import { OrderFooter } from './OrderFooter';
 import { OrderNotices } from './OrderNotices';
 import { ServicesSection } from './ServicesSection';
@@ -48,7 +49,12 @@ function OrderHeader({ order, onOpenSheet }) {
   return (
     <ScreenHeader
       title={order.number === null ? 'Order · New' : `Order ${formatOrderNumber(order)}`}
-      subtitle={order.isPending ? <PendingPill /> : null}
+      subtitle={
+        <>
+          <OrderBranchSwitcher order={order} />
+          {order.isPending ? <PendingPill /> : null}
+        </>
+      }
       right={
         canEdit ? (
           <IconButton

@@ -6,6 +6,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const TIMEOUT_ERROR_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 let handleUnauthorized = null;
+let handleForbidden = null;
 
 export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -13,9 +14,10 @@ export const httpClient = create({
   paramsSerializer: { indexes: null },
 });
 
-export function configureHttpClient({ apiUrl, onUnauthorized }) {
+export function configureHttpClient({ apiUrl, onUnauthorized, onForbidden }) {
   httpClient.defaults.baseURL = apiUrl;
   handleUnauthorized = onUnauthorized;
+  handleForbidden = onForbidden;
 }
 
 export function setBearerToken(token) {
@@ -46,5 +48,6 @@ httpClient.interceptors.response.use(undefined, (error) => {
 
   // A late 401 for an earlier token must not end the session that replaced it.
   if (error.response?.status === 401 && hasCurrentToken(error.config)) handleUnauthorized?.();
+  if (error.response?.status === 403 && hasCurrentToken(error.config)) handleForbidden?.();
   throw toApiError(error);
 });

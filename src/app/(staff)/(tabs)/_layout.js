@@ -6,8 +6,10 @@ import { useAccess } from '../../../hooks/useAccess';
 import { useThemeColors } from '../../../hooks/useThemeColors';
 import { getTabBarOptions } from '../../../theme';
 
-function getTabOptions(title, iconName) {
+function getTabOptions(title, iconName, isVisible = true) {
   return {
+    // A hidden tab keeps its route, so that a link to it reaches the screen's AccessGuard.
+    href: isVisible ? undefined : null,
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => <TabIcon name={iconName} focused={focused} />,
@@ -22,9 +24,7 @@ export default function TabsLayout() {
   return (
     <Tabs screenOptions={getTabBarOptions(colors, insets)}>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home')} />
-      <Tabs.Protected guard={hasSection('orders')}>
-        <Tabs.Screen name="orders" options={getTabOptions('Orders', 'disc')} />
-      </Tabs.Protected>
+      <Tabs.Screen name="orders" options={getTabOptions('Orders', 'disc', hasSection('orders'))} />
       <Tabs.Screen name="more" options={getTabOptions('More', 'grid')} />
     </Tabs>
   );

@@ -1,6 +1,5 @@
-import { AccountSection } from '../../../components/more/AccountSection';
-import { MenuGroups } from '../../../components/more/MenuGroups';
 import { ProfileCard } from '../../../components/more/ProfileCard';
+import { SectionLinks } from '../../../components/more/SectionLinks';
 import { ConnectionBanner } from '../../../components/shell/ConnectionBanner';
 import { Screen } from '../../../components/ui/Screen';
 import { TabHeader } from '../../../components/ui/TabHeader';
@@ -10,8 +9,7 @@ export default function MoreScreen() {
     <Screen header={<TabHeader title="More" />}>
       <ConnectionBanner />
       <ProfileCard />
-      <MenuGroups />
-      <AccountSection />
+      <SectionLinks />
     </Screen>
   );
 }

@@ -3,7 +3,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSession } from '../../hooks/useSession';
 import { joinCompany } from '../../services/api/companies';
+import { startSession } from '../../services/session';
+import { showToast } from '../../stores/toastStore';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { IntroText } from '../auth/IntroText';
 import { FormTextField } from '../forms/FormTextField';
@@ -24,19 +27,19 @@ const joinSchema = z.object({
   name: nameSchema,
 });
 
-/**
- * A whole screen that joins a company with a code.
- * @param {object} props
- * @param {string} [props.userName] Prefills the member's name.
- * @param {(session: import('../../services/api/schema').SessionResponse) => Promise<void>} props.onJoined
- */
-export function JoinCompanyForm({ userName = '', onJoined }) {
+/** Joins a company with a code, and starts the member's session in it. */
+export function JoinCompanyScreen() {
+  const userName = useSession().user?.name ?? '';
   const form = useForm({
     resolver: zodResolver(joinSchema),
     defaultValues: { code: '', name: userName },
   });
   const { control } = form;
-  const submitForm = useFormSubmit(form, async (values) => onJoined(await joinCompany(values)));
+  const submitForm = useFormSubmit(form, async (values) => {
+    const session = await joinCompany(values);
+    await startSession(session);
+    showToast(`You joined ${session.company.name}`);
+  });
 
   return (
     <MembershipFormScreen

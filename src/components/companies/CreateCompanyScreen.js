@@ -5,7 +5,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSession } from '../../hooks/useSession';
 import { createCompany } from '../../services/api/companies';
+import { startSession } from '../../services/session';
+import { showToast } from '../../stores/toastStore';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { BranchFields } from '../branches/BranchFields';
 import { branchSchema, getDefaultBranchValues } from '../branches/branchSchema';
@@ -24,13 +27,9 @@ const companySchema = z.object({
   branch: branchSchema,
 });
 
-/**
- * A whole screen that creates a company with its first branch.
- * @param {object} props
- * @param {string} [props.userName] Prefills the owner's name.
- * @param {(session: import('../../services/api/schema').SessionResponse) => Promise<void>} props.onCreated
- */
-export function CreateCompanyForm({ userName = '', onCreated }) {
+/** Creates a company with its first branch, and starts the owner's session in it. */
+export function CreateCompanyScreen() {
+  const userName = useSession().user?.name ?? '';
   const scrollRef = useRef(null);
   // Every attempt sends the same ids, so a retry after a lost response creates nothing twice.
   const [companyId] = useState(randomUUID);
@@ -48,7 +47,8 @@ export function CreateCompanyForm({ userName = '', onCreated }) {
 
   const submitForm = useFormSubmit(form, async (values) => {
     const branch = { ...values.branch, id: branchId };
-    await onCreated(await createCompany({ ...values, id: companyId, branch }));
+    await startSession(await createCompany({ ...values, id: companyId, branch }));
+    showToast('Workshop created');
   });
 
   async function submitAndRevealError() {
