@@ -1,17 +1,23 @@
 """The company, its branches and its staff."""
 
+from decimal import Decimal
+from functools import partial
+
 from dev.demo.members import ANNA, IVAN, LENA, MAX, OWNER, TOM
 from dev.demo.state import DemoState
 from dev.demo.timeline import CLOSING_TIME, OPEN_WEEKDAYS, OPENING_TIME, TIME_ZONE
 from rimsmith.access.callers import load_caller
+from rimsmith.access.roles import Role
 from rimsmith.auth.service import start_session
 from rimsmith.branches.schemas import BranchCreate
 from rimsmith.branches.service import create_branch
-from rimsmith.companies.schemas import CompanyCreate
-from rimsmith.companies.service import create_company
+from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
+from rimsmith.companies.service import create_company, update_company
 from rimsmith.invites.joining import join_company
 from rimsmith.invites.schemas import InviteCreate, JoinRequest
 from rimsmith.invites.service import create_invite
+from rimsmith.users.employment import update_employee
+from rimsmith.users.schemas import UserUpdate
 
 RIVERSIDE = "Riverside"
 AIRPORT_ROAD = "Airport Road"
@@ -22,6 +28,14 @@ STAFF_BRANCHES = {
     LENA: (AIRPORT_ROAD,),
     TOM: (RIVERSIDE,),
     IVAN: (RIVERSIDE, AIRPORT_ROAD),
+}
+
+STAFF_PAY = {
+    ANNA: UserUpdate(base_salary=260_000),
+    MAX: UserUpdate(base_salary=240_000),
+    LENA: UserUpdate(base_salary=240_000),
+    TOM: UserUpdate(base_salary=120_000, piece_rate_pct=Decimal(15)),
+    IVAN: UserUpdate(base_salary=120_000, piece_rate_pct=Decimal(15)),
 }
 
 
@@ -46,6 +60,7 @@ async def seed_company(state: DemoState) -> None:
     owner = await create_company(context, request)
     state.callers[OWNER.name] = await load_caller(state.session, owner.id)
     await create_branch(state.build_context(OWNER.name), airport_road)
+    await update_company(state.build_context(OWNER.name), CompanyUpdate(storage_fee_per_month=1500))
     state.branch_ids = {RIVERSIDE: riverside.id, AIRPORT_ROAD: airport_road.id}
 
 
@@ -58,3 +73,10 @@ async def seed_staff(state: DemoState) -> None:
         join_request = JoinRequest(code=invite.code, name=member.name)
         user = await join_company(context, join_request, remote_address="127.0.0.1")
         state.callers[member.name] = await load_caller(state.session, user.id)
+        await update_employee(state.build_context(OWNER.name), user.id, STAFF_PAY[member])
+    state.timeline.schedule_step(5, partial(create_pending_invite, state))
+
+
+async def create_pending_invite(state: DemoState) -> None:
+    request = InviteCreate(role=Role.TECHNICIAN, branch_ids=[state.branch_ids[AIRPORT_ROAD]])
+    await create_invite(state.build_context(OWNER.name), request)

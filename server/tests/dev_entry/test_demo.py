@@ -25,6 +25,16 @@ def test_demo_manager_sees_open_orders_in_every_stage(run_async, sign_in):
     }
 
 
+def test_demo_owner_sees_configured_settings(run_async, sign_in):
+    run_async(seed_demo_company)
+
+    api = sign_in("olivia@example.com")
+
+    assert api.session["company"]["storageFeePerMonth"] == 1500
+    assert api.list_values("/users", "pieceRatePct", role="technician") == [15, 15]
+    assert api.list_values("/invites", "role") == ["technician"]
+
+
 def test_seed_skips_database_that_has_a_company(run_async, create_company, database):
     create_company()
 
