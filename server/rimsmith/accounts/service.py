@@ -1,5 +1,7 @@
 """An account's contacts and memberships."""
 
+from sqlalchemy import select
+
 from rimsmith.access.context import AccountContext
 from rimsmith.accounts.schemas import Membership
 from rimsmith.auth.codes import consume_code
@@ -10,7 +12,7 @@ from rimsmith.companies.models import Company
 from rimsmith.core.errors import NotFoundError, RuleViolationError
 from rimsmith.core.locks import acquire_lock
 from rimsmith.core.pagination import Page
-from rimsmith.users.employment import is_last_owner
+from rimsmith.users.employment import build_last_owner_condition
 from rimsmith.users.memberships import find_membership, list_memberships
 from rimsmith.users.models import User
 
@@ -25,6 +27,8 @@ class ContactAlreadySetError(RuleViolationError):
 
 async def add_contact(context: AccountContext, request: CodeVerification) -> None:
     account = context.identity.account
+    await acquire_lock(context.session, account.id)
+    await context.session.refresh(account)
     field_name = get_sign_in_method(request.identifier).value
     if getattr(account, field_name) == request.identifier:
         return
@@ -43,18 +47,18 @@ async def add_contact(context: AccountContext, request: CodeVerification) -> Non
 
 
 async def list_active_memberships(context: AccountContext) -> Page[Membership]:
-    users = [user for user in await list_memberships(context) if user.active]
-    return Page(items=[await build_membership(context, user) for user in users], next_cursor=None)
-
-
-async def build_membership(context: AccountContext, user: User) -> Membership:
-    company = await context.session.get_one(Company, user.company_id)
-    return Membership(
-        company_id=company.id,
-        company_name=company.name,
-        role=user.role,
-        is_last_owner=await is_last_owner(context.session, user),
+    rows = await context.session.execute(
+        select(
+            User.company_id,
+            Company.name.label("company_name"),
+            User.role,
+            build_last_owner_condition().label("is_last_owner"),
+        )
+        .join(Company, Company.id == User.company_id)
+        .where(User.account_id == context.identity.account.id, User.active)
+        .order_by(Company.name, Company.id)
     )
+    return Page(items=[Membership.model_validate(row) for row in rows], next_cursor=None)
 
 
 async def get_active_membership(context: AccountContext, company_id: str) -> User:

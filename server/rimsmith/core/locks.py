@@ -1,10 +1,10 @@
 """Transaction-scoped locks.
 
-Take them in this order: company, client, branch, employee, order counter.
+Take them in this order: account, company, client, branch, employee, order counter.
 
-A client is locked on its own row, which is also the row that changes. A company, branch or employee
-is locked through the `locks` table: nearly every insert takes a shared lock on those rows through
-its foreign keys, so locking them directly would deadlock with unrelated requests.
+A client is locked on its own row, which is also the row that changes. Other entities are locked
+through the `locks` table: nearly every insert takes a shared lock on their rows through its foreign
+keys, so locking them directly would deadlock with unrelated requests.
 """
 
 from typing import TypeVar

@@ -43,8 +43,7 @@ async def join_company(context: AccountContext, request: JoinRequest, remote_add
     await ADDRESS_LIMIT.count_request(context.session, remote_address, context.now)
 
     invites = select(Invite).where(Invite.code == request.code, Invite.expires_at > context.now)
-    company = await find_company(context, request.code, invites)
-    await acquire_lock(context.session, company.id)
+    company = await lock_company(context, request.code, invites)
     user = await find_membership(context, company.id)
     if company.code == request.code:
         return await join_as_client(context, company, user, request.name)
@@ -66,15 +65,17 @@ async def join_company(context: AccountContext, request: JoinRequest, remote_add
     return user
 
 
-async def find_company(context: AccountContext, code: str, invites: Select[Invite]) -> Company:
+async def lock_company(context: AccountContext, code: str, invites: Select[Invite]) -> Company:
+    """Lock the open company that code belongs to, and return it as it is once the lock is held."""
     inviting_company_id = invites.with_only_columns(Invite.company_id).scalar_subquery()
     company = await context.session.scalar(
-        select(Company).where(
-            or_(Company.code == code, Company.id == inviting_company_id),
-            Company.closed_at.is_(None),
-        )
+        select(Company).where(or_(Company.code == code, Company.id == inviting_company_id))
     )
     if company is None:
+        raise InvalidJoinCodeError
+    await acquire_lock(context.session, company.id)
+    await context.session.refresh(company)
+    if company.closed_at:
         raise InvalidJoinCodeError
     return company
 

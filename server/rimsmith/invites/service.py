@@ -21,6 +21,10 @@ class ClientHasAppError(RuleViolationError):
     code = "client_has_app"
 
 
+class InviteAcceptedError(RuleViolationError):
+    code = "invite_accepted"
+
+
 def select_invites(caller: Caller) -> Select[Invite]:
     statement = select(Invite).where(Invite.company_id == caller.company.id)
     if caller.role == Role.OWNER:
@@ -58,7 +62,7 @@ async def create_invite(context: Context, request: InviteCreate) -> Invite:
         invite.client_id = request.client_id
     else:
         await check_branches(context, request.branch_ids)
-        invite.branch_ids = request.branch_ids
+        invite.branch_ids = list(dict.fromkeys(request.branch_ids))
     return await insert_entity(context.session, invite)
 
 
@@ -73,4 +77,6 @@ async def check_invited_client(context: Context, client_id: str | None) -> None:
 async def revoke_invite(context: Context, invite_id: str) -> None:
     await acquire_lock(context.session, context.caller.company.id)
     invite = await get_by_id(context.session, select_invites(context.caller), invite_id)
+    if invite.accepted_by:
+        raise InviteAcceptedError(f"invite_id={invite.id} was used by user_id={invite.accepted_by}")
     invite.expires_at = min(invite.expires_at, context.now)

@@ -2,8 +2,9 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from rimsmith.access.context import Context
 from rimsmith.access.roles import Role
@@ -21,13 +22,25 @@ class LastOwnerError(RuleViolationError):
     code = "last_owner"
 
 
-async def is_last_owner(session: AsyncSession, user: User) -> bool:
-    if user.role != Role.OWNER or not user.active:
-        return False
-    other_owners = select(User).where(
-        User.company_id == user.company_id, User.role == Role.OWNER, User.active, User.id != user.id
+class AccountDeletedError(RuleViolationError):
+    code = "account_deleted"
+
+
+def build_last_owner_condition() -> ColumnElement[bool]:
+    colleague = aliased(User)
+    has_other_owner = exists().where(
+        colleague.company_id == User.company_id,
+        colleague.role == Role.OWNER,
+        colleague.active,
+        colleague.id != User.id,
     )
-    return not await has_rows(session, other_owners)
+    return and_(User.role == Role.OWNER, User.active, ~has_other_owner)
+
+
+async def is_last_owner(session: AsyncSession, user: User) -> bool:
+    return await has_rows(
+        session, select(User).where(User.id == user.id, build_last_owner_condition())
+    )
 
 
 async def update_employee(context: Context, user_id: str, request: UserUpdate) -> User:
@@ -35,6 +48,9 @@ async def update_employee(context: Context, user_id: str, request: UserUpdate) -
     user = await get_employee(context, user_id)
     # The caller's own row was read before the lock.
     await context.session.refresh(user)
+
+    if request.active and user.account_id is None:
+        raise AccountDeletedError(f"user_id={user.id} has no account and cannot be activated")
 
     role = request.role or user.role
     loses_ownership = role != Role.OWNER or request.active is False

@@ -24,8 +24,10 @@ async def record_pay_terms(
 ) -> None:
     """Make the user's current pay and status apply from the current month."""
     month = await get_current_month(session, user, now)
-    terms = await session.get(PayTerms, (user.id, month))
-    if terms is None:
+    history = select(PayTerms).where(PayTerms.user_id == user.id).order_by(PayTerms.month.desc())
+    terms = await session.scalar(history.limit(1))
+    # After a time zone change, the latest row can be for a month that is later than month.
+    if terms is None or terms.month < month:
         terms = PayTerms(user_id=user.id, month=month, has_active_day=was_active)
         session.add(terms)
     terms.base_salary = user.base_salary

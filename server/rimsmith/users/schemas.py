@@ -24,7 +24,7 @@ class UserUpdate(PatchModel):
 
 
 class UserResponse(ApiModel):
-    """The pay fields are null unless the employee is within the caller's salary scope."""
+    """Contacts are null except for an owner; pay is null outside the caller's salary scope."""
 
     id: str
     company_id: str

@@ -36,7 +36,7 @@ def can_read_pay(caller: Caller, employee: User) -> bool:
 
 def build_employee_response(caller: Caller, employee: User) -> UserResponse:
     response = UserResponse.model_validate(employee)
-    if employee.account:
+    if employee.account and caller.role == Role.OWNER:
         response.phone = employee.account.phone
         response.email = employee.account.email
     if not can_read_pay(caller, employee):

@@ -25,8 +25,9 @@ async def list_vehicles(context: Context, query: VehicleQuery) -> Page[VehicleRe
     statement = select_vehicles(context.caller)
     if query.client_id:
         statement = statement.where(Vehicle.client_id == query.client_id)
-    if query.plate:
-        statement = statement.where(Vehicle.search_key == normalize_plate(query.plate))
+    if query.plate is not None:
+        search_key = normalize_plate(query.plate)
+        statement = statement.where(Vehicle.search_key == search_key, Vehicle.search_key != "")
     page = await fetch_page(context.session, statement, query, [Vehicle.id])
     return page.map_rows(VehicleResponse.model_validate)
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rimsmith.core.models import generate_id
-from tests.support.api import read_error, read_invalid_fields
+from tests.support.api import read_body, read_error, read_invalid_fields
 from tests.support.bodies import build_branch_body
 
 
@@ -49,3 +49,23 @@ def test_surrogate_in_weekday_is_invalid(owner_api):
     response = owner_api.post("/branches", **build_branch_body(openHours={"\ud800": []}))
 
     assert read_error(response) == (422, "invalid_input")
+
+
+def test_update_replaces_open_hours_and_keeps_other_fields(owner_api, branch):
+    path = f"/branches/{branch['id']}"
+
+    read_body(owner_api.patch(path, openHours={"sat": ["10:00", "14:00"]}))
+
+    assert owner_api.fetch_record(path) == branch | {"openHours": {"sat": ["10:00", "14:00"]}}
+
+
+def test_null_clears_address(owner_api):
+    branch = owner_api.create_record("/branches", **build_branch_body(address="14 Mill Lane"))
+
+    assert read_body(owner_api.patch(f"/branches/{branch['id']}", address=None))["address"] is None
+
+
+def test_update_reports_every_invalid_field(owner_api, branch):
+    response = owner_api.patch(f"/branches/{branch['id']}", name=None, timeZone="X", workstations=0)
+
+    assert read_invalid_fields(response) == ["name", "timeZone", "workstations"]

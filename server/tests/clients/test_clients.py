@@ -1,7 +1,7 @@
 import pytest
 
 from rimsmith.core.models import generate_id
-from tests.support.api import read_error, read_invalid_fields
+from tests.support.api import read_body, read_error, read_invalid_fields
 
 
 def test_simultaneous_retries_store_one_client(owner_api, create_client, run_concurrently):
@@ -83,3 +83,26 @@ def test_technician_has_no_access_by_default(technician_api, client):
     ]
 
     assert [response.status_code for response in responses] == [403, 403, 403]
+
+
+def test_search_follows_edited_name(owner_api, client):
+    read_body(owner_api.patch(f"/clients/{client['id']}", name="Zoë Berg"))
+
+    assert owner_api.list_values("/clients", "name", search="zoe") == ["Zoë Berg"]
+
+
+def test_edit_to_known_phone_names_its_client(owner_api, client, create_client):
+    response = owner_api.patch(f"/clients/{create_client()['id']}", phone=client["phone"])
+
+    assert read_error(response) == (409, "client_exists")
+    assert response.json()["details"]["clientId"] == client["id"]
+
+
+def test_edit_cannot_remove_last_contact(owner_api, client):
+    assert read_invalid_fields(owner_api.patch(f"/clients/{client['id']}", phone=None)) == ["phone"]
+
+
+def test_edit_replaces_phone_with_email(owner_api, client):
+    body = read_body(owner_api.patch(f"/clients/{client['id']}", phone=None, email="C@example.com"))
+
+    assert (body["phone"], body["email"]) == (None, "c@example.com")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import UNKNOWN_ID, read_error
+from tests.support.api import UNKNOWN_ID, read_body, read_error
 
 ORDER_REQUESTS = {
     "read": lambda api, order: api.get(f"/orders/{order['id']}"),
@@ -56,3 +56,21 @@ def test_card_hides_client_balance_and_points_from_technician(technician_api, cr
     client = technician_api.fetch_order(create_order())["client"]
 
     assert (client["balance"], client["loyaltyPoints"]) == (None, None)
+
+
+def test_card_hides_staff_notes_from_client(owner_api, client_api, create_order):
+    order = create_order(paid=1000, note="Slow payer")
+    read_body(owner_api.refund_order(order, 500, reason="Complained"))
+
+    card = client_api.fetch_order(order)
+
+    assert card["note"] is None
+    assert [payment["reason"] for payment in card["payments"]] == [None, None]
+
+
+def test_history_hides_debt_override_from_client(client_api, create_order):
+    order = create_order("issued")
+
+    history = client_api.fetch_order(order)["history"]
+
+    assert [event["kind"] for event in order["history"] if event not in history] == ["debtAllowed"]

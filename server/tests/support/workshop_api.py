@@ -1,4 +1,4 @@
-"""The order and payment requests that tests of every domain need."""
+"""The requests that tests of every domain need."""
 
 from tests.support.api import ApiClient
 
@@ -22,6 +22,12 @@ class WorkshopApi(ApiClient):
 
     def fetch_client(self, client):
         return self.fetch_record(f"/clients/{client['id']}")
+
+    def join_company(self, code, name="Tom"):
+        return self.post("/companies/join", code=code, name=name)
+
+    def edit_employee(self, member_api, **changes):
+        return self.patch(f"/users/{member_api.user_id}", **changes)
 
     def edit_order(self, order, **changes):
         return self.patch(f"/orders/{order['id']}", **{"version": order["version"], **changes})

@@ -1,5 +1,7 @@
+import pytest
+
 from rimsmith.core.models import generate_id
-from tests.support.api import read_error, read_invalid_fields
+from tests.support.api import read_body, read_error, read_invalid_fields
 
 
 def test_simultaneous_retries_store_one_vehicle(
@@ -28,3 +30,17 @@ def test_every_invalid_field_is_reported(owner_api, client):
     response = owner_api.post("/vehicles", clientId=client["id"], make="", plate="X" * 17)
 
     assert read_invalid_fields(response) == ["make", "plate"]
+
+
+def test_plate_filter_follows_edited_plate(owner_api, create_vehicle):
+    read_body(owner_api.patch(f"/vehicles/{create_vehicle()['id']}", plate="AB-123"))
+
+    assert owner_api.list_values("/vehicles", "plate", plate="ab 123") == ["AB-123"]
+    assert owner_api.list_values("/vehicles", "plate", plate="KLM-4821") == []
+
+
+@pytest.mark.parametrize("plate", ["", "-"])
+def test_blank_plate_filter_matches_nothing(owner_api, create_vehicle, plate):
+    create_vehicle(plate="")
+
+    assert owner_api.list_values("/vehicles", "id", plate=plate) == []

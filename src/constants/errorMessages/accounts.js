@@ -13,6 +13,8 @@ export const ACCOUNT_ERROR_MESSAGES = {
   client_has_app: 'This client already uses the app.',
   contact_in_use: 'This contact already belongs to another Rimsmith account.',
   contact_already_set: 'Your account already has a contact of this kind.',
+  account_deleted: 'This person deleted their account. Send them a new invite.',
+  invite_accepted: 'Someone has already joined with this invite. You can deactivate them instead.',
   last_owner: 'The workshop needs an owner. Make someone else an owner first.',
   currency_locked: 'The currency can’t change once there are orders, payments or stored sets',
   unknown_currency: 'Choose a currency from the list',
