@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { fetchClient, fetchClients } from '../services/api/clients';
-import { getClientKey, getClientListKey } from '../services/clients/clientCache';
+import { fetchClients } from '../services/api/clients';
+import { getClientListKey, listCachedClients } from '../services/clients/clientCache';
+import { getClientQueryOptions } from '../services/clients/clientLookup';
 import {
   listQueuedClients,
   matchesClientSearch,
@@ -34,14 +35,6 @@ export function useClientSearch(searchText) {
   return { ...results, items };
 }
 
-function getClientQueryOptions(clientId) {
-  return { queryKey: getClientKey(clientId), queryFn: () => fetchClient(clientId) };
-}
-
-export function loadClient(clientId) {
-  return queryClient.fetchQuery(getClientQueryOptions(clientId));
-}
-
 /** `fallbackClient` is returned until the profile loads, which offline it may never do. */
 export function useClient(clientId, fallbackClient) {
   const entries = useActiveEntries();
@@ -49,6 +42,9 @@ export function useClient(clientId, fallbackClient) {
   const query = useQuery({
     ...getClientQueryOptions(clientId),
     enabled: Boolean(clientId) && !queuedClient,
+    // A list row holds the whole client, so the profile opens at once and offline, then refetches.
+    initialData: () => listCachedClients().find(({ id }) => id === clientId),
+    initialDataUpdatedAt: 0,
   });
   const client = query.data ?? queuedClient ?? fallbackClient;
   return { ...query, data: client && overlayClient(client, entries) };

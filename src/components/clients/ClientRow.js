@@ -5,6 +5,7 @@ import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { PlateTag } from '../ui/PlateTag';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
+import { ClientPills } from './ClientPills';
 
 export function ClientRow({ client, onPress }) {
   const plate = client.vehicles.at(-1)?.plate;
@@ -12,15 +13,18 @@ export function ClientRow({ client, onPress }) {
     <Card padding="md" onPress={onPress}>
       <Row gap="md">
         <InitialsAvatar name={client.name} />
-        <Column flex gap="xxs">
+        <Column flex gap="xs">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {client.name}
           </Typography>
-          <Typography variant="caption" color="mutedText" numberOfLines={1}>
-            {formatPhone(client.phone) || client.email}
-          </Typography>
+          <Row wrap gap="xs" justify="space-between">
+            <Typography variant="caption" color="mutedText" numberOfLines={1}>
+              {formatPhone(client.phone) || client.email}
+            </Typography>
+            {plate ? <PlateTag plate={plate} /> : null}
+          </Row>
+          <ClientPills client={client} />
         </Column>
-        {plate ? <PlateTag plate={plate} /> : null}
       </Row>
     </Card>
   );

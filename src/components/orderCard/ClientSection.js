@@ -1,7 +1,9 @@
+import { useAccess } from '../../hooks/useAccess';
 import { useMoney } from '../../hooks/useMoney';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatPhone } from '../../utils/phone';
 import { formatCount } from '../../utils/plural';
+import { openClient } from '../clients/clientNavigation';
 import { BreakdownRow } from '../ui/BreakdownRow';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -9,11 +11,16 @@ import { Typography } from '../ui/Typography';
 
 export function ClientSection({ order }) {
   const { canViewClientBalance, canViewPoints } = useOrderPermissions(order);
+  const { hasSection } = useAccess();
   const { client, pointsEarned } = order;
 
   return (
     <Card testID="order-client">
-      <SectionHeader title="Client" />
+      <SectionHeader
+        title="Client"
+        actionLabel="Open profile"
+        onAction={hasSection('clients') ? () => openClient(client) : undefined}
+      />
       <Typography selectable>{formatPhone(client.phone) || client.email}</Typography>
       {canViewClientBalance ? <ClientBalanceRow balance={client.balance} /> : null}
       {canViewPoints ? (

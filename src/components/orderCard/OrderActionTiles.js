@@ -1,19 +1,8 @@
-import { Linking } from 'react-native';
-
 import { useEmployees } from '../../hooks/useEmployees';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
-import { showToast } from '../../stores/toastStore';
-import { formatPhone } from '../../utils/phone';
+import { openDialer } from '../../services/contactLinks';
 import { ActionTile } from '../ui/ActionTile';
 import { Row } from '../ui/Row';
-
-async function openDialer(phone) {
-  try {
-    await Linking.openURL(`tel:${phone}`);
-  } catch {
-    showToast(`The call didn’t start. The number is ${formatPhone(phone)}`, { tone: 'warning' });
-  }
-}
 
 export function OrderActionTiles({ order, onOpenSheet }) {
   const { canEdit, canRecordPayment } = useOrderPermissions(order);

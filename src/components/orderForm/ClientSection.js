@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../utils/plural';
-import { NewVehicleSheet } from '../clients/NewVehicleSheet';
+import { VehicleSheet } from '../clients/VehicleSheet';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Column } from '../ui/Column';
@@ -18,7 +18,7 @@ function listVehicles(client, selectedVehicle) {
   return isMissing ? [...client.vehicles, selectedVehicle] : client.vehicles;
 }
 
-export function ClientSection({ control, client, onChangeClient }) {
+export function ClientSection({ control, client, onChangeClient, onSelectOwner }) {
   const { field } = useController({ control, name: 'vehicle' });
   const [isAddingVehicle, setIsAddingVehicle] = useState(false);
   const selectedId = field.value?.id;
@@ -56,16 +56,19 @@ export function ClientSection({ control, client, onChangeClient }) {
           onPress={() => setIsAddingVehicle(true)}
         />
       </Row>
-      <NewVehicleSheet
+      <VehicleSheet
         visible={isAddingVehicle}
         onClose={() => setIsAddingVehicle(false)}
         client={client}
         onSaved={field.onChange}
+        duplicateVerb="Use"
+        onSelectVehicle={field.onChange}
+        onSelectOwner={onSelectOwner}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, rowGap: 0 },
+  chips: { rowGap: 0 },
 });

@@ -31,6 +31,11 @@ export function NewOrderForm({ initialClient }) {
     form.reset({ ...values, ...clientValues, wheelCount, diameter });
   }
 
+  function selectOwner(owner, vehicle) {
+    changeClient(owner);
+    form.setValue('vehicle', vehicle);
+  }
+
   async function saveOrder(values) {
     const order = await createOrder(client, values);
     guard.allowLeaving();
@@ -53,6 +58,7 @@ export function NewOrderForm({ initialClient }) {
       submitLabel="Save order"
       onSubmit={saveOrder}
       onChangeClient={() => setIsChangingClient(true)}
+      onSelectOwner={selectOwner}
     />
   );
 }

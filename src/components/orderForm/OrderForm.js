@@ -24,8 +24,16 @@ import { WheelsSection } from './WheelsSection';
  * @param {string} props.submitLabel
  * @param {(values: object) => Promise<void>} props.onSubmit
  * @param {() => void} [props.onChangeClient]
+ * @param {(owner: object, vehicle: object) => void} [props.onSelectOwner] For a known plate.
  */
-export function OrderForm({ title, orderForm, submitLabel, onSubmit, onChangeClient }) {
+export function OrderForm({
+  title,
+  orderForm,
+  submitLabel,
+  onSubmit,
+  onChangeClient,
+  onSelectOwner,
+}) {
   const { form, client, guard, pricingRules, total } = orderForm;
   const { control } = form;
   const { formatAmount } = useMoney();
@@ -46,7 +54,12 @@ export function OrderForm({ title, orderForm, submitLabel, onSubmit, onChangeCli
       }
     >
       <ConnectionBanner />
-      <ClientSection control={control} client={client} onChangeClient={onChangeClient} />
+      <ClientSection
+        control={control}
+        client={client}
+        onChangeClient={onChangeClient}
+        onSelectOwner={onSelectOwner}
+      />
       <WheelsSection control={control} />
       <ServicesSection control={control} />
       <ListCard>

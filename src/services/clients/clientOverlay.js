@@ -1,14 +1,41 @@
 import { matchesSearch } from '../../utils/search';
 
-export function applyClientEntry(client, { type, request }) {
-  if (type !== 'createVehicle' || request.clientId !== client.id) return client;
+function addVehicle(client, { request }) {
   if (client.vehicles.some((vehicle) => vehicle.id === request.id)) return client;
   return { ...client, vehicles: [...client.vehicles, request] };
 }
 
-/** Returns `client` with their queued writes applied. */
+function changeVehicle(client, { vehicleId, request }) {
+  const vehicles = client.vehicles.map((vehicle) =>
+    vehicle.id === vehicleId ? { ...vehicle, ...request } : vehicle,
+  );
+  return { ...client, vehicles };
+}
+
+const CLIENT_REDUCERS = {
+  createClient: (client) => client,
+  updateClient: (client, { request }) => ({ ...client, ...request }),
+  createVehicle: addVehicle,
+  updateVehicle: changeVehicle,
+};
+
+export function getEntryClientId({ type, id, clientId, request }) {
+  if (type === 'createClient') return id;
+  return type === 'createVehicle' ? request.clientId : clientId;
+}
+
+function isClientEntry(entry, client) {
+  return entry.type in CLIENT_REDUCERS && getEntryClientId(entry) === client.id;
+}
+
+export function applyClientEntry(client, entry) {
+  return isClientEntry(entry, client) ? CLIENT_REDUCERS[entry.type](client, entry) : client;
+}
+
+/** Returns `client` with their queued writes applied, and `isPending` if there are any. */
 export function overlayClient(client, entries) {
-  return entries.reduce(applyClientEntry, client);
+  if (!entries.some((entry) => isClientEntry(entry, client))) return client;
+  return { ...entries.reduce(applyClientEntry, client), isPending: true };
 }
 
 export function listQueuedClients(entries) {

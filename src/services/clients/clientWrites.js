@@ -1,10 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 
 import { submitEntry } from '../offlineQueue';
+import { checkContactsOffline } from './clientLookup';
+
+/** An update sends only these, so that it keeps another device's changes to the other fields. */
+function getChangedFields(record, values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== record[name]),
+  );
+}
 
 /** @returns {Promise<import('../api/schema').ClientResponse>} */
 export async function createClient({ name, phone, email }) {
   const request = { id: randomUUID(), name, phone, email };
+  checkContactsOffline(request.id, request);
   const client = {
     ...request,
     userId: null,
@@ -34,4 +43,29 @@ export async function createVehicle(client, { make, plate }) {
     preview: { clientName: client.name },
   });
   return vehicle;
+}
+
+async function submitUpdate(client, fields) {
+  if (Object.keys(fields.request).length === 0) return;
+
+  await submitEntry({
+    ...fields,
+    id: randomUUID(),
+    clientId: client.id,
+    dependencyIds: [client.id, fields.vehicleId].filter(Boolean),
+    preview: { clientName: client.name },
+  });
+}
+
+export async function updateClient(client, { name, phone, email }) {
+  const request = getChangedFields(client, { name, phone, email });
+  checkContactsOffline(client.id, request);
+  await submitUpdate(client, { type: 'updateClient', request });
+}
+
+/** @returns {Promise<import('../api/schema').VehicleResponse>} */
+export async function updateVehicle(client, vehicle, { make, plate }) {
+  const request = getChangedFields(vehicle, { make, plate });
+  await submitUpdate(client, { type: 'updateVehicle', vehicleId: vehicle.id, request });
+  return { ...vehicle, ...request };
 }

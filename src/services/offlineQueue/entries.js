@@ -8,6 +8,8 @@
  * @property {string[]} dependencyIds Ids of entries that the server must confirm first.
  * @property {{code: string, details: object} | null} rejection Set when the server refused it.
  * @property {object} [order] The order that it changes, as a list row, before the change.
+ * @property {string} [clientId] The client of an updateClient or updateVehicle entry.
+ * @property {string} [vehicleId] The vehicle of an updateVehicle entry.
  * @property {object} [preview] What screens show until the server confirms the write.
  */
 

@@ -1,4 +1,4 @@
-import { postClient, postVehicle } from '../api/clients';
+import { patchClient, patchVehicle, postClient, postVehicle } from '../api/clients';
 import { patchOrder, postOrder, postStageEvent } from '../api/orders';
 import { postPayment } from '../api/payments';
 import { invalidateClients, storeClient, storeClientEntry } from '../clients/clientCache';
@@ -7,6 +7,15 @@ import { invalidateOrders, storeOrder, storeOrderEntry } from '../orders/orderCa
 const ORDER_CALLBACKS = {
   onConfirmed: (_entry, order) => storeOrder(order),
   onRejected: invalidateOrders,
+};
+
+const CLIENT_UPDATE_CALLBACKS = {
+  onConfirmed: (entry) => {
+    storeClientEntry(entry);
+    // Orders show the client's name and phone, and the vehicle.
+    invalidateOrders();
+  },
+  onRejected: invalidateClients,
 };
 
 /** For each entry type: how it is sent, and how its result reaches the query cache. */
@@ -20,6 +29,14 @@ export const OPERATIONS = {
     sendRequest: ({ request }) => postVehicle(request),
     onConfirmed: storeClientEntry,
     onRejected: invalidateClients,
+  },
+  updateClient: {
+    sendRequest: ({ clientId, request }) => patchClient(clientId, request),
+    ...CLIENT_UPDATE_CALLBACKS,
+  },
+  updateVehicle: {
+    sendRequest: ({ vehicleId, request }) => patchVehicle(vehicleId, request),
+    ...CLIENT_UPDATE_CALLBACKS,
   },
   createOrder: { sendRequest: ({ request }) => postOrder(request), ...ORDER_CALLBACKS },
   updateOrder: {

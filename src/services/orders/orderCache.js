@@ -9,7 +9,7 @@ export const getOrderListKey = (filters) => [...ORDER_LISTS_KEY, filters];
 
 /** Refetches everything that a change to an order or its money can affect. */
 export function invalidateOrders() {
-  for (const resource of ['orders', 'home', 'clients']) {
+  for (const resource of ['orders', 'home', 'clients', 'loyalty']) {
     queryClient.invalidateQueries({ queryKey: [resource] });
   }
 }

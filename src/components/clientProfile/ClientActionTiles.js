@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+
+import { useAccess } from '../../hooks/useAccess';
+import { openDialer, openEmailComposer } from '../../services/contactLinks';
+import { ActionTile } from '../ui/ActionTile';
+import { Row } from '../ui/Row';
+
+export function ClientActionTiles({ client: { id, phone, email, userId }, onInvite }) {
+  const { isManager, hasSection } = useAccess();
+  return (
+    <Row>
+      {isManager && hasSection('orders') ? (
+        <ActionTile
+          icon="add-circle-outline"
+          label="New order"
+          onPress={() => router.navigate({ pathname: '/orders/new', params: { clientId: id } })}
+        />
+      ) : null}
+      {phone ? (
+        <ActionTile icon="call-outline" label="Call" onPress={() => openDialer(phone)} />
+      ) : null}
+      {email ? (
+        <ActionTile icon="mail-outline" label="E-mail" onPress={() => openEmailComposer(email)} />
+      ) : null}
+      {isManager && !userId ? (
+        <ActionTile
+          icon="phone-portrait-outline"
+          label="Invite"
+          accessibilityLabel="Invite to the app"
+          onPress={onInvite}
+        />
+      ) : null}
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { useAccess } from '../../hooks/useAccess';
+import { refetchClientProfile } from '../../services/clients/clientCache';
+import { ConnectionBanner } from '../shell/ConnectionBanner';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { BalanceSection } from './BalanceSection';
+import { ClientActionTiles } from './ClientActionTiles';
+import { ContactSection } from './ContactSection';
+import { EditClientSheet } from './EditClientSheet';
+import { InviteSheet } from './InviteSheet';
+import { LoyaltySection } from './LoyaltySection';
+import { OrdersSection } from './OrdersSection';
+import { VehiclesSection } from './VehiclesSection';
+
+export function ClientProfile({ client }) {
+  const { isManager, hasSection } = useAccess();
+  const [activeSheet, setActiveSheet] = useState(null);
+  const closeSheet = () => setActiveSheet(null);
+  // The server sends null for the figures that this user may not see.
+  const canViewBalance = client.balance !== null;
+  const canViewLoyalty = hasSection('loyalty') && client.loyaltyPoints !== null;
+  const editButton = (
+    <IconButton icon="create-outline" label="Edit client" onPress={() => setActiveSheet('edit')} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Client" right={isManager ? editButton : null} />}
+      onRefresh={refetchClientProfile}
+    >
+      <ConnectionBanner />
+      <ContactSection client={client} />
+      <ClientActionTiles client={client} onInvite={() => setActiveSheet('invite')} />
+      {canViewBalance ? <BalanceSection balance={client.balance} /> : null}
+      <VehiclesSection client={client} />
+      {hasSection('orders') ? <OrdersSection client={client} /> : null}
+      {canViewLoyalty ? <LoyaltySection client={client} /> : null}
+      <EditClientSheet visible={activeSheet === 'edit'} onClose={closeSheet} client={client} />
+      <InviteSheet visible={activeSheet === 'invite'} onClose={closeSheet} client={client} />
+    </Screen>
+  );
+}
