@@ -9,8 +9,8 @@ import { MAX_WORKSTATIONS } from './branchSchema';
 import { OpenHoursField } from './OpenHoursField';
 import { TimeZoneField } from './TimeZoneField';
 
-/** Edits the `branch` value of a form, which `branchSchema` validates. */
-export function BranchFields({ control }) {
+/** Edits the `branch` value of a form, which `branchSchema` validates. `children` follow the name. */
+export function BranchFields({ control, children }) {
   const { field: workstations } = useController({ control, name: 'branch.workstations' });
 
   return (
@@ -22,6 +22,7 @@ export function BranchFields({ control }) {
         placeholder="Street or district"
         autoCapitalize="words"
       />
+      {children}
       <TimeZoneField control={control} name="branch.timeZone" />
       <ListCard>
         <ListRow

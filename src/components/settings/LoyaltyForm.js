@@ -1,49 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { updateCompany } from '../../services/settingsWrites';
-import { showToast } from '../../stores/toastStore';
 import { formatPercentInput, percentSchema } from '../../utils/fieldSchemas';
-import { DiscardChangesSheet } from '../forms/DiscardChangesSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { LoyaltyExample } from './LoyaltyExample';
-import { SettingsScreen } from './SettingsScreen';
+import { SettingsForm } from './SettingsForm';
 
 const loyaltySchema = z.object({
   loyaltyEarnPct: percentSchema,
   loyaltyMaxRedeemPct: percentSchema,
 });
 
-function toFormValues(rates) {
-  return {
-    loyaltyEarnPct: formatPercentInput(rates.loyaltyEarnPct),
-    loyaltyMaxRedeemPct: formatPercentInput(rates.loyaltyMaxRedeemPct),
-  };
-}
-
 export function LoyaltyForm({ company }) {
   const form = useForm({
     resolver: zodResolver(loyaltySchema),
-    defaultValues: toFormValues(company),
+    defaultValues: {
+      loyaltyEarnPct: formatPercentInput(company.loyaltyEarnPct),
+      loyaltyMaxRedeemPct: formatPercentInput(company.loyaltyMaxRedeemPct),
+    },
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
-  const guard = useDiscardGuard(isDirty);
-  const submitForm = useFormSubmit(form, async (rates) => {
-    await updateCompany(rates);
-    form.reset(toFormValues(rates), { keepFieldsRef: true });
-    showToast('Loyalty rates saved');
-  });
   const fieldProps = { control, suffix: '%', keyboardType: 'decimal-pad', selectTextOnFocus: true };
 
   return (
-    <SettingsScreen
+    <SettingsForm
       title="Loyalty"
-      control={control}
-      action={{ label: 'Save rates', onPress: submitForm }}
+      form={form}
+      submitLabel="Save rates"
+      successMessage="Loyalty rates saved"
+      onSubmit={updateCompany}
     >
       <FormTextField
         {...fieldProps}
@@ -58,7 +45,6 @@ export function LoyaltyForm({ company }) {
         hint="The largest share of an order, before its discount."
       />
       <LoyaltyExample control={control} />
-      <DiscardChangesSheet guard={guard} />
-    </SettingsScreen>
+    </SettingsForm>
   );
 }

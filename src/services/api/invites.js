@@ -1,4 +1,5 @@
 import { httpClient } from './httpClient';
+import { fetchAllItems } from './pagination';
 
 /**
  * @param {import('./schema').InviteCreate} request
@@ -7,4 +8,13 @@ import { httpClient } from './httpClient';
 export async function postInvite(request) {
   const response = await httpClient.post('/invites', request);
   return response.data;
+}
+
+/** @returns {Promise<import('./schema').InviteResponse[]>} */
+export function fetchPendingInvites() {
+  return fetchAllItems('/invites');
+}
+
+export async function deleteInvite(inviteId) {
+  await httpClient.delete(`/invites/${inviteId}`);
 }
