@@ -9,7 +9,6 @@ import {
   overlayClient,
   overlayClientList,
 } from '../services/clients/clientOverlay';
-import { queryClient } from '../services/queryClient';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';

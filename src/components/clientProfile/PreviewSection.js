@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getErrorMessage, isConnectionError } from '../../utils/errors';
+import { getErrorMessage } from '../../utils/errors';
 import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -33,12 +33,20 @@ export function PreviewSection({ title, query, link, emptyRow, children }) {
   );
 }
 
+function describeError(error) {
+  if (error.code !== 'network') return { tone: 'danger', title: getErrorMessage(error) };
+  return {
+    tone: 'neutral',
+    icon: 'cloud-offline-outline',
+    title: 'The full history needs a connection',
+  };
+}
+
 function QueryStatus({ query, emptyRow }) {
   if (!query.data && query.error) {
     return (
       <Banner
-        tone={isConnectionError(query.error) ? 'warning' : 'danger'}
-        title={getErrorMessage(query.error)}
+        {...describeError(query.error)}
         actionLabel="Retry"
         onAction={() => query.refetch()}
       />
