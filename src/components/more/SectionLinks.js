@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-
 import { useAccess } from '../../hooks/useAccess';
+import { LinkRow } from '../settings/LinkRow';
 import { Column } from '../ui/Column';
-import { IconCircle } from '../ui/IconCircle';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 
 const SECTION_LINKS = [
@@ -33,13 +30,7 @@ export function SectionLinks() {
       <SectionHeader title="Workshop" />
       <ListCard>
         {links.map(({ title, subtitle, icon, href }) => (
-          <ListRow
-            key={href}
-            title={title}
-            subtitle={subtitle}
-            leading={<IconCircle icon={icon} size={40} color="accent" fill="primaryTint" />}
-            onPress={() => router.navigate(href)}
-          />
+          <LinkRow key={href} title={title} subtitle={subtitle} icon={icon} href={href} />
         ))}
       </ListCard>
     </Column>
