@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { useAccess } from '../../hooks/useAccess';
 import { openDialer, openEmailComposer } from '../../services/contactLinks';
 import { ActionTile } from '../ui/ActionTile';
-import { Row } from '../ui/Row';
+import { ActionTileRow } from '../ui/ActionTileRow';
 
 export function ClientActionTiles({ client: { id, phone, email, userId }, onInvite }) {
   const { isManager, hasSection } = useAccess();
   return (
-    <Row>
+    <ActionTileRow>
       {isManager && hasSection('orders') ? (
         <ActionTile
           icon="add-circle-outline"
@@ -30,6 +30,6 @@ export function ClientActionTiles({ client: { id, phone, email, userId }, onInvi
           onPress={onInvite}
         />
       ) : null}
-    </Row>
+    </ActionTileRow>
   );
 }

@@ -2,7 +2,7 @@ import { useEmployees } from '../../hooks/useEmployees';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { openDialer } from '../../services/contactLinks';
 import { ActionTile } from '../ui/ActionTile';
-import { Row } from '../ui/Row';
+import { ActionTileRow } from '../ui/ActionTileRow';
 
 export function OrderActionTiles({ order, onOpenSheet }) {
   const { canEdit, canRecordPayment } = useOrderPermissions(order);
@@ -26,13 +26,12 @@ export function OrderActionTiles({ order, onOpenSheet }) {
       onPress: () => onOpenSheet('assign'),
     },
   ].filter(Boolean);
-  if (tiles.length === 0) return null;
 
   return (
-    <Row>
+    <ActionTileRow>
       {tiles.map((tile) => (
         <ActionTile key={tile.label} {...tile} />
       ))}
-    </Row>
+    </ActionTileRow>
   );
 }

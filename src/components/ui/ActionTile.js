@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** @param {{icon: string, label: string, onPress: () => void}} props Tiles share a `Row` equally. */
+/** @param {{icon: string, label: string, onPress: () => void}} props Goes in an `ActionTileRow`. */
 export function ActionTile({ icon, label, ...touchableProps }) {
   const colors = useThemeColors();
   return (
@@ -27,11 +27,10 @@ export function ActionTile({ icon, label, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, maxWidth: 96, alignItems: 'center', gap: spacing.xs },
+  tile: { flex: 1, alignItems: 'center', gap: spacing.xs },
   icon: {
     alignSelf: 'stretch',
     height: TOUCH_TARGET,
-    marginHorizontal: spacing.xs,
     borderRadius: radius.card,
   },
 });
