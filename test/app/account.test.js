@@ -54,12 +54,29 @@ describe('Account', () => {
 
   test('deleting an account without a company opens sign-in', async () => {
     mockMemberships([]);
-    mockApi.onDelete('/me').reply(200, {});
+    mockApi.onDelete('/me').reply(200, { userIds: [] });
     const app = await renderApp({ url: '/account/delete', profile: createProfileWithoutCompany() });
     await pressText('Delete my account');
     await pressText('Yes, delete it');
 
     await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+  });
+
+  test('deletion removes the queue entries of that account only', async () => {
+    for (const userId of ['user-7', 'user-8', 'user-9']) {
+      await AsyncStorage.setItem(`rimsmith.queue.v1.${userId}.entry-1`, '{}');
+    }
+    mockMemberships([MEMBERSHIP]);
+    mockApi.onDelete('/me').reply(200, { userIds: ['user-7', 'user-8'] });
+    await renderApp({ url: '/account/delete' });
+    await pressText('Delete my account');
+    await pressText('Yes, delete it');
+
+    await waitFor(async () => {
+      const keys = await AsyncStorage.getAllKeys();
+      const queueKeys = keys.filter((key) => key.startsWith('rimsmith.queue.'));
+      expect(queueKeys).toEqual(['rimsmith.queue.v1.user-9.entry-1']);
+    });
   });
 });
 

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, update
 
 from rimsmith.access.context import AccountContext
+from rimsmith.accounts.schemas import AccountDeletionResponse
 from rimsmith.auth.models import AuthSession, SignInCode
 from rimsmith.clients.linking import unlink_client
 from rimsmith.companies.models import Company
@@ -12,15 +13,17 @@ from rimsmith.users.memberships import list_memberships
 from rimsmith.users.models import User
 
 
-async def delete_account(context: AccountContext) -> None:
+async def delete_account(context: AccountContext) -> AccountDeletionResponse:
     session, account = context.session, context.identity.account
-    for user in await list_memberships(context):
+    users = await list_memberships(context)
+    for user in users:
         await end_membership(context, user)
 
     contacts = [contact for contact in (account.phone, account.email) if contact]
     await session.execute(delete(SignInCode).where(SignInCode.identifier.in_(contacts)))
     await session.execute(delete(AuthSession).where(AuthSession.account_id == account.id))
     await session.delete(account)
+    return AccountDeletionResponse(user_ids=[user.id for user in users])
 
 
 async def end_membership(context: AccountContext, user: User) -> None:

@@ -4,6 +4,7 @@ from rimsmith.access.dependencies import AnyAccount
 from rimsmith.access.permissions import AnyMember
 from rimsmith.accounts import deletion, profiles, service
 from rimsmith.accounts.schemas import (
+    AccountDeletionResponse,
     CompanySwitch,
     Membership,
     Profile,
@@ -13,7 +14,6 @@ from rimsmith.accounts.schemas import (
 from rimsmith.auth.schemas import CodeVerification
 from rimsmith.core.pagination import Page
 from rimsmith.core.runtime import RuntimeDependency
-from rimsmith.core.schemas import Acknowledgement
 
 router = APIRouter(tags=["accounts"])
 
@@ -32,9 +32,8 @@ async def update_profile(
 
 
 @router.delete("/me")
-async def delete_account(context: AnyAccount) -> Acknowledgement:
-    await deletion.delete_account(context)
-    return Acknowledgement()
+async def delete_account(context: AnyAccount) -> AccountDeletionResponse:
+    return await deletion.delete_account(context)
 
 
 @router.post("/me/contacts")

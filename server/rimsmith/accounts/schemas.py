@@ -39,6 +39,12 @@ class ProfileUpdate(PatchModel):
     name: Name | None = None
 
 
+class AccountDeletionResponse(ApiModel):
+    """The ended memberships, whose queued writes the app deletes."""
+
+    user_ids: list[str]
+
+
 class Membership(ApiModel):
     company_id: str
     company_name: str

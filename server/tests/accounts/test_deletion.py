@@ -9,6 +9,10 @@ def test_deletion_revokes_sessions_on_other_devices(manager_api, sign_in):
     assert other_device_api.get("/me").status_code == 401
 
 
+def test_deletion_lists_ended_memberships(manager_api):
+    assert read_body(manager_api.delete("/me")) == {"userIds": [manager_api.user_id]}
+
+
 def test_deleted_employee_is_inactive_without_contacts(owner_api, manager_api):
     read_body(manager_api.delete("/me"))
 

@@ -7,12 +7,14 @@ import { QueryView } from '../../components/ui/QueryView';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { useMemberships } from '../../hooks/useMemberships';
 import { deleteAccount } from '../../services/api/account';
+import { deleteStoredQueues } from '../../services/offlineQueue';
 import { endSession } from '../../services/session';
 import { showToast } from '../../stores/toastStore';
 
 async function deleteAccountAndEndSession() {
-  await deleteAccount();
+  const { userIds } = await deleteAccount();
   await endSession();
+  await deleteStoredQueues(userIds);
   showToast('Account deleted');
 }
 

@@ -24,6 +24,8 @@ export async function switchCompany(companyId) {
   return response.data;
 }
 
+/** @returns {Promise<import('./schema').AccountDeletionResponse>} */
 export async function deleteAccount() {
-  await httpClient.delete('/me');
+  const response = await httpClient.delete('/me');
+  return response.data;
 }

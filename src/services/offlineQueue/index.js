@@ -33,6 +33,10 @@ export function closeOfflineQueue() {
   queue = null;
 }
 
+export function deleteStoredQueues(userIds) {
+  return Promise.all(userIds.map((userId) => createQueueStorage(userId).deleteAllEntries()));
+}
+
 /** @see OfflineQueue#submitEntry */
 export function submitEntry(fields) {
   return queue.submitEntry(fields);
