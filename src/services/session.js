@@ -1,6 +1,7 @@
 import { useBranchStore } from '../stores/branchStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { ApiError } from '../utils/errors';
+import { createSerialRunner } from '../utils/serialRunner';
 import { fetchProfile, revokeToken } from './api/auth';
 import { setBearerToken } from './api/httpClient';
 import { hasLostAccess } from './cacheAccess';
@@ -15,15 +16,8 @@ import {
 import { createSessionStorage } from './sessionStorage';
 
 let storage = null;
-let lastTransition = Promise.resolve();
-let isCheckingAccess = false;
-
-/** Runs session changes one at a time, so that their storage writes never interleave. */
-function runTransition(transition) {
-  const result = lastTransition.then(transition);
-  lastTransition = result.catch(reportError);
-  return result;
-}
+// Session changes run one at a time, so that their storage writes never interleave.
+const runTransition = createSerialRunner();
 
 /** A failed background request is repeated on the next resume; any other error is a defect. */
 function reportUnlessApiError(error) {

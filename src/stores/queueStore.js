@@ -6,4 +6,6 @@ export const useQueueStore = create(() => ({
   entries: [],
   /** The entries that are still expected to reach the server, which screens overlay. */
   activeEntries: [],
+  /** Maps the id of a client created offline to the existing client that replaced it. */
+  idAliases: {},
 }));

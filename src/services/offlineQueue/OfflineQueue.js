@@ -1,8 +1,8 @@
 import { ApiError } from '../../utils/errors';
-import { selectActiveEntries } from './entries';
+import { createSerialRunner } from '../../utils/serialRunner';
+import { detachPayment, isOrderPayment, replaceIds, selectWithDependents } from './entries';
+import { Lane } from './Lane';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
 // On a weak signal a form stops waiting for the server and reports the write as queued.
 const RESULT_TIMEOUT_MS = 4000;
 const RETRYABLE_STATUSES = [401, 408, 429];
@@ -16,13 +16,14 @@ function isRejection({ status, code }) {
 /** Stores writes and sends them in order until the server confirms or rejects each. */
 export class OfflineQueue {
   entries = [];
+  /** Maps the id of a client created offline to the existing client that replaced it. */
+  idAliases = {};
   nextSequence = 0;
   isOpen = false;
-  isSending = false;
-  retryDelayMs = MIN_RETRY_DELAY_MS;
-  retryTimer = null;
   /** Maps an entry id to the `{resolve, reject}` of the form that awaits its result. */
   waiters = new Map();
+  /** Every change to `entries` runs through this, so that storage writes never interleave. */
+  runSerially = createSerialRunner();
 
   constructor({ storage, operations, isOnline, onChange, onError }) {
     this.storage = storage;
@@ -30,6 +31,11 @@ export class OfflineQueue {
     this.isOnline = isOnline;
     this.onChange = onChange;
     this.onError = onError;
+    // Uploads have their own lane, so a slow one never delays a payment.
+    this.lanes = [
+      this.createLane(undefined, () => this.releaseWaiters()),
+      this.createLane('uploads', () => {}),
+    ];
   }
 
   async open() {
@@ -44,8 +50,18 @@ export class OfflineQueue {
   close() {
     this.setEntries([]);
     this.isOpen = false;
-    clearTimeout(this.retryTimer);
+    this.lanes.forEach((lane) => lane.cancelRetry());
     this.releaseWaiters();
+  }
+
+  resumeSending() {
+    this.lanes.forEach((lane) => lane.resumeSending());
+  }
+
+  /** Resolves once the write is stored on the phone. */
+  async addEntry(fields) {
+    await this.storeNewEntry(fields);
+    this.resumeSending();
   }
 
   /**
@@ -53,90 +69,124 @@ export class OfflineQueue {
    * If the server rejects it meanwhile, it is removed and the error is thrown to the caller.
    */
   async submitEntry(fields) {
-    const entry = { dependencyIds: [], ...fields, sequence: this.nextSequence++, rejection: null };
-    try {
-      await this.storage.saveEntry(entry);
-    } catch (error) {
-      throw new ApiError({ code: 'storage_failed', message: error.message });
-    }
-    this.setEntries([...this.entries, entry]);
+    await this.storeNewEntry(fields);
     if (!this.isOnline()) return null;
 
-    const result = this.waitForResult(entry);
+    const result = this.waitForResult(fields.id);
     this.resumeSending();
     return result;
   }
 
-  /** Sends now, without waiting for the current retry delay. */
-  resumeSending() {
-    clearTimeout(this.retryTimer);
-    if (!this.isSending) this.sendEntries();
+  async retryEntry(entryId) {
+    await this.runSerially(async () => {
+      const entry = this.entries.find(({ id }) => id === entryId);
+      if (entry?.rejection) await this.replaceEntry({ ...entry, rejection: null });
+    });
+    this.resumeSending();
   }
 
-  async sendEntries() {
-    this.isSending = true;
-    try {
-      for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
-        await this.sendEntry(entry);
-        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+  /** Discards an entry and its dependents. A dependent payment is sent without its order. */
+  async discardEntry(entryId) {
+    await this.runSerially(async () => {
+      const [root, ...dependents] = selectWithDependents(this.entries, ({ id }) => id === entryId);
+      if (!root) return;
+      const payments = dependents.filter(({ type }) => type === 'createPayment');
+      this.checkDiscardable(root, payments);
+
+      // Marking the root keeps the lanes off these entries, also if the app is killed midway.
+      await this.stallEntry(root, root.rejection ?? { code: 'entry_discarded', details: {} });
+      for (const entry of dependents.reverse()) {
+        if (payments.includes(entry)) await this.replaceEntry(detachPayment(entry));
+        else await this.removeEntry(entry);
       }
-    } catch (error) {
-      if (!(error instanceof ApiError)) this.onError(error);
-      this.scheduleRetry();
-    }
-    this.isSending = false;
-    this.releaseWaiters();
+      await this.removeEntry(root);
+    });
+    this.resumeSending();
   }
 
-  findNextEntry() {
-    return this.isOpen && this.isOnline() ? selectActiveEntries(this.entries)[0] : undefined;
+  checkDiscardable(entry, dependentPayments) {
+    if (this.lanes.some((lane) => lane.currentEntry?.id === entry.id)) {
+      throw new ApiError({ code: 'entry_in_flight' });
+    }
+    if (entry.type === 'createClient' && dependentPayments.length > 0) {
+      throw new ApiError({ code: 'entry_has_payment' });
+    }
+  }
+
+  createLane(laneName, onIdle) {
+    return new Lane({
+      findNextEntry: () => this.findNextEntry(laneName),
+      sendEntry: (entry) => this.sendEntry(entry),
+      onFailure: (error) => error instanceof ApiError || this.onError(error),
+      onIdle,
+    });
+  }
+
+  findNextEntry(laneName) {
+    if (!this.isOpen || !this.isOnline()) return undefined;
+    const queuedIds = new Set(this.entries.map(({ id }) => id));
+    return this.entries
+      .filter((entry) => this.operations[entry.type].lane === laneName && !entry.rejection)
+      .find((entry) => !entry.dependencyIds.some((id) => queuedIds.has(id)));
   }
 
   async sendEntry(entry) {
-    let response;
+    let storeOutcome;
     try {
-      response = await this.operations[entry.type].sendRequest(entry);
+      const response = await this.operations[entry.type].sendRequest(entry);
+      storeOutcome = () => this.confirmEntry(entry, response);
     } catch (error) {
       if (!isRejection(error)) throw error;
-      if (this.isOpen) await this.rejectEntry(entry, error);
-      return;
+      storeOutcome = () => this.rejectEntry(entry, error);
     }
-    if (this.isOpen) await this.confirmEntry(entry, response);
+    await this.runSerially(() => this.isOpen && storeOutcome());
+    // The other lane may have waited for this entry.
+    this.lanes.forEach((lane) => lane.startSending());
   }
 
   async confirmEntry(entry, response) {
     // The cache takes the result before the overlay goes, so the change never disappears.
-    this.operations[entry.type].onConfirmed(entry, response);
+    await this.operations[entry.type].onConfirmed(entry, response);
     await this.removeEntry(entry);
     this.waiters.get(entry.id)?.resolve(response);
   }
 
   async rejectEntry(entry, error) {
     this.operations[entry.type].onRejected(entry);
-    const waiter = this.waiters.get(entry.id);
-    if (waiter) {
-      waiter.reject(error);
+    const hasDependents = this.entries.some(({ dependencyIds }) =>
+      dependencyIds.includes(entry.id),
+    );
+
+    if (this.waiters.has(entry.id) && !hasDependents) {
+      this.waiters.get(entry.id).reject(error);
       await this.removeEntry(entry);
-      return;
+    } else if (entry.type === 'createClient' && error.code === 'client_exists') {
+      await this.mergeClient(entry, error.details.clientId);
+    } else if (isOrderPayment(entry) && error.status === 404) {
+      await this.replaceEntry(detachPayment(entry));
+    } else {
+      await this.stallEntry(entry, { code: error.code, details: error.details });
     }
-    await this.replaceEntry({ ...entry, rejection: { code: error.code, details: error.details } });
   }
 
-  scheduleRetry() {
-    if (!this.isOpen) return;
-    this.retryTimer = setTimeout(() => this.resumeSending(), this.retryDelayMs);
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  /** Points the later entries at the existing client, and drops the entry that duplicates it. */
+  async mergeClient(createEntry, existingClientId) {
+    this.idAliases = { ...this.idAliases, [createEntry.id]: existingClientId };
+    for (const entry of this.entries.filter(({ sequence }) => sequence > createEntry.sequence)) {
+      await this.replaceEntry(replaceIds(entry, this.idAliases));
+    }
+    await this.removeEntry(createEntry);
   }
 
-  waitForResult(entry) {
+  waitForResult(entryId) {
     let timer;
     const result = new Promise((resolve, reject) => {
-      this.waiters.set(entry.id, { resolve, reject });
+      this.waiters.set(entryId, { resolve, reject });
       timer = setTimeout(() => resolve(null), RESULT_TIMEOUT_MS);
     });
     return result.finally(() => {
       clearTimeout(timer);
-      this.waiters.delete(entry.id);
+      this.waiters.delete(entryId);
     });
   }
 
@@ -144,19 +194,42 @@ export class OfflineQueue {
     this.waiters.forEach((waiter) => waiter.resolve(null));
   }
 
-  async replaceEntry(entry) {
-    await this.storage.saveEntry(entry);
+  storeNewEntry(fields) {
+    const newEntry = {
+      dependencyIds: [],
+      ...fields,
+      sequence: this.nextSequence++,
+      rejection: null,
+    };
+    return this.runSerially(async () => {
+      // A form that was open during mergeClient still holds the replaced id.
+      const entry = replaceIds(newEntry, this.idAliases);
+      try {
+        await this.storage.saveEntry(entry);
+      } catch (error) {
+        throw new ApiError({ code: 'storage_failed', message: error.message });
+      }
+      this.setEntries([...this.entries, entry]);
+    });
+  }
+
+  stallEntry(entry, rejection) {
+    return this.replaceEntry({ ...entry, rejection });
+  }
+
+  replaceEntry(entry) {
     this.setEntries(this.entries.map((queued) => (queued.id === entry.id ? entry : queued)));
+    return this.storage.saveEntry(entry);
   }
 
   async removeEntry(entry) {
     await this.storage.deleteEntry(entry);
     this.setEntries(this.entries.filter((queued) => queued.id !== entry.id));
+    await this.operations[entry.type].onRemoved?.(entry);
   }
 
   setEntries(entries) {
-    if (!this.isOpen) return;
     this.entries = entries;
-    this.onChange(entries);
+    if (this.isOpen) this.onChange(entries, this.idAliases);
   }
 }

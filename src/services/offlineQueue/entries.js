@@ -30,3 +30,25 @@ export function selectActiveEntries(entries) {
   const stalledEntries = new Set(selectWithDependents(entries, (entry) => entry.rejection));
   return entries.filter((entry) => !stalledEntries.has(entry));
 }
+
+/** Ids are UUIDs, so replacing them as text reaches every field that holds one and no other. */
+export function replaceIds(entry, idAliases) {
+  let json = JSON.stringify(entry);
+  for (const [oldId, newId] of Object.entries(idAliases)) json = json.replaceAll(oldId, newId);
+  return JSON.parse(json);
+}
+
+export function isOrderPayment(entry) {
+  return entry.type === 'createPayment' && Boolean(entry.order);
+}
+
+/** Turns an order's payment into one for the client alone, which the server flags for a manager. */
+export function detachPayment({ order, ...entry }) {
+  const { orderId, expectedPaid, ...request } = entry.request;
+  return {
+    ...entry,
+    request: { ...request, orderDiscarded: true },
+    dependencyIds: [request.clientId],
+    preview: { clientName: order.clientName },
+  };
+}

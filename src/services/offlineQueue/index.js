@@ -11,8 +11,8 @@ import { createQueueStorage } from './queueStorage';
 let queue = null;
 let unsubscribeFromResume = null;
 
-function publishEntries(entries) {
-  useQueueStore.setState({ entries, activeEntries: selectActiveEntries(entries) });
+function publishEntries(entries, idAliases) {
+  useQueueStore.setState({ entries, idAliases, activeEntries: selectActiveEntries(entries) });
 }
 
 export async function openOfflineQueue(userId) {
@@ -40,4 +40,18 @@ export function deleteStoredQueues(userIds) {
 /** @see OfflineQueue#submitEntry */
 export function submitEntry(fields) {
   return queue.submitEntry(fields);
+}
+
+/** @see OfflineQueue#addEntry */
+export function addEntry(fields) {
+  return queue.addEntry(fields);
+}
+
+export function retryEntry(entryId) {
+  return queue.retryEntry(entryId);
+}
+
+/** @see OfflineQueue#discardEntry */
+export function discardEntry(entryId) {
+  return queue.discardEntry(entryId);
 }

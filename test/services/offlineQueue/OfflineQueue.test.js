@@ -3,14 +3,27 @@ import { createQueueStorage } from '../../../src/services/offlineQueue/queueStor
 import { ApiError } from '../../../src/utils/errors';
 
 const REJECTION = new ApiError({ status: 409, code: 'order_closed' });
+const PAYMENT = {
+  id: 'payment',
+  type: 'createPayment',
+  request: { clientId: 'client', orderId: 'order', amount: 2000, expectedPaid: 0 },
+  dependencyIds: ['order'],
+  order: { id: 'order', clientName: 'Daniel Kim' },
+};
 
 let isOnline;
 let sendRequest;
 
 async function openQueue({ storage = createQueueStorage('user-1') } = {}) {
+  const write = { sendRequest, onConfirmed: jest.fn(), onRejected: jest.fn() };
   const queue = new OfflineQueue({
     storage,
-    operations: { write: { sendRequest, onConfirmed: jest.fn(), onRejected: jest.fn() } },
+    operations: {
+      write,
+      createClient: write,
+      createPayment: write,
+      upload: { ...write, lane: 'uploads' },
+    },
     isOnline: () => isOnline,
     onChange: jest.fn(),
     onError: jest.fn(),
@@ -129,4 +142,58 @@ test('a rejected write blocks only the writes that depend on it', async () => {
   await reconnectQueue(queue);
 
   expect(getSentIds()).toEqual(['rejected', 'independent']);
+});
+
+test('an unfinished upload does not delay a later write', async () => {
+  sendRequest.mockReturnValueOnce(new Promise(() => {}));
+  const queue = await openQueue();
+  await queue.addEntry({ id: 'photo', type: 'upload', request: {} });
+
+  await expect(submitWrite(queue, 'payment')).resolves.toEqual({ number: 7 });
+});
+
+test('discarding an order sends its payment for the client alone', async () => {
+  isOnline = false;
+  const queue = await openQueue();
+  await submitWrite(queue, 'order');
+  await queue.addEntry(PAYMENT);
+
+  await queue.discardEntry('order');
+  await reconnectQueue(queue);
+
+  expect(sendRequest.mock.calls.map(([entry]) => entry.request)).toEqual([
+    { clientId: 'client', amount: 2000, orderDiscarded: true },
+  ]);
+});
+
+test('a payment whose order is no longer found is sent for the client alone', async () => {
+  sendRequest.mockRejectedValueOnce(new ApiError({ status: 404, code: 'not_found' }));
+  const queue = await openQueue();
+
+  await queue.addEntry(PAYMENT);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendRequest.mock.lastCall[0].request.orderDiscarded).toBe(true);
+});
+
+test('a client with a queued payment cannot be discarded', async () => {
+  isOnline = false;
+  const queue = await openQueue();
+  await queue.addEntry({ id: 'client', type: 'createClient', request: {} });
+  await submitWrite(queue, 'order', ['client']);
+  await queue.addEntry(PAYMENT);
+
+  await expect(queue.discardEntry('client')).rejects.toMatchObject({ code: 'entry_has_payment' });
+});
+
+test('a write made after its client was merged names the existing client', async () => {
+  const details = { clientId: 'existing-id' };
+  sendRequest.mockRejectedValueOnce(new ApiError({ status: 409, code: 'client_exists', details }));
+  const queue = await openQueue();
+  await queue.addEntry({ id: 'temporary-id', type: 'createClient', request: {} });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await queue.submitEntry({ id: 'order', type: 'write', request: { clientId: 'temporary-id' } });
+
+  expect(sendRequest.mock.lastCall[0].request).toEqual({ clientId: 'existing-id' });
 });
