@@ -9,7 +9,10 @@ import {
   overlayClient,
   overlayClientList,
 } from '../services/clients/clientOverlay';
+import { listOfflineClients } from '../services/clients/recentClients';
+import { useQueueStore } from '../stores/queueStore';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
 
@@ -24,18 +27,24 @@ export function useClients(search = '') {
   return { ...query, items: overlayClientList(query.items, entries, search) };
 }
 
-/** Searches as the user types. Without a server response, it filters the cached recent clients. */
+/** Searches as the user types. Without a server response, it filters the cached clients. */
 export function useClientSearch(searchText) {
+  const isOnline = useIsOnline();
+  const entries = useActiveEntries();
   const recentClients = useClients();
   const results = useClients(useDebouncedValue(searchText.trim()));
-  if (results.data) return results;
+  if (isOnline && results.data) return results;
 
-  const items = recentClients.items.filter((client) => matchesClientSearch(client, searchText));
-  return { ...results, items };
+  const items = listOfflineClients(recentClients.items)
+    .map((client) => overlayClient(client, entries))
+    .filter((client) => matchesClientSearch(client, searchText));
+  return { ...results, items, hasNextPage: false };
 }
 
 /** `fallbackClient` is returned until the profile loads, which offline it may never do. */
-export function useClient(clientId, fallbackClient) {
+export function useClient(requestedId, fallbackClient) {
+  // A client created offline takes the id of the existing client with the same phone.
+  const clientId = useQueueStore((state) => state.idAliases[requestedId] ?? requestedId);
   const entries = useActiveEntries();
   const queuedClient = listQueuedClients(entries).find(({ id }) => id === clientId);
   const query = useQuery({

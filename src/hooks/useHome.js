@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchHome } from '../services/api/home';
 import { overlayOrderList } from '../services/orders/orderOverlay';
+import { getHomeQueryOptions } from '../services/orders/orderQueries';
 import { useActiveEntries } from './useQueueEntries';
 
 function overlayHome(home, entries, branchId) {
@@ -13,6 +13,6 @@ function overlayHome(home, entries, branchId) {
 
 export function useHome(branchId) {
   const entries = useActiveEntries();
-  const query = useQuery({ queryKey: ['home', branchId], queryFn: () => fetchHome(branchId) });
+  const query = useQuery(getHomeQueryOptions(branchId));
   return { ...query, data: query.data && overlayHome(query.data, entries, branchId) };
 }

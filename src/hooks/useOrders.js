@@ -1,12 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchOrder, fetchOrderCounts, fetchOrders } from '../services/api/orders';
+import { fetchOrderCounts, fetchOrders } from '../services/api/orders';
 import { findCachedOrders } from '../services/orders/cachedOrders';
-import { getOrderKey, getOrderListKey } from '../services/orders/orderCache';
-import { overlayOrder, overlayOrderList } from '../services/orders/orderOverlay';
+import { getOrderListKey } from '../services/orders/orderCache';
+import {
+  matchesOrderFilters,
+  overlayOrder,
+  overlayOrderList,
+} from '../services/orders/orderOverlay';
+import { getOrderQueryOptions } from '../services/orders/orderQueries';
+import { isConnectionError } from '../utils/errors';
+import { useHome } from './useHome';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
+
+const COUNTED_ENTRY_TYPES = ['createOrder', 'updateOrder', 'changeStage', 'createPayment'];
 
 function isSearchChange(previousFilters, filters) {
   return previousFilters.branchId === filters.branchId && previousFilters.search !== filters.search;
@@ -25,23 +34,33 @@ export function useOrders(filters) {
         ? previousData
         : undefined,
   });
-  const rows = query.data || isOnline ? query.items : findCachedOrders(filters);
+  const isServerReachable = isOnline && !isConnectionError(query.error);
+  const rows = isServerReachable ? query.items : findCachedOrders(filters);
   return { ...query, items: overlayOrderList(rows, entries, filters) };
 }
 
+/** While the server's counts may be outdated, returns only `active`, counted from Home's rows. */
 export function useOrderCounts(filters) {
-  return useQuery({
+  const isOnline = useIsOnline();
+  const hasQueuedChanges = useActiveEntries().some(({ type }) =>
+    COUNTED_ENTRY_TYPES.includes(type),
+  );
+  const openOrders = useHome(filters.branchId).data?.orders?.openOrders;
+  const query = useQuery({
     queryKey: ['orders', 'counts', filters],
     queryFn: () => fetchOrderCounts(filters),
   });
+  if (isOnline && !hasQueuedChanges) return query;
+
+  const activeOrders = openOrders?.filter((order) => matchesOrderFilters(order, filters));
+  return { ...query, data: activeOrders && { active: activeOrders.length } };
 }
 
 export function useOrder(orderId) {
   const entries = useActiveEntries();
   const queuedCard = entries.find((entry) => entry.id === orderId)?.preview.card;
   const query = useQuery({
-    queryKey: getOrderKey(orderId),
-    queryFn: () => fetchOrder(orderId),
+    ...getOrderQueryOptions(orderId),
     enabled: !queuedCard,
   });
   const order = query.data ?? queuedCard;

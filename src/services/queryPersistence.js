@@ -1,55 +1,84 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { hashKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { RECENT_CLIENTS_QUERY } from './clients/recentClients';
 import { reportError } from './crashReports';
+import { getOrderKey } from './orders/orderCache';
+import {
+  deleteStoredQueryCache,
+  loadQueryCache,
+  MAX_CACHE_BYTES,
+  saveQueryCache,
+} from './queryCacheStorage';
 import { queryClient } from './queryClient';
 
-const STORAGE_KEY = 'rimsmith.queryCache';
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
-// Android cannot read an entry over about 2 MB, and a character takes up to 3 bytes.
-const MAX_CACHE_CHARACTERS = 600_000;
+const ESSENTIAL_RESOURCES = ['home', 'services', 'employees'];
 
 let stopPersisting = null;
 
-/** Keeps the most recently updated queries that fit in `maxCharacters`. */
-export function serializeQueryCache(persistedClient, maxCharacters = MAX_CACHE_CHARACTERS) {
-  const newestFirst = [...persistedClient.clientState.queries].sort(
-    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
-  );
-  const queries = [];
-  let characterCount = 0;
+function countJsonBytes(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
 
-  for (const query of newestFirst) {
+/** Sorts the essential lists first, then the cards of Home's orders, then the rest; newest first. */
+function sortByPriority(queries) {
+  const recentClientsHash = hashKey(RECENT_CLIENTS_QUERY.queryKey);
+  const openCardHashes = new Set(
+    queries
+      .filter(({ queryKey }) => queryKey[0] === 'home')
+      .flatMap(({ state }) => state.data.orders?.openOrders ?? [])
+      .map(({ id }) => hashKey(getOrderKey(id))),
+  );
+
+  function getPriority({ queryKey, queryHash }) {
+    if (ESSENTIAL_RESOURCES.includes(queryKey[0]) || queryHash === recentClientsHash) return 2;
+    return openCardHashes.has(queryHash) ? 1 : 0;
+  }
+
+  return [...queries].sort(
+    (left, right) =>
+      getPriority(right) - getPriority(left) ||
+      right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+}
+
+/** Keeps the queries of the highest priority that fit in `maxBytes` of UTF-8. */
+export function serializeQueryCache(persistedClient, maxBytes = MAX_CACHE_BYTES) {
+  const queries = [];
+  const storedClient = { ...persistedClient, clientState: { mutations: [], queries } };
+  let byteCount = countJsonBytes(storedClient);
+
+  for (const query of sortByPriority(persistedClient.clientState.queries)) {
     // Data that outlived a failed refetch is restored without the error.
     const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
     const storedQuery = { ...query, state };
-    const queryLength = JSON.stringify(storedQuery).length;
-    if (characterCount + queryLength > maxCharacters) continue;
+    const queryByteCount = countJsonBytes(storedQuery) + ','.length;
+    if (byteCount + queryByteCount > maxBytes) continue;
 
     queries.push(storedQuery);
-    characterCount += queryLength;
+    byteCount += queryByteCount;
   }
-  return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
+  return JSON.stringify(storedClient);
 }
 
 /** Restores and persists the cache of `userId`, discarding another user's or app version's. */
 export async function openQueryCache(userId) {
   let isOpen = true;
   const storage = {
-    getItem: (key) => AsyncStorage.getItem(key),
-    removeItem: (key) => AsyncStorage.removeItem(key),
-    async setItem(key, value) {
+    getItem: loadQueryCache,
+    removeItem: deleteStoredQueryCache,
+    async setItem(_key, text) {
       // Writes are throttled, so one can fire after sign-out.
-      if (isOpen) await AsyncStorage.setItem(key, value);
+      if (isOpen) await saveQueryCache(text);
     },
   };
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
-      key: STORAGE_KEY,
       serialize: serializeQueryCache,
     }),
     buster: `${userId}/${Constants.expoConfig?.version}`,
@@ -71,10 +100,6 @@ export function closeQueryCache() {
   stopPersisting?.();
   stopPersisting = null;
   queryClient.clear();
-}
-
-export function deleteStoredQueryCache() {
-  return AsyncStorage.removeItem(STORAGE_KEY);
 }
 
 /** Discards the data of every query, in memory and in storage. Mounted queries load again. */

@@ -7,12 +7,8 @@ import { setBearerToken } from './api/httpClient';
 import { hasLostAccess } from './cacheAccess';
 import { reportError, setCrashReportUser } from './crashReports';
 import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
-import {
-  closeQueryCache,
-  deleteStoredQueryCache,
-  openQueryCache,
-  resetQueryCache,
-} from './queryPersistence';
+import { deleteStoredQueryCache } from './queryCacheStorage';
+import { closeQueryCache, openQueryCache, resetQueryCache } from './queryPersistence';
 import { createSessionStorage } from './sessionStorage';
 
 let storage = null;

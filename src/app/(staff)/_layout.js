@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useOfflinePrefetch } from '../../hooks/useOfflinePrefetch';
 import { useSession } from '../../hooks/useSession';
 
 // A deep link to a detail screen keeps the tabs under it, so Back has a destination.
@@ -7,6 +8,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function StaffLayout() {
   const { user } = useSession();
+  useOfflinePrefetch();
 
   // The key discards the previous user's screen state.
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useActiveEntries } from '../../hooks/useQueueEntries';
+import { useQueueEntries } from '../../hooks/useQueueEntries';
 import { signOut } from '../../services/session';
 import { formatCount } from '../../utils/plural';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -13,7 +13,7 @@ function describeSignOut(unsentCount) {
 
 export function SignOutRow() {
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useActiveEntries().length;
+  const unsentCount = useQueueEntries().entries.length;
   return (
     <>
       <ListRow

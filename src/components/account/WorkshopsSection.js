@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { ROLE_LABELS } from '../../constants/roles';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useActiveEntries } from '../../hooks/useQueueEntries';
+import { useQueueEntries } from '../../hooks/useQueueEntries';
 import { useSession } from '../../hooks/useSession';
 import { switchCompany } from '../../services/api/account';
 import { startSession } from '../../services/session';
@@ -13,6 +14,7 @@ import { formatCount } from '../../utils/plural';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
@@ -28,7 +30,7 @@ async function openCompany(companyId) {
 
 export function WorkshopsSection({ membershipsQuery }) {
   const isOnline = useIsOnline();
-  const unsentCount = useActiveEntries().length;
+  const unsentCount = useQueueEntries().entries.length;
 
   return (
     <Column gap="md">
@@ -40,7 +42,13 @@ export function WorkshopsSection({ membershipsQuery }) {
         />
       ) : null}
       <QueryView query={membershipsQuery} skeleton={<SkeletonList count={1} />}>
-        {(memberships) => <MembershipList memberships={memberships} disabled={!isOnline} />}
+        {(memberships) => (
+          <MembershipList
+            memberships={memberships}
+            unsentCount={unsentCount}
+            disabled={!isOnline}
+          />
+        )}
       </QueryView>
       <ListCard>
         <ListRow
@@ -60,9 +68,11 @@ export function WorkshopsSection({ membershipsQuery }) {
   );
 }
 
-function MembershipList({ memberships, disabled }) {
+function MembershipList({ memberships, unsentCount, disabled }) {
   const currentCompanyId = useSession().company?.id;
   const { mutate, isPending, variables, error } = useMutation({ mutationFn: openCompany });
+  const [targetCompanyId, setTargetCompanyId] = useState(null);
+  const requestSwitch = unsentCount > 0 ? setTargetCompanyId : mutate;
   if (memberships.length === 0) return null;
 
   return (
@@ -86,13 +96,21 @@ function MembershipList({ memberships, disabled }) {
                   accessibilityLabel={`Switch to ${companyName}`}
                   loading={isPending && variables === companyId}
                   disabled={disabled || isPending}
-                  onPress={() => mutate(companyId)}
+                  onPress={() => requestSwitch(companyId)}
                 />
               )
             }
           />
         ))}
       </ListCard>
+      <ConfirmSheet
+        visible={targetCompanyId !== null}
+        onClose={() => setTargetCompanyId(null)}
+        title="Switch workshop?"
+        message={`${formatCount(unsentCount, 'unsent change')} will stay on this phone until you’re back in this workshop.`}
+        confirmLabel="Yes, switch"
+        onConfirm={() => openCompany(targetCompanyId)}
+      />
     </>
   );
 }

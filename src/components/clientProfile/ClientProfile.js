@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAccess } from '../../hooks/useAccess';
 import { refetchClientProfile } from '../../services/clients/clientCache';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
+import { PendingFiguresNotice } from '../sync/PendingFiguresNotice';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -34,6 +35,7 @@ export function ClientProfile({ client }) {
       <ConnectionBanner />
       <ContactSection client={client} />
       <ClientActionTiles client={client} onInvite={() => setActiveSheet('invite')} />
+      {canViewBalance || canViewLoyalty ? <PendingFiguresNotice clientId={client.id} /> : null}
       {canViewBalance ? <BalanceSection balance={client.balance} /> : null}
       <VehiclesSection client={client} />
       {hasSection('orders') ? <OrdersSection client={client} /> : null}

@@ -4,6 +4,7 @@ import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatPhone } from '../../utils/phone';
 import { formatCount } from '../../utils/plural';
 import { openClient } from '../clients/clientNavigation';
+import { PendingFiguresNotice } from '../sync/PendingFiguresNotice';
 import { BreakdownRow } from '../ui/BreakdownRow';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -33,6 +34,7 @@ export function ClientSection({ order }) {
           color="success"
         />
       ) : null}
+      {canViewClientBalance || canViewPoints ? <PendingFiguresNotice clientId={client.id} /> : null}
     </Card>
   );
 }

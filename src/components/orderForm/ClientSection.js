@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { useHasPendingFigures } from '../../hooks/useQueueEntries';
 import { formatCount } from '../../utils/plural';
 import { VehicleSheet } from '../clients/VehicleSheet';
 import { Card } from '../ui/Card';
@@ -21,6 +22,7 @@ function listVehicles(client, selectedVehicle) {
 export function ClientSection({ control, client, onChangeClient, onSelectOwner }) {
   const { field } = useController({ control, name: 'vehicle' });
   const [isAddingVehicle, setIsAddingVehicle] = useState(false);
+  const hasPendingFigures = useHasPendingFigures(client.id);
   const selectedId = field.value?.id;
 
   return (
@@ -33,6 +35,7 @@ export function ClientSection({ control, client, onChangeClient, onSelectOwner }
           </Typography>
           <Typography variant="caption" color="mutedText">
             {formatCount(client.orderCount, 'order')} · {formatCount(client.loyaltyPoints, 'point')}
+            {hasPendingFigures ? ' before sync' : null}
           </Typography>
         </Column>
         {onChangeClient ? (

@@ -24,7 +24,7 @@ export function OrderListHeader({ orderFilters, counts }) {
   return (
     <Column gap="sm">
       <TabHeader title="Orders" eyebrow={<BranchSwitcher />} />
-      <ConnectionBanner message="Showing saved orders" />
+      <ConnectionBanner showsQueue message="Showing saved orders" />
       <OrderSearchField
         search={search}
         onSearch={setSearch}

@@ -1,4 +1,10 @@
 import { httpClient } from './httpClient';
+import { fetchAllItems } from './pagination';
+
+/** @returns {Promise<import('./schema').OrderResponse[]>} */
+export function fetchOpenOrders(params) {
+  return fetchAllItems('/open-orders', params);
+}
 
 /** @returns {Promise<import('./schema').PageOrderSummary>} */
 export async function fetchOrders(params, signal) {

@@ -1,10 +1,16 @@
 import { queryClient } from '../queryClient';
 import { matchesOrderFilters } from './orderOverlay';
 
-function getOrderRows({ queryKey: [resource, kind], state: { data } }) {
-  if (resource === 'home') return data?.orders?.openOrders ?? [];
-  if (resource !== 'orders' || kind !== 'list') return [];
-  return data?.pages.flatMap((page) => page.items) ?? [];
+function mergeQueryRows(rows, { queryKey: [resource, scope], state: { data } }) {
+  if (resource === 'orders' && scope === 'list' && data) {
+    return [...rows, ...data.pages.flatMap((page) => page.items)];
+  }
+  if (resource !== 'home' || !data?.orders) return rows;
+
+  // Home has every open order of its branch, so an older open row that it lacks has been closed.
+  const homeFilters = { branchId: scope, active: true };
+  const otherRows = rows.filter((row) => !matchesOrderFilters(row, homeFilters));
+  return [...otherRows, ...data.orders.openOrders];
 }
 
 /** Applies `filters` to the most recently fetched copy of each order in Home or any list. */
@@ -13,7 +19,7 @@ export function findCachedOrders(filters) {
     .getQueryCache()
     .getAll()
     .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
-    .flatMap(getOrderRows);
+    .reduce(mergeQueryRows, []);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return [...rowsById.values()].filter((row) => matchesOrderFilters(row, filters));
 }

@@ -2,9 +2,10 @@ import { prependPagedItem, updatePagedItems } from '../pagedCache';
 import { queryClient } from '../queryClient';
 import { applyOrderEntry, matchesOrderFilters, toOrderSummary } from './orderOverlay';
 
+const ORDER_CARDS_KEY = ['orders', 'card'];
 const ORDER_LISTS_KEY = ['orders', 'list'];
 
-export const getOrderKey = (orderId) => ['orders', 'card', orderId];
+export const getOrderKey = (orderId) => [...ORDER_CARDS_KEY, orderId];
 export const getOrderListKey = (filters) => [...ORDER_LISTS_KEY, filters];
 
 /** Refetches everything that a change to an order or its money can affect. */
@@ -12,6 +13,17 @@ export function invalidateOrders() {
   for (const resource of ['orders', 'home', 'clients', 'loyalty']) {
     queryClient.invalidateQueries({ queryKey: [resource] });
   }
+}
+
+/** Stores each card, unless the cached one changed after the request began at `requestedAt`. */
+export function storePrefetchedOrders(orders, requestedAt) {
+  for (const order of orders) {
+    const queryKey = getOrderKey(order.id);
+    if (queryClient.getQueryState(queryKey)?.dataUpdatedAt >= requestedAt) continue;
+    queryClient.setQueryData(queryKey, order, { updatedAt: requestedAt });
+  }
+  // A card is still refetched when it is opened.
+  queryClient.invalidateQueries({ queryKey: ORDER_CARDS_KEY, refetchType: 'none' });
 }
 
 function updateHomeRows(updateRows) {
@@ -35,9 +47,14 @@ export function storeOrder(order) {
 
 /** Applies a confirmed entry whose response is not the order to every cached view. */
 export function storeOrderEntry(entry) {
+  // A payment whose order was discarded has no `order`.
+  if (entry.order) applyEntryToCache(entry);
+  invalidateOrders();
+}
+
+function applyEntryToCache(entry) {
   const applyEntry = (row) => (row?.id === entry.order.id ? applyOrderEntry(row, entry) : row);
   queryClient.setQueryData(getOrderKey(entry.order.id), applyEntry);
   updateHomeRows((rows) => rows.map(applyEntry));
   updatePagedItems(ORDER_LISTS_KEY, applyEntry);
-  invalidateOrders();
 }

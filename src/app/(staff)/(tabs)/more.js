@@ -1,5 +1,6 @@
 import { ProfileCard } from '../../../components/more/ProfileCard';
 import { SectionLinks } from '../../../components/more/SectionLinks';
+import { SyncLink } from '../../../components/more/SyncLink';
 import { ConnectionBanner } from '../../../components/shell/ConnectionBanner';
 import { Screen } from '../../../components/ui/Screen';
 import { TabHeader } from '../../../components/ui/TabHeader';
@@ -10,6 +11,7 @@ export default function MoreScreen() {
       <ConnectionBanner />
       <ProfileCard />
       <SectionLinks />
+      <SyncLink />
     </Screen>
   );
 }
