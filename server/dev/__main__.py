@@ -6,6 +6,7 @@ import os
 import signal
 import sys
 from contextlib import ExitStack
+from tempfile import TemporaryDirectory
 
 import uvicorn
 from sqlalchemy import URL, make_url
@@ -38,7 +39,7 @@ def parse_arguments() -> argparse.Namespace:
 
 
 async def seed_mysql_database(database_url: str) -> None:
-    runtime = create_dev_runtime(database_url, FakeCodeSender())
+    runtime = create_dev_runtime(database_url, DevSettings().media_directory, FakeCodeSender())
     try:
         await seed_demo_company(runtime)
     finally:
@@ -82,6 +83,9 @@ def main() -> None:
     # With --reload the app runs in a child process, which receives its settings by environment.
     os.environ["SEED_DEMO"] = str(not arguments.no_demo)
     with ExitStack() as exit_stack:
+        if arguments.memory or arguments.temporary_database:
+            media_directory = TemporaryDirectory(prefix="rimsmith-media-")
+            os.environ["MEDIA_DIRECTORY"] = exit_stack.enter_context(media_directory)
         try:
             os.environ["DATABASE_URL"] = prepare_database(arguments, exit_stack)
         except DatabaseUnreachableError as error:

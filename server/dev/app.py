@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from pathlib import Path
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -12,6 +13,7 @@ from dev.memory_database import create_memory_engine, open_memory_database
 from dev.routes import create_dev_router
 from dev.settings import MEMORY_DATABASE_URL, DevSettings
 from rimsmith.adapters.clock import SystemClock
+from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.app import create_app
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
@@ -19,7 +21,9 @@ from rimsmith.core.runtime import Runtime
 JWT_SECRET = "development-secret-that-protects-nothing"
 
 
-def create_dev_runtime(database_url: str, code_sender: FakeCodeSender) -> Runtime:
+def create_dev_runtime(
+    database_url: str, media_directory: Path, code_sender: FakeCodeSender
+) -> Runtime:
     is_in_memory = database_url == MEMORY_DATABASE_URL
     return Runtime(
         engine=create_memory_engine() if is_in_memory else create_database_engine(database_url),
@@ -27,6 +31,7 @@ def create_dev_runtime(database_url: str, code_sender: FakeCodeSender) -> Runtim
         clock=SystemClock(),
         code_sender=code_sender,
         mail_sender=code_sender,
+        media_store=DirectoryMediaStore(media_directory),
     )
 
 
@@ -40,11 +45,13 @@ async def prepare_memory_database(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_dev_app() -> FastAPI:
-    database_url = DevSettings().database_url
+    settings = DevSettings()
     code_sender = FakeCodeSender()
-    app = create_app(create_dev_runtime(database_url, code_sender))
+    app = create_app(
+        create_dev_runtime(settings.database_url, settings.media_directory, code_sender)
+    )
     app.include_router(create_dev_router(code_sender))
-    if database_url == MEMORY_DATABASE_URL:
+    if settings.database_url == MEMORY_DATABASE_URL:
         app.include_router(APIRouter(lifespan=prepare_memory_database))
     # The browser preview is served from another port.
     app.add_middleware(

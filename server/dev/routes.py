@@ -31,7 +31,9 @@ def create_dev_router(code_sender: FakeCodeSender) -> APIRouter:
     async def create_session(
         request: CodeRequest, runtime: RuntimeDependency, session: SessionDependency
     ) -> SessionResponse:
-        context = await start_session(session, request.identifier, runtime.clock.get_time())
-        return await build_session_response(runtime, context)
+        context = await start_session(
+            runtime, session, request.identifier, runtime.clock.get_time()
+        )
+        return await build_session_response(context)
 
     return router

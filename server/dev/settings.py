@@ -14,3 +14,4 @@ class DevSettings(BaseSettings):
     database_url: str = "mysql+aiomysql://root@127.0.0.1:3306/rimsmith"
     test_database_url: str = "mysql+aiomysql://root@127.0.0.1:3306"
     seed_demo: bool = True
+    media_directory: Path = SERVER_DIRECTORY / ".media"

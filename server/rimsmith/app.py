@@ -20,13 +20,16 @@ from rimsmith.health.router import router as health_router
 from rimsmith.home.router import router as home_router
 from rimsmith.invites.router import router as invites_router
 from rimsmith.loyalty.router import router as loyalty_router
+from rimsmith.media.router import router as media_router
 from rimsmith.orders.router import router as orders_router
 from rimsmith.payments.router import router as payments_router
+from rimsmith.photos.router import router as photos_router
+from rimsmith.photos.router import upload_router as photo_upload_router
 from rimsmith.price_list.router import router as price_list_router
 from rimsmith.users.router import router as users_router
 from rimsmith.vehicles.router import router as vehicles_router
 
-PUBLIC_ROUTERS = (health_router, sign_in_router)
+PUBLIC_ROUTERS = (health_router, media_router, sign_in_router)
 AUTHENTICATED_ROUTERS = (
     accounts_router,
     auth_router,
@@ -38,6 +41,8 @@ AUTHENTICATED_ROUTERS = (
     loyalty_router,
     orders_router,
     payments_router,
+    photo_upload_router,
+    photos_router,
     price_list_router,
     users_router,
     vehicles_router,

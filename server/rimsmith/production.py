@@ -3,6 +3,7 @@
 from rimsmith.adapters.clock import SystemClock
 from rimsmith.adapters.code_sender import CodeSender, WebhookCodeSender
 from rimsmith.adapters.mail_sender import MailSender, SmtpMailSender
+from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.adapters.webhook import Webhook
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
@@ -16,6 +17,7 @@ def create_runtime(settings: Settings) -> Runtime:
         clock=SystemClock(),
         code_sender=create_code_sender(settings),
         mail_sender=create_mail_sender(settings),
+        media_store=DirectoryMediaStore(settings.media_directory),
     )
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Self
 
-from pydantic import Field, HttpUrl, model_validator
+from pydantic import DirectoryPath, Field, HttpUrl, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from rimsmith.adapters.mail_sender import SmtpSecurity
@@ -18,6 +18,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     jwt_secret: Annotated[str, Field(min_length=32, repr=False)]
+    media_directory: DirectoryPath
 
     smtp_host: str | None = None
     smtp_port: int = 587

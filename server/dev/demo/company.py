@@ -56,7 +56,9 @@ async def seed_company(state: DemoState) -> None:
     request = CompanyCreate(
         name="Northside Wheels", currency="EUR", owner_name=OWNER.name, branch=riverside
     )
-    context = await start_session(state.session, OWNER.identifier, state.timeline.current_time)
+    context = await start_session(
+        state.runtime, state.session, OWNER.identifier, state.timeline.current_time
+    )
     owner = await create_company(context, request)
     state.callers[OWNER.name] = await load_caller(state.session, owner.id)
     await create_branch(state.build_context(OWNER.name), airport_road)
@@ -69,7 +71,9 @@ async def seed_staff(state: DemoState) -> None:
         branch_ids = [state.branch_ids[name] for name in branch_names]
         request = InviteCreate.model_validate({"role": member.role, "branch_ids": branch_ids})
         invite = await create_invite(state.build_context(OWNER.name), request)
-        context = await start_session(state.session, member.identifier, state.timeline.current_time)
+        context = await start_session(
+            state.runtime, state.session, member.identifier, state.timeline.current_time
+        )
         join_request = JoinRequest(code=invite.code, name=member.name)
         user = await join_company(context, join_request, remote_address="127.0.0.1")
         state.callers[member.name] = await load_caller(state.session, user.id)

@@ -8,6 +8,7 @@ from dev.demo.clients import seed_clients
 from dev.demo.company import seed_company, seed_staff
 from dev.demo.open_orders import seed_open_orders
 from dev.demo.past_orders import seed_past_orders
+from dev.demo.photos import seed_photos
 from dev.demo.price_list import seed_price_list
 from dev.demo.state import DemoState
 from dev.demo.timeline import Timeline
@@ -25,6 +26,7 @@ SEEDERS = (
     seed_clients,
     seed_past_orders,
     seed_open_orders,
+    seed_photos,
 )
 
 
@@ -33,7 +35,7 @@ async def seed_demo_company(runtime: Runtime) -> None:
     async with runtime.begin_transaction() as session:
         if await has_rows(session, select(Company.id)):
             return
-        state = DemoState(session, Timeline(runtime.clock.get_time()), Random(RANDOM_SEED))
+        state = DemoState(runtime, session, Timeline(runtime.clock.get_time()), Random(RANDOM_SEED))
         for run_seeder in SEEDERS:
             await run_seeder(state)
         await state.timeline.run_steps()

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.timeline import Timeline
 from rimsmith.access.context import Caller, Context
+from rimsmith.core.runtime import Runtime
 from rimsmith.orders.models import Order
 
 
@@ -13,6 +14,7 @@ from rimsmith.orders.models import Order
 class DemoState:
     """What the demo modules share. Keys are names; vehicle_ids uses the client's name."""
 
+    runtime: Runtime
     session: AsyncSession
     timeline: Timeline
     random: Random
@@ -27,4 +29,6 @@ class DemoState:
         """Return a context for member_name at the time of the running step."""
         # Distinct times keep rows that are sorted by created_at in creation order.
         self.timeline.current_time += timedelta(microseconds=1)
-        return Context(self.session, self.callers[member_name], self.timeline.current_time)
+        return Context(
+            self.runtime, self.session, self.callers[member_name], self.timeline.current_time
+        )

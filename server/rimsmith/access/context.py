@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rimsmith.access.roles import MANAGER_ROLES, Role, Section
 from rimsmith.accounts.models import Account
 from rimsmith.companies.models import Company
+from rimsmith.core.runtime import Runtime
 from rimsmith.users.models import User
 
 
@@ -53,15 +54,20 @@ class Identity:
 class AccountContext:
     """One transaction on behalf of an account, which may have no company."""
 
+    runtime: Runtime
     session: AsyncSession
     identity: Identity
     now: datetime
+
+    def build_member_context(self, caller: Caller) -> "Context":
+        return Context(self.runtime, self.session, caller, self.now)
 
 
 @dataclass(frozen=True)
 class Context:
     """One transaction on behalf of a company's member."""
 
+    runtime: Runtime
     session: AsyncSession
     caller: Caller
     now: datetime

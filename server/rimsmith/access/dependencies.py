@@ -7,20 +7,25 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from rimsmith.access.callers import load_identity
 from rimsmith.access.context import AccountContext, Identity
-from rimsmith.auth.tokens import decode_token
+from rimsmith.auth.tokens import TokenClaims, decode_token
 from rimsmith.core.database import SessionDependency
 from rimsmith.core.errors import UnauthorizedError
-from rimsmith.core.runtime import RuntimeDependency
+from rimsmith.core.runtime import Runtime, RuntimeDependency
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+def decode_credentials(runtime: Runtime, credentials: Credentials) -> TokenClaims:
+    if credentials is None:
+        raise UnauthorizedError("the Authorization header has no bearer token")
+    return decode_token(runtime, credentials.credentials)
 
 
 async def get_identity(
     credentials: Credentials, session: SessionDependency, runtime: RuntimeDependency
 ) -> Identity:
-    if credentials is None:
-        raise UnauthorizedError("the Authorization header has no bearer token")
-    return await load_identity(session, decode_token(runtime, credentials.credentials))
+    return await load_identity(session, decode_credentials(runtime, credentials))
 
 
 async def get_account_context(
@@ -28,7 +33,7 @@ async def get_account_context(
     session: SessionDependency,
     runtime: RuntimeDependency,
 ) -> AccountContext:
-    return AccountContext(session, identity, runtime.clock.get_time())
+    return AccountContext(runtime, session, identity, runtime.clock.get_time())
 
 
 AnyAccount = Annotated[AccountContext, Depends(get_account_context)]

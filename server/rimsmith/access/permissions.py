@@ -37,7 +37,7 @@ def require_grant(*grants: Grant) -> params.Depends:
             raise ForbiddenError("the token belongs to no company")
         if not any(grant.matches_caller(caller) for grant in grants):
             raise ForbiddenError(f"role={caller.role} has no access to this operation")
-        return Context(account_context.session, caller, account_context.now)
+        return account_context.build_member_context(caller)
 
     return params.Depends(get_context)
 

@@ -3,12 +3,11 @@
 from dataclasses import replace
 
 from rimsmith.access.callers import load_caller
-from rimsmith.access.context import AccountContext, Context
+from rimsmith.access.context import AccountContext
 from rimsmith.accounts.schemas import AccountResponse, Profile, ProfileUser, SessionResponse
 from rimsmith.auth.tokens import TokenClaims, encode_token
 from rimsmith.branches.service import list_all_branches
 from rimsmith.companies.schemas import CompanyResponse
-from rimsmith.core.runtime import Runtime
 from rimsmith.users.models import User
 
 
@@ -33,19 +32,19 @@ async def build_profile(context: AccountContext) -> Profile:
         company=CompanyResponse.model_validate(caller.company),
         role=caller.role,
         sections=caller.sections,
-        branches=await list_all_branches(Context(context.session, caller, context.now)),
+        branches=await list_all_branches(context.build_member_context(caller)),
     )
 
 
-async def build_session_response(runtime: Runtime, context: AccountContext) -> SessionResponse:
+async def build_session_response(context: AccountContext) -> SessionResponse:
     caller = context.identity.caller
     claims = TokenClaims(context.identity.auth_session_id, caller.user.id if caller else None)
     profile = await build_profile(context)
-    return SessionResponse(**dict(profile), token=encode_token(runtime, claims))
+    return SessionResponse(**dict(profile), token=encode_token(context.runtime, claims))
 
 
-async def enter_company(runtime: Runtime, context: AccountContext, user: User) -> SessionResponse:
+async def enter_company(context: AccountContext, user: User) -> SessionResponse:
     """Return a session for the membership user, which the next sign-in also opens."""
     user.last_used_at = context.now
     identity = replace(context.identity, caller=await load_caller(context.session, user.id))
-    return await build_session_response(runtime, replace(context, identity=identity))
+    return await build_session_response(replace(context, identity=identity))

@@ -13,7 +13,6 @@ from rimsmith.accounts.schemas import (
 )
 from rimsmith.auth.schemas import CodeVerification
 from rimsmith.core.pagination import Page
-from rimsmith.core.runtime import RuntimeDependency
 
 router = APIRouter(tags=["accounts"])
 
@@ -48,8 +47,6 @@ async def list_memberships(context: AnyAccount) -> Page[Membership]:
 
 
 @router.post("/companies/switch")
-async def switch_company(
-    context: AnyAccount, request: CompanySwitch, runtime: RuntimeDependency
-) -> SessionResponse:
+async def switch_company(context: AnyAccount, request: CompanySwitch) -> SessionResponse:
     user = await service.get_active_membership(context, request.company_id)
-    return await profiles.enter_company(runtime, context, user)
+    return await profiles.enter_company(context, user)

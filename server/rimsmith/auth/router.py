@@ -33,8 +33,8 @@ async def verify_code(
 ) -> SessionResponse:
     now = runtime.clock.get_time()
     await codes.consume_code(session, request, now)
-    context = await service.start_session(session, request.identifier, now)
-    return await build_session_response(runtime, context)
+    context = await service.start_session(runtime, session, request.identifier, now)
+    return await build_session_response(context)
 
 
 @router.post("/auth/logout")

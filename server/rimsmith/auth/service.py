@@ -11,6 +11,7 @@ from rimsmith.accounts.models import Account
 from rimsmith.auth.models import AuthSession
 from rimsmith.auth.schemas import get_sign_in_method
 from rimsmith.core.database import insert_entity
+from rimsmith.core.runtime import Runtime
 
 
 async def find_account(session: AsyncSession, identifier: str) -> Account | None:
@@ -18,7 +19,9 @@ async def find_account(session: AsyncSession, identifier: str) -> Account | None
     return (await session.scalars(select(Account).where(column == identifier))).one_or_none()
 
 
-async def start_session(session: AsyncSession, identifier: str, now: datetime) -> AccountContext:
+async def start_session(
+    runtime: Runtime, session: AsyncSession, identifier: str, now: datetime
+) -> AccountContext:
     """Sign in the holder of a verified identifier, creating the account on first use."""
     account = await find_account(session, identifier)
     if account is None:
@@ -27,7 +30,7 @@ async def start_session(session: AsyncSession, identifier: str, now: datetime) -
 
     auth_session = await insert_entity(session, AuthSession(account_id=account.id, created_at=now))
     caller = await find_last_used_caller(session, account.id)
-    return AccountContext(session, Identity(auth_session.id, account, caller), now)
+    return AccountContext(runtime, session, Identity(auth_session.id, account, caller), now)
 
 
 async def end_session(context: AccountContext) -> None:

@@ -7,17 +7,14 @@ from rimsmith.accounts.schemas import SessionResponse
 from rimsmith.companies import service
 from rimsmith.companies.currency import is_currency_locked
 from rimsmith.companies.schemas import CompanyCreate, CompanyResponse, CompanyUpdate, CurrencyLock
-from rimsmith.core.runtime import RuntimeDependency
 
 router = APIRouter(tags=["companies"])
 
 
 @router.post("/companies", status_code=201)
-async def create_company(
-    context: AnyAccount, request: CompanyCreate, runtime: RuntimeDependency
-) -> SessionResponse:
+async def create_company(context: AnyAccount, request: CompanyCreate) -> SessionResponse:
     owner = await service.create_company(context, request)
-    return await enter_company(runtime, context, owner)
+    return await enter_company(context, owner)
 
 
 @router.get("/company")

@@ -1,6 +1,7 @@
 """Transaction-scoped locks.
 
-Take them in this order: account, company, client, branch, employee, order counter.
+Take them in this order: account, company, order (for its photos), client, branch, employee,
+order counter.
 
 A client is locked on its own row, which is also the row that changes. Other entities are locked
 through the `locks` table: nearly every insert takes a shared lock on their rows through its foreign

@@ -1,7 +1,6 @@
 """Everything that an entry point hands to the application."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass, field
 from typing import Annotated
 
@@ -12,7 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from rimsmith.adapters.clock import Clock
 from rimsmith.adapters.code_sender import CodeSender
 from rimsmith.adapters.mail_sender import MailSender
-from rimsmith.core.errors import ApiError
+from rimsmith.adapters.media_store import MediaStore
+from rimsmith.core.transactions import open_transaction
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -22,18 +22,10 @@ class Runtime:
     clock: Clock
     code_sender: CodeSender | None
     mail_sender: MailSender | None
+    media_store: MediaStore
 
-    @asynccontextmanager
-    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
-        """Yield a session that commits on success and rolls back on failure."""
-        async with AsyncSession(self.engine, expire_on_commit=False) as session:
-            try:
-                yield session
-            except ApiError as error:
-                if error.commits_transaction:
-                    await session.commit()
-                raise
-            await session.commit()
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        return open_transaction(self.engine)
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:

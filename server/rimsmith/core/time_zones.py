@@ -30,8 +30,10 @@ def localize_datetimes(response: BaseModel, time_zone: str) -> None:
                     localize_datetimes(item, time_zone)
 
 
-def build_local_response(model: type[ModelT], row: Row[*tuple[Any, ...]]) -> ModelT:
-    """Build model from the columns of row, with datetimes in the row's time_zone."""
-    response = model(**row._asdict())
+def build_local_response(
+    model: type[ModelT], row: Row[*tuple[Any, ...]], **fields: object
+) -> ModelT:
+    """Build model from fields and the columns of row, with datetimes in the row's time_zone."""
+    response = model(**row._asdict(), **fields)
     localize_datetimes(response, row.time_zone)
     return response

@@ -8,7 +8,6 @@ from rimsmith.accounts.profiles import enter_company
 from rimsmith.accounts.schemas import SessionResponse
 from rimsmith.core.pagination import Page, PageQuery
 from rimsmith.core.rate_limit import RemoteAddress
-from rimsmith.core.runtime import RuntimeDependency
 from rimsmith.core.schemas import Acknowledgement, Id
 from rimsmith.invites import joining, service
 from rimsmith.invites.schemas import InviteCreate, InviteResponse, JoinRequest
@@ -36,10 +35,7 @@ async def create_invite(context: ClientEditor, request: InviteCreate) -> InviteR
 
 @router.post("/companies/join")
 async def join_company(
-    context: AnyAccount,
-    request: JoinRequest,
-    runtime: RuntimeDependency,
-    remote_address: RemoteAddress,
+    context: AnyAccount, request: JoinRequest, remote_address: RemoteAddress
 ) -> SessionResponse:
     user = await joining.join_company(context, request, remote_address)
-    return await enter_company(runtime, context, user)
+    return await enter_company(context, user)

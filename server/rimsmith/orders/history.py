@@ -1,14 +1,14 @@
 """An order's history of events."""
 
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
-from rimsmith.access.context import Context
+from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
 from rimsmith.core.database import has_rows
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind
-from rimsmith.orders.schemas import OrderEventResponse
 from rimsmith.users.models import User
 
 STAFF_ONLY_KINDS = (OrderEventKind.EDITED, OrderEventKind.DEBT_ALLOWED)
@@ -31,14 +31,13 @@ async def has_event(context: Context, order: Order, event_id: str) -> bool:
     return await has_rows(context.session, statement)
 
 
-async def list_events(context: Context, order_id: str) -> list[OrderEventResponse]:
+def select_events(caller: Caller, order_ids: list[str]) -> Select[*tuple[Any, ...]]:
     statement = (
         select(*OrderEvent.__table__.columns, User.name.label("user_name"))
         .join(User, User.id == OrderEvent.user_id)
-        .where(OrderEvent.order_id == order_id)
+        .where(OrderEvent.order_id.in_(order_ids))
         .order_by(OrderEvent.event_index)
     )
-    if context.caller.role == Role.CLIENT:
-        statement = statement.where(OrderEvent.kind.not_in(STAFF_ONLY_KINDS))
-    rows = await context.session.execute(statement)
-    return [OrderEventResponse(**row) for row in rows.mappings()]
+    if caller.role == Role.CLIENT:
+        return statement.where(OrderEvent.kind.not_in(STAFF_ONLY_KINDS))
+    return statement

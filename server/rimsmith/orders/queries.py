@@ -1,32 +1,28 @@
-"""Order lists and the order card."""
+"""Order lists and counts."""
 
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select, true
 
 from rimsmith.access.context import Context
-from rimsmith.access.roles import Role
 from rimsmith.branches.models import Branch
 from rimsmith.clients.models import Client
-from rimsmith.clients.schemas import ClientSummary
 from rimsmith.clients.search import build_contact_condition, build_plate_condition
-from rimsmith.core.errors import NotFoundError
 from rimsmith.core.pagination import Page, fetch_page
-from rimsmith.core.time_zones import build_local_response, localize_datetimes
-from rimsmith.orders.history import list_events
-from rimsmith.orders.models import FINAL_STAGES, OPEN_STAGES, Order, OrderLine
+from rimsmith.core.time_zones import build_local_response
+from rimsmith.media.urls import build_media_url
+from rimsmith.orders.models import FINAL_STAGES, OPEN_STAGES, Order
 from rimsmith.orders.schemas import (
     OrderCounts,
     OrderFilters,
-    OrderLineResponse,
     OrderQuery,
-    OrderResponse,
     OrderSummary,
 )
 from rimsmith.orders.scope import select_orders
-from rimsmith.payments.models import Payment
-from rimsmith.payments.schemas import PaymentResponse
+from rimsmith.photos.models import Photo
+from rimsmith.photos.queries import select_cover_photo_id
+from rimsmith.photos.schemas import CoverPhoto
 from rimsmith.users.models import User
 from rimsmith.vehicles.models import Vehicle
 
@@ -39,8 +35,11 @@ SUMMARY_COLUMNS = (
     Vehicle.make.label("vehicle_make"),
     Vehicle.plate.label("vehicle_plate"),
     User.name.label("technician_name"),
+    Photo.id.label("cover_photo_id"),
+    Photo.thumbnail_key.label("cover_thumbnail_key"),
     Branch.time_zone,
 )
+IS_COVER_PHOTO = and_(Photo.order_id == Order.id, Photo.id == select_cover_photo_id())
 
 
 def select_summaries(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
@@ -52,12 +51,28 @@ def select_summaries(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
         .outerjoin(Branch, Branch.id == Order.branch_id)
         .outerjoin(Vehicle, Vehicle.id == Order.vehicle_id)
         .outerjoin(User, User.id == Order.technician_id)
+        .outerjoin(Photo, IS_COVER_PHOTO)
     )
+
+
+def build_cover_photo(context: Context, row: Row[*tuple[Any, ...]]) -> CoverPhoto | None:
+    if row.cover_photo_id is None:
+        return None
+    thumbnail_url = build_media_url(context, row.cover_thumbnail_key)
+    return CoverPhoto(id=row.cover_photo_id, thumbnail_url=thumbnail_url)
+
+
+def build_summary(context: Context, row: Row[*tuple[Any, ...]]) -> OrderSummary:
+    return build_local_response(OrderSummary, row, cover_photo=build_cover_photo(context, row))
 
 
 def select_filtered_orders(context: Context, query: OrderFilters) -> Select[Order]:
     filters = query.model_dump(include=set(OrderFilters.model_fields), exclude_none=True)
     return select_orders(context.caller).filter_by(**filters)
+
+
+def select_open_orders(context: Context, query: OrderFilters) -> Select[Order]:
+    return select_filtered_orders(context, query).where(Order.stage.in_(OPEN_STAGES))
 
 
 async def build_search_condition(context: Context, term: str) -> ColumnElement[bool]:
@@ -81,13 +96,13 @@ async def list_orders(context: Context, query: OrderQuery) -> Page[OrderSummary]
     if query.search:
         orders = orders.where(await build_search_condition(context, query.search))
     page = await fetch_page(context.session, select_summaries(orders), query, [Order.number])
-    return page.map_local_rows(OrderSummary)
+    return page.map_rows(lambda row: build_summary(context, row))
 
 
 async def list_open_orders(context: Context, query: OrderFilters) -> list[OrderSummary]:
-    orders = select_filtered_orders(context, query).where(Order.stage.in_(OPEN_STAGES))
+    orders = select_open_orders(context, query)
     rows = await context.session.execute(select_summaries(orders).order_by(Order.number.desc()))
-    return [build_local_response(OrderSummary, row) for row in rows]
+    return [build_summary(context, row) for row in rows]
 
 
 async def count_orders(context: Context, query: OrderFilters) -> OrderCounts:
@@ -97,32 +112,3 @@ async def count_orders(context: Context, query: OrderFilters) -> OrderCounts:
         row_count.where(Order.is_unpaid == true()).label("unpaid"),
     )
     return OrderCounts.model_validate((await context.session.execute(statement)).one())
-
-
-async def get_order_card(context: Context, order_id: str) -> OrderResponse:
-    session = context.session
-    orders = select_orders(context.caller).where(Order.id == order_id)
-    statement = select_summaries(orders).add_columns(
-        Order.discount, Order.points_used, Order.points_earned, Order.note, Client
-    )
-    row = (await session.execute(statement)).one_or_none()
-    if row is None:
-        raise NotFoundError(f"Order with id={order_id} was not found")
-
-    lines = await session.scalars(
-        select(OrderLine).where(OrderLine.order_id == order_id).order_by(OrderLine.line_index)
-    )
-    payments = await session.scalars(
-        select(Payment).where(Payment.order_id == order_id).order_by(Payment.created_at)
-    )
-    card = OrderResponse(
-        **row._asdict(),
-        client=ClientSummary.model_validate(row.Client).redact_for_caller(context.caller),
-        lines=[OrderLineResponse.model_validate(line) for line in lines],
-        payments=[PaymentResponse.model_validate(payment) for payment in payments],
-        history=await list_events(context, order_id),
-    )
-    if context.caller.role == Role.CLIENT:
-        card.remove_staff_notes()
-    localize_datetimes(card, row.time_zone)
-    return card

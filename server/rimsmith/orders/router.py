@@ -5,11 +5,12 @@ from fastapi import APIRouter, Query
 from rimsmith.access.permissions import OrderEditor, OrderReader, OrderWorker
 from rimsmith.core.pagination import Page
 from rimsmith.core.schemas import Id
-from rimsmith.orders import queries, service, stages
+from rimsmith.orders import cards, queries, service, stages
 from rimsmith.orders.schemas import (
     OrderCounts,
     OrderCreate,
     OrderFilters,
+    OrderPageQuery,
     OrderQuery,
     OrderResponse,
     OrderSummary,
@@ -27,6 +28,14 @@ async def list_orders(
     return await queries.list_orders(context, query)
 
 
+@router.get("/open-orders")
+async def list_open_orders(
+    context: OrderReader, query: Annotated[OrderPageQuery, Query()]
+) -> Page[OrderResponse]:
+    """Full order cards, newest first, which the app prefetches for offline use."""
+    return await cards.list_open_order_cards(context, query)
+
+
 @router.get("/order-counts")
 async def count_orders(
     context: OrderReader, query: Annotated[OrderFilters, Query()]
@@ -37,21 +46,21 @@ async def count_orders(
 @router.post("/orders", status_code=201)
 async def create_order(context: OrderEditor, request: OrderCreate) -> OrderResponse:
     order = await service.create_order(context, request)
-    return await queries.get_order_card(context, order.id)
+    return await cards.get_order_card(context, order.id)
 
 
 @router.get("/orders/{order_id}")
 async def get_order(context: OrderReader, order_id: Id) -> OrderResponse:
-    return await queries.get_order_card(context, order_id)
+    return await cards.get_order_card(context, order_id)
 
 
 @router.patch("/orders/{order_id}")
 async def update_order(context: OrderEditor, order_id: Id, request: OrderUpdate) -> OrderResponse:
     await service.update_order(context, order_id, request)
-    return await queries.get_order_card(context, order_id)
+    return await cards.get_order_card(context, order_id)
 
 
 @router.post("/orders/{order_id}/stage-events", status_code=201)
 async def change_stage(context: OrderWorker, order_id: Id, request: StageChange) -> OrderResponse:
     await stages.change_stage(context, order_id, request)
-    return await queries.get_order_card(context, order_id)
+    return await cards.get_order_card(context, order_id)

@@ -20,6 +20,7 @@ from rimsmith.core.schemas import (
 from rimsmith.orders.models import OrderEventKind, Stage
 from rimsmith.payments.models import PaymentMethod
 from rimsmith.payments.schemas import PaymentResponse
+from rimsmith.photos.schemas import CoverPhoto, PhotoResponse
 
 WheelCount = Annotated[int, Field(strict=True, ge=1, le=8)]
 Diameter = Annotated[int, Field(strict=True, ge=8, le=32)]
@@ -85,7 +86,11 @@ class OrderFilters(ApiModel):
     technician_id: Id | None = None
 
 
-class OrderQuery(PageQuery, OrderFilters):
+class OrderPageQuery(PageQuery, OrderFilters):
+    pass
+
+
+class OrderQuery(OrderPageQuery):
     stage: Stage | None = None
     active: bool | None = Field(default=None, description="True: open orders. False: final ones.")
     unpaid: bool = False
@@ -122,6 +127,7 @@ class OrderSummary(ApiModel):
     created_at: datetime
     stage_changed_at: datetime
     issued_at: datetime | None
+    cover_photo: CoverPhoto | None
 
     @computed_field  # type: ignore[prop-decorator]
     @property
@@ -160,6 +166,7 @@ class OrderResponse(OrderSummary):
     client: ClientSummary
     lines: list[OrderLineResponse]
     payments: list[PaymentResponse]
+    photos: list[PhotoResponse]
     history: list[OrderEventResponse]
 
     def remove_staff_notes(self) -> None:

@@ -21,6 +21,11 @@ class PaymentCreate(PaymentFields):
     expected_paid: int | None = Field(
         default=None, strict=True, ge=0, description="The order's `paid` as the device saw it."
     )
+    order_discarded: bool = Field(
+        default=False,
+        description="Without `orderId`: the money was taken for an order that the device "
+        "discarded. The payment is stored for the client, with `hasConflict`.",
+    )
 
 
 class RefundCreate(PaymentFields):

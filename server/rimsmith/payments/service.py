@@ -41,8 +41,11 @@ async def create_payment(context: Context, request: PaymentCreate) -> Payment:
     if stored_payment:
         return stored_payment
 
-    order = await resolve_order(context, request)
+    # Money that was taken must be recorded, even by a caller who otherwise needs an order.
+    is_order_discarded = request.order_discarded and request.order_id is None
+    order = None if is_order_discarded else await resolve_order(context, request)
     payment = await insert_payment(context, request, PaymentKind.PAYMENT, order)
+    payment.has_conflict = is_order_discarded
     payment.unallocated = payment.amount
     if order:
         await flag_conflicts(context, order, payment, request.expected_paid)

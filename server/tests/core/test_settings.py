@@ -8,6 +8,7 @@ from rimsmith.settings import Settings
 REQUIRED_VARIABLES = {
     "DATABASE_URL": "mysql+aiomysql://app:private-password@127.0.0.1/rimsmith",
     "JWT_SECRET": "private-secret-with-at-least-32-bytes",
+    "MEDIA_DIRECTORY": ".",
 }
 
 
@@ -29,6 +30,8 @@ def load_settings(monkeypatch):
         ({"JWT_SECRET": ""}, "JWT_SECRET"),
         ({"JWT_SECRET": "changeme"}, "JWT_SECRET"),
         ({"DATABASE_URL": "sqlite+aiosqlite://"}, "DATABASE_URL"),
+        ({"MEDIA_DIRECTORY": ""}, "MEDIA_DIRECTORY"),
+        ({"MEDIA_DIRECTORY": "missing-directory"}, "MEDIA_DIRECTORY"),
         ({"SMTP_HOST": "localhost"}, "SMTP_FROM"),
         ({"SMS_WEBHOOK_URL": "sms"}, "SMS_WEBHOOK_URL"),
     ],

@@ -25,6 +25,16 @@ def test_demo_manager_sees_open_orders_in_every_stage(run_async, sign_in):
     }
 
 
+def test_demo_ready_order_has_comparable_photos(run_async, sign_in, fetch_image):
+    run_async(seed_demo_company)
+
+    orders = sign_in("anna@example.com").fetch_record("/open-orders")["items"]
+
+    photos = next(order["photos"] for order in orders if order["stage"] == "ready")
+    assert [photo["kind"] for photo in photos] == ["before", "before", "after"]
+    assert {fetch_image(photo["url"]).size for photo in photos} == {(1080, 1080)}
+
+
 def test_demo_owner_sees_configured_settings(run_async, sign_in):
     run_async(seed_demo_company)
 

@@ -6,9 +6,10 @@ from dev.settings import MEMORY_DATABASE_URL
 
 
 @pytest.fixture
-def http_client(monkeypatch):
+def http_client(monkeypatch, media_directory):
     """Points every other fixture at the dev entry with its in-memory database."""
     monkeypatch.setenv("DATABASE_URL", MEMORY_DATABASE_URL)
+    monkeypatch.setenv("MEDIA_DIRECTORY", str(media_directory))
     monkeypatch.setenv("SEED_DEMO", "false")
     with TestClient(create_dev_app()) as http_client:
         yield http_client

@@ -1,6 +1,7 @@
 """The requests that tests of every domain need."""
 
 from tests.support.api import ApiClient
+from tests.support.images import build_image
 
 
 def build_payment_body(order, amount, **fields):
@@ -41,3 +42,15 @@ class WorkshopApi(ApiClient):
 
     def refund_order(self, order, amount, reason="Client request", **fields):
         return self.post("/refunds", **build_payment_body(order, amount, reason=reason, **fields))
+
+    def upload_photo(self, order, content=None, **fields):
+        content = build_image() if content is None else content
+        return self.http_client.post(
+            f"/orders/{order['id']}/photos",
+            data={"kind": "before", **fields},
+            files={"file": ("photo.jpg", content, "image/jpeg")},
+            headers=self.headers,
+        )
+
+    def delete_photo(self, photo):
+        return self.delete(f"/photos/{photo['id']}")

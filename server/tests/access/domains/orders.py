@@ -7,6 +7,11 @@ LIST_OUTCOMES = {VISIBLE: IN_SCOPE, HIDDEN: OUT_OF_SCOPE}
 STAFF_ONLY = {VISIBLE: "owner manager technician", HIDDEN: "client"}
 ZERO_COUNT_OUTCOMES = {VISIBLE: OUT_OF_SCOPE, HIDDEN: IN_SCOPE}
 
+CARD_VARIANTS = [
+    Variant("staff note", STAFF_ONLY, marker=lambda order: order["note"]),
+    Variant("refund reason", STAFF_ONLY, marker=lambda refund: refund["reason"]),
+]
+
 REFERENCE_VARIANTS = [
     FOREIGN_BRANCH,
     OTHER_BRANCH,
@@ -81,10 +86,15 @@ EXPECTATIONS = [
         {200: IN_SCOPE, 404: OUT_OF_SCOPE},
         lambda order: {"order_id": order["id"]},
         sections="orders",
-        variants=[
-            Variant("staff note", STAFF_ONLY, marker=lambda order: order["note"]),
-            Variant("refund reason", STAFF_ONLY, marker=lambda refund: refund["reason"]),
-        ],
+        variants=CARD_VARIANTS,
+    ),
+    Expectation(
+        "listOpenOrders",
+        LIST_OUTCOMES,
+        build_filters,
+        marker=get_order_id,
+        sections="orders",
+        variants=CARD_VARIANTS,
     ),
     Expectation(
         "createOrder",

@@ -1,0 +1,45 @@
+"""Photo statements and responses."""
+
+from sqlalchemy import ScalarSelect, Select, case, select
+from sqlalchemy.orm import aliased
+
+from rimsmith.access.context import Caller, Context
+from rimsmith.media.urls import build_media_url
+from rimsmith.orders.models import Order
+from rimsmith.orders.scope import select_orders
+from rimsmith.photos.models import Photo, PhotoKind
+from rimsmith.photos.schemas import PhotoResponse
+
+
+def select_photos(caller: Caller) -> Select[Photo]:
+    """Select the photos of the caller's orders, deleted ones included."""
+    return select(Photo).where(select_orders(caller).where(Order.id == Photo.order_id).exists())
+
+
+def select_cover_photo_id() -> ScalarSelect[str]:
+    """Return a subquery that is correlated with the enclosing statement's Order."""
+    candidate = aliased(Photo)
+    # NULL for a before photo, which therefore comes last in descending order.
+    after_time = case((candidate.kind == PhotoKind.AFTER, candidate.taken_at))
+    return (
+        select(candidate.id)
+        .where(candidate.order_id == Order.id, candidate.deleted_at.is_(None))
+        .order_by(after_time.desc(), candidate.taken_at, candidate.id)
+        .limit(1)
+        .correlate(Order)
+        .scalar_subquery()
+    )
+
+
+def build_photo_response(context: Context, photo: Photo) -> PhotoResponse:
+    return PhotoResponse(
+        id=photo.id,
+        order_id=photo.order_id,
+        kind=photo.kind,
+        url=build_media_url(context, photo.file_key),
+        thumbnail_url=build_media_url(context, photo.thumbnail_key),
+        width=photo.width,
+        height=photo.height,
+        taken_at=photo.taken_at,
+        taken_by=photo.taken_by,
+    )
