@@ -41,6 +41,9 @@ module.exports = ({ projectRoot }) => {
       ['expo-router', { sitemap: false }],
       'expo-status-bar',
       ['expo-secure-store', { faceIDPermission: false }],
+      // These two keep the permission texts of ios.infoPlist.
+      'expo-camera',
+      'expo-image-picker',
       'expo-font',
       'expo-localization',
       [

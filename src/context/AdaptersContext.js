@@ -7,6 +7,9 @@ import { createContext, use } from 'react';
  * @property {{getItem: Function, setItem: Function, removeItem: Function}} secureStore
  * @property {{subscribe: (probeUrl: string, listener: (isOnline: boolean) => void) => Function}} network
  * @property {{shareText: (text: string) => Promise<void>}} share
+ * @property {{saveFile: Function, getUri: Function, createFormPart: Function, deleteFile: Function}} fileStore Durable files, by name.
+ * @property {{storeImage: (source: object, localUri: string) => Promise<unknown>, clearImages: Function}} imageCache
+ * @property {{openSettings: () => Promise<void>}} systemSettings
  * @property {import('react').ComponentType} SheetTextInput
  * @property {import('react').ComponentType} DatePicker Takes react-native-date-picker's modal props.
  * @property {import('react').ComponentType} [SignInShortcuts] Rendered under the sign-in form.

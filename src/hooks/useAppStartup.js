@@ -3,20 +3,28 @@ import { useEffect } from 'react';
 
 import { configureHttpClient } from '../services/api/httpClient';
 import { subscribeToResume, trackConnectivity } from '../services/connectivity';
+import { clearImageCache, configureMediaStorage } from '../services/media/mediaStorage';
 import { endSession, recheckAccess, restoreSession, synchronizeSession } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../theme/fonts';
 
+function clearImagesAfterSignOut(session, previousSession) {
+  if (previousSession.token && !session.token) clearImageCache();
+}
+
 /** Starts the services, and returns true once the fonts and the stored session are loaded. */
-export function useAppStartup({ network, secureStore }, { apiUrl }) {
+export function useAppStartup({ fileStore, imageCache, network, secureStore }, { apiUrl }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useSessionStore((state) => state.isRestored);
 
   useEffect(() => {
     configureHttpClient({ apiUrl, onUnauthorized: endSession, onForbidden: recheckAccess });
+    configureMediaStorage({ fileStore, imageCache });
     trackConnectivity(network, apiUrl);
     restoreSession(secureStore);
-  }, [apiUrl, network, secureStore]);
+  }, [apiUrl, fileStore, imageCache, network, secureStore]);
+
+  useEffect(() => useSessionStore.subscribe(clearImagesAfterSignOut), []);
 
   useEffect(() => {
     if (!isRestored) return undefined;

@@ -8,6 +8,9 @@ const sharedColors = {
   onNavyMuted: '#B6C2D4',
   switchThumb: '#FFFFFF',
   backdrop: '#020617',
+  mediaControl: '#1E2C42',
+  mediaScrim: '#020617B3',
+  mediaDangerScrim: '#991B1BD9',
 };
 
 export const lightColors = {

@@ -9,6 +9,18 @@ export function createFakeSecureStore() {
   };
 }
 
+/** `files` maps each stored file's name to the URI that it was copied from. */
+function createFakeFileStore() {
+  const files = new Map();
+  return {
+    files,
+    saveFile: async (sourceUri, fileName) => files.set(fileName, sourceUri),
+    getUri: async (fileName) => files.get(fileName) ?? null,
+    createFormPart: async (fileName) => files.get(fileName),
+    deleteFile: async (fileName) => files.delete(fileName),
+  };
+}
+
 /** Confirm with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`. */
 function FakeDatePicker({ open, ...props }) {
   return open ? <View {...props} testID="date-picker" /> : null;
@@ -18,6 +30,11 @@ export function createFakeAdapters({ isOnline = true } = {}) {
   return {
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
+    fileStore: createFakeFileStore(),
+    imageCache: {
+      storeImage: jest.fn().mockResolvedValue(),
+      clearImages: jest.fn().mockResolvedValue(),
+    },
     network: {
       subscribe(_probeUrl, listener) {
         listener(isOnline);
@@ -26,5 +43,6 @@ export function createFakeAdapters({ isOnline = true } = {}) {
     },
     secureStore: createFakeSecureStore(),
     share: { shareText: jest.fn().mockResolvedValue() },
+    systemSettings: { openSettings: jest.fn().mockResolvedValue() },
   };
 }

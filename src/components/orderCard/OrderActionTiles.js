@@ -1,6 +1,7 @@
 import { useEmployees } from '../../hooks/useEmployees';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { openDialer } from '../../services/contactLinks';
+import { openCamera } from '../photos/photoNavigation';
 import { ActionTile } from '../ui/ActionTile';
 import { ActionTileRow } from '../ui/ActionTileRow';
 
@@ -10,6 +11,7 @@ export function OrderActionTiles({ order, onOpenSheet }) {
   useEmployees({ enabled: canEdit });
 
   const tiles = [
+    { label: 'Photo', icon: 'camera-outline', onPress: () => openCamera(order) },
     canRecordPayment && {
       label: 'Payment',
       icon: 'card-outline',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatOrderNumber } from '../orders/orderText';
 import { PendingPill } from '../orders/PendingPill';
+import { PhotosSection } from '../photos/PhotosSection';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -31,6 +32,7 @@ export function OrderCard({ order, onRefresh }) {
         <OrderNotices order={order} />
         <SummarySection order={order} onOpenSheet={setSheetName} />
         <OrderActionTiles order={order} onOpenSheet={setSheetName} />
+        <PhotosSection order={order} />
         <ServicesSection order={order} />
         <NoteSection order={order} />
         <ClientSection order={order} />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { radius, spacing, wheelColors } from '../../theme';
+import { MediaImage } from '../media/MediaImage';
 import { WheelIllustration } from '../ui/WheelIllustration';
 
 function getRimColor(finish) {
@@ -15,10 +16,11 @@ export function OrderThumbnail({ order, size = 52 }) {
   return (
     <View style={[styles.frame, { backgroundColor: colors.border }]}>
       <WheelIllustration size={size - 2 * spacing.xs} rimColor={getRimColor(order.finish ?? '')} />
+      {order.coverPhoto ? <MediaImage media={order.coverPhoto} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: spacing.xs, borderRadius: radius.control },
+  frame: { padding: spacing.xs, borderRadius: radius.control, overflow: 'hidden' },
 });

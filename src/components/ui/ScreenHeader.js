@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Typography } from './Typography';
 
-function navigateBack() {
+export function navigateBack() {
   // A screen opened from a link or a notification has no history.
   if (router.canGoBack()) router.back();
   else router.replace('/');

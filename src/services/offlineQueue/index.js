@@ -33,8 +33,15 @@ export function closeOfflineQueue() {
   queue = null;
 }
 
+async function deleteStoredQueue(userId) {
+  const storage = createQueueStorage(userId);
+  const entries = await storage.loadEntries();
+  await storage.deleteAllEntries();
+  await Promise.all(entries.map((entry) => OPERATIONS[entry.type].onRemoved?.(entry)));
+}
+
 export function deleteStoredQueues(userIds) {
-  return Promise.all(userIds.map((userId) => createQueueStorage(userId).deleteAllEntries()));
+  return Promise.all(userIds.map(deleteStoredQueue));
 }
 
 /** @see OfflineQueue#submitEntry */

@@ -1,7 +1,9 @@
 import { patchClient, patchVehicle, postClient, postVehicle } from '../api/clients';
 import { patchOrder, postOrder, postStageEvent } from '../api/orders';
 import { postPayment } from '../api/payments';
+import { deletePhoto, postPhoto } from '../api/photos';
 import { invalidateClients, storeClient, storeClientEntry } from '../clients/clientCache';
+import { cacheUploadedImage, deleteStoredFile } from '../media/mediaStorage';
 import { invalidateOrders, storeOrder, storeOrderEntry } from '../orders/orderCache';
 
 const ORDER_CALLBACKS = {
@@ -17,6 +19,12 @@ const CLIENT_UPDATE_CALLBACKS = {
   },
   onRejected: invalidateClients,
 };
+
+async function uploadPhoto({ order, request, preview }) {
+  const photo = await postPhoto(order.id, request, preview.photo.fileName);
+  await cacheUploadedImage(photo, preview.photo.fileName);
+  return photo;
+}
 
 /** For each entry type: how it is sent, and how its result reaches the query cache. */
 export const OPERATIONS = {
@@ -49,6 +57,20 @@ export const OPERATIONS = {
   },
   createPayment: {
     sendRequest: ({ request }) => postPayment(request),
+    onConfirmed: storeOrderEntry,
+    onRejected: invalidateOrders,
+  },
+  uploadPhoto: {
+    lane: 'uploads',
+    sendRequest: uploadPhoto,
+    onConfirmed: (entry, photo) => storeOrderEntry({ ...entry, preview: { photo } }),
+    onRejected: invalidateOrders,
+    onRemoved: ({ preview }) => deleteStoredFile(preview.photo.fileName),
+  },
+  deletePhoto: {
+    // The same lane, so that it cannot overtake the photo's own upload.
+    lane: 'uploads',
+    sendRequest: ({ request }) => deletePhoto(request.photoId),
     onConfirmed: storeOrderEntry,
     onRejected: invalidateOrders,
   },

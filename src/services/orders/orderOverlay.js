@@ -3,9 +3,19 @@
 
 import { calculateBalance, hasUnpaidBalance, isOrderOpen } from '../../utils/orderRules';
 import { matchesSearch } from '../../utils/search';
+import { applyPhotoDeletion, applyPhotoUpload } from '../photos/photoOverlay';
 
 /** Drops the fields that only the order card has. */
-export function toOrderSummary({ client, history, lines, note, payments, isPending, ...summary }) {
+export function toOrderSummary({
+  client,
+  history,
+  lines,
+  note,
+  payments,
+  photos,
+  isPending,
+  ...summary
+}) {
   return summary;
 }
 
@@ -32,6 +42,8 @@ const REDUCERS = {
   updateOrder: applyEdit,
   changeStage: applyStageChange,
   createPayment: applyPayment,
+  uploadPhoto: applyPhotoUpload,
+  deletePhoto: applyPhotoDeletion,
 };
 
 /** A final order keeps no surplus: that money moves to the client's balance. */

@@ -57,7 +57,7 @@ function calculateOrderTotal(order) {
 }
 
 /** The server gives its history event the same id, which is also the entry's. */
-function createEvent(branchId, fields) {
+export function createEvent(branchId, fields) {
   const { user, branches } = getProfile();
   const utcOffsetMinutes = branches.find(({ id }) => id === branchId)?.utcOffsetMinutes ?? 0;
   const at = toOffsetIsoString(new Date(), utcOffsetMinutes);
@@ -107,6 +107,8 @@ export async function createOrder(client, values) {
     stageChangedAt: event.at,
     issuedAt: null,
     payments: [],
+    photos: [],
+    coverPhoto: null,
     history: [event],
   };
   const savedOrder = await submitEntry({

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export function openCamera(order) {
+  router.push(`/orders/${order.id}/camera`);
+}
+
+export function openPhoto(order, photo) {
+  router.push(`/orders/${order.id}/photos?photoId=${photo.id}`);
+}

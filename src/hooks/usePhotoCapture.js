@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { addPhoto } from '../services/photos/photoWrites';
+import { showToast } from '../stores/toastStore';
+import { getErrorMessage } from '../utils/errors';
+import { useOrderPhotos } from './useOrderPhotos';
+
+/** Adds images to `order`, and tracks those added since the component mounted. */
+export function usePhotoCapture(order) {
+  const photos = useOrderPhotos(order);
+  const [addedIds, setAddedIds] = useState([]);
+  const [savingCount, setSavingCount] = useState(0);
+
+  async function addImages(uris, kind) {
+    setSavingCount((count) => count + uris.length);
+    // One at a time: a decoded 48-megapixel image takes about 200 MB.
+    for (const uri of uris) {
+      await addPhoto(order, kind, uri).then(
+        (id) => setAddedIds((ids) => [...ids, id]),
+        (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+      );
+      setSavingCount((count) => count - 1);
+    }
+  }
+
+  const addedPhotos = addedIds.flatMap((id) => photos.filter((photo) => photo.id === id));
+  return { addedPhotos, savingCount, addImages };
+}
