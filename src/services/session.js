@@ -12,6 +12,7 @@ import { closeQueryCache, openQueryCache, resetQueryCache } from './queryPersist
 import { createSessionStorage } from './sessionStorage';
 
 let storage = null;
+let isCheckingAccess = false;
 // Session changes run one at a time, so that their storage writes never interleave.
 const runTransition = createSerialRunner();
 
