@@ -29,4 +29,16 @@ async function createAppContext(browser, { appUrl, apiUrl, session, ...contextOp
   return context;
 }
 
-module.exports = { createAppContext };
+/** Cold-starts an offline page on Home. Only the app's own files are served, as on a phone. */
+async function restartOffline(page) {
+  const { origin } = new URL(page.url());
+  await page.route(`${origin}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+
+  // Chromium treats a fulfilled page as public, so it needs this permission for the loopback API.
+  await page.context().grantPermissions(['local-network-access'], { origin });
+  await page.goto('/');
+}
+
+module.exports = { createAppContext, restartOffline };

@@ -8,9 +8,9 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
 import { describeEntry, describeRejection } from './entryText';
@@ -33,43 +33,44 @@ export function EntryCard({ entry, onDiscard }) {
   const hasDiscardIcon = !entry.rejection && entry.type !== 'createPayment';
 
   return (
-    <Card padding="none" gap="none" style={styles.card}>
-      <ListRow
-        {...description}
-        trailing={
-          hasDiscardIcon ? (
-            <IconButton icon="trash-outline" label={discardLabel} onPress={onDiscard} />
-          ) : null
-        }
-      />
-      {entry.rejection ? (
-        <Column gap="md" style={styles.rejection}>
-          <Banner tone="danger" title={describeRejection(entry.rejection)} />
-          <Row>
-            <ActionButton
-              flex
-              compact
-              variant="secondary"
-              label="Discard"
-              accessibilityLabel={discardLabel}
-              onPress={onDiscard}
-            />
-            <ActionButton
-              flex
-              compact
-              label="Retry"
-              accessibilityLabel={`Retry: ${description.title}`}
-              disabled={!isOnline}
-              onPress={() => requestRetry(entry)}
-            />
-          </Row>
-        </Column>
-      ) : null}
-    </Card>
+    <ListCard>
+      <Column>
+        <ListRow
+          {...description}
+          trailing={
+            hasDiscardIcon ? (
+              <IconButton icon="trash-outline" label={discardLabel} onPress={onDiscard} />
+            ) : null
+          }
+        />
+        {entry.rejection ? (
+          <Column gap="md" style={styles.rejection}>
+            <Banner tone="danger" title={describeRejection(entry.rejection)} />
+            <Row>
+              <ActionButton
+                flex
+                compact
+                variant="secondary"
+                label="Discard"
+                accessibilityLabel={discardLabel}
+                onPress={onDiscard}
+              />
+              <ActionButton
+                flex
+                compact
+                label="Retry"
+                accessibilityLabel={`Retry: ${description.title}`}
+                disabled={!isOnline}
+                onPress={() => requestRetry(entry)}
+              />
+            </Row>
+          </Column>
+        ) : null}
+      </Column>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg },
   rejection: { paddingBottom: spacing.lg },
 });
