@@ -13,7 +13,7 @@ export function usePhotoCapture(order) {
 
   async function addImages(uris, kind) {
     setSavingCount((count) => count + uris.length);
-    // One at a time: a decoded 48-megapixel image takes about 200 MB.
+    // Sequential, so that the photos' timestamps follow the selection order.
     for (const uri of uris) {
       await addPhoto(order, kind, uri).then(
         (id) => setAddedIds((ids) => [...ids, id]),

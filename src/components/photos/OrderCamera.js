@@ -40,6 +40,9 @@ export function OrderCamera({ order }) {
   const { addedPhotos, savingCount, addImages } = usePhotoCapture(order);
   const hasPreview = access === 'granted' && cameraStatus !== 'failed';
 
+  // CameraView unmounts under the viewer, and cannot capture until onCameraReady fires again.
+  if (!isFocused && cameraStatus === 'ready') setCameraStatus('starting');
+
   // The shutter does not wait for addImages, so the next shot can follow at once.
   async function takePhoto() {
     playLightHaptic();

@@ -2,11 +2,15 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ApiError } from '../../utils/errors';
+import { createSerialRunner } from '../../utils/serialRunner';
 import { storeFile } from './mediaStorage';
 
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 const MAX_SELECTION_COUNT = 20;
+
+// A decoded 48-megapixel image takes about 200 MB, so consecutive shots must not decode in parallel.
+const runSerially = createSerialRunner();
 
 /** Resolves with the URIs of the chosen images. The system picker needs no permission. */
 export async function pickImages() {
@@ -42,6 +46,6 @@ async function resizeToJpeg(uri) {
 
 /** Stores a JPEG copy of the image at `uri`, at most MAX_EDGE_PIXELS on its longer edge. */
 export async function storeImage(uri) {
-  const { uri: jpegUri, width, height } = await resizeToJpeg(uri);
+  const { uri: jpegUri, width, height } = await runSerially(() => resizeToJpeg(uri));
   return { fileName: await storeFile(jpegUri, 'jpg'), width, height };
 }
