@@ -29,6 +29,7 @@ export const fileStore = {
     const blob = await (await fetch(sourceUri)).blob();
     await runTransaction('readwrite', (store) => store.put(blob, fileName));
   },
+  listFileNames: () => runTransaction('readonly', (store) => store.getAllKeys()),
   async getUri(fileName) {
     const blob = await readBlob(fileName);
     if (!blob) return null;

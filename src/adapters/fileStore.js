@@ -10,6 +10,10 @@ export const fileStore = {
     new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
     await new File(sourceUri).copy(getFile(fileName));
   },
+  async listFileNames() {
+    const directory = new Directory(Paths.document, DIRECTORY_NAME);
+    return directory.exists ? directory.list().map((file) => file.name) : [];
+  },
   async getUri(fileName) {
     const file = getFile(fileName);
     return file.exists ? file.uri : null;

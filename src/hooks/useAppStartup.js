@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 
 import { configureHttpClient } from '../services/api/httpClient';
 import { subscribeToResume, trackConnectivity } from '../services/connectivity';
+import { reportError } from '../services/crashReports';
 import { clearImageCache, configureMediaStorage } from '../services/media/mediaStorage';
+import { deleteOrphanedFiles } from '../services/offlineQueue/orphanedFiles';
 import { endSession, recheckAccess, restoreSession, synchronizeSession } from '../services/session';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../theme/fonts';
@@ -20,6 +22,7 @@ export function useAppStartup({ fileStore, imageCache, network, secureStore }, {
   useEffect(() => {
     configureHttpClient({ apiUrl, onUnauthorized: endSession, onForbidden: recheckAccess });
     configureMediaStorage({ fileStore, imageCache });
+    deleteOrphanedFiles().catch(reportError);
     trackConnectivity(network, apiUrl);
     restoreSession(secureStore);
   }, [apiUrl, fileStore, imageCache, network, secureStore]);

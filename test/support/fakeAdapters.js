@@ -15,6 +15,7 @@ function createFakeFileStore() {
   return {
     files,
     saveFile: async (sourceUri, fileName) => files.set(fileName, sourceUri),
+    listFileNames: async () => [...files.keys()],
     getUri: async (fileName) => files.get(fileName) ?? null,
     createFormPart: async (fileName) => files.get(fileName),
     deleteFile: async (fileName) => files.delete(fileName),

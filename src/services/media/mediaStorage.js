@@ -22,6 +22,10 @@ export async function storeFile(sourceUri, extension) {
   return fileName;
 }
 
+export function listStoredFileNames() {
+  return fileStore.listFileNames();
+}
+
 /** Resolves with null if the file does not exist. */
 export function getStoredFileUri(fileName) {
   return fileStore.getUri(fileName);
