@@ -11,6 +11,7 @@ from rimsmith.accounts.router import router as accounts_router
 from rimsmith.auth.router import public_router as sign_in_router
 from rimsmith.auth.router import router as auth_router
 from rimsmith.branches.router import router as branches_router
+from rimsmith.cash.router import router as cash_router
 from rimsmith.clients.router import router as clients_router
 from rimsmith.companies.router import router as companies_router
 from rimsmith.core.body_limit import BodyLimitMiddleware
@@ -21,11 +22,14 @@ from rimsmith.home.router import router as home_router
 from rimsmith.invites.router import router as invites_router
 from rimsmith.loyalty.router import router as loyalty_router
 from rimsmith.media.router import router as media_router
+from rimsmith.money.router import router as money_router
 from rimsmith.orders.router import router as orders_router
 from rimsmith.payments.router import router as payments_router
 from rimsmith.photos.router import router as photos_router
 from rimsmith.photos.router import upload_router as photo_upload_router
 from rimsmith.price_list.router import router as price_list_router
+from rimsmith.salaries.router import router as salaries_router
+from rimsmith.storage.router import router as storage_router
 from rimsmith.users.router import router as users_router
 from rimsmith.vehicles.router import router as vehicles_router
 
@@ -34,16 +38,20 @@ AUTHENTICATED_ROUTERS = (
     accounts_router,
     auth_router,
     branches_router,
+    cash_router,
     clients_router,
     companies_router,
     home_router,
     invites_router,
     loyalty_router,
+    money_router,
     orders_router,
     payments_router,
     photo_upload_router,
     photos_router,
     price_list_router,
+    salaries_router,
+    storage_router,
     users_router,
     vehicles_router,
 )

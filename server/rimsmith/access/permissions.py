@@ -80,3 +80,15 @@ PaymentReceiver = Annotated[
 PaymentCorrector = Annotated[
     Context, require_grant(Grant(MANAGER_ROLES, Section.ORDERS, Section.MONEY))
 ]
+MoneyReader = Annotated[Context, require_grant(Grant(STAFF_ROLES, Section.MONEY))]
+MoneyManager = Annotated[Context, require_grant(Grant(MANAGER_ROLES, Section.MONEY))]
+StatementReader = Annotated[
+    Context,
+    require_grant(Grant(MANAGER_ROLES, Section.MONEY), Grant([Role.CLIENT])),
+]
+
+SalaryReader = Annotated[Context, require_grant(Grant(STAFF_ROLES, Section.SALARIES))]
+SalaryEditor = Annotated[Context, require_grant(Grant([Role.OWNER]))]
+
+StorageReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.STORAGE))]
+StorageEditor = Annotated[Context, require_grant(Grant(MANAGER_ROLES, Section.STORAGE))]

@@ -1,9 +1,9 @@
 from datetime import datetime
-from typing import Any
+from typing import Any, Protocol
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import Mapped, selectinload
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
@@ -44,6 +44,17 @@ async def get_client(context: Context, client_id: str) -> Client:
 async def lock_client(context: Context, client_id: str) -> Client:
     """Lock the client, which guards their orders, payments, balance and points."""
     return await get_by_id(context.session, lock_rows(select_clients(context.caller)), client_id)
+
+
+class ClientRecord(Protocol):
+    client_id: Mapped[str]
+
+
+async def lock_client_of(context: Context, record: ClientRecord) -> Client:
+    """Lock the record's client, and reload record, which may have changed during the wait."""
+    client = await lock_client(context, record.client_id)
+    await context.session.refresh(record)
+    return client
 
 
 async def list_clients(context: Context, query: ClientQuery) -> Page[ClientResponse]:

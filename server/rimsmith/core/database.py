@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends
-from sqlalchemy import URL, Select
+from sqlalchemy import URL, Row, Select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
@@ -52,6 +52,16 @@ async def get_by_id(session: AsyncSession, statement: Select[EntityT], entity_id
         model_name = statement.column_descriptions[0]["name"]
         raise NotFoundError(f"{model_name} with id={entity_id} was not found")
     return entity
+
+
+async def get_row(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], model: type[Entity], entity_id: str
+) -> Row[*tuple[Any, ...]]:
+    """Like get_by_id, for a statement that selects columns of model and of joined tables."""
+    row = (await session.execute(statement.where(model.id == entity_id))).one_or_none()
+    if row is None:
+        raise NotFoundError(f"{model.__name__} with id={entity_id} was not found")
+    return row
 
 
 async def has_rows(session: AsyncSession, statement: Select[Any]) -> bool:

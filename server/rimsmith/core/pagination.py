@@ -7,19 +7,20 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Integer, Select, and_, or_
+from sqlalchemy import ColumnElement, Date, Integer, Select, and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.models import ID_TYPE, UtcDateTime
-from rimsmith.core.schemas import ApiModel, Id, Timestamp
+from rimsmith.core.schemas import ApiModel, BranchDate, Id, Timestamp
 from rimsmith.core.time_zones import ModelT, build_local_response
 
 ItemT = TypeVar("ItemT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 TIMESTAMP_KEY: TypeAdapter[Any] = TypeAdapter(Timestamp)
+DATE_KEY: TypeAdapter[Any] = TypeAdapter(BranchDate)
 INTEGER_KEY: TypeAdapter[Any] = TypeAdapter(Annotated[int, Field(gt=-(2**63), lt=2**63)])
 ID_KEY: TypeAdapter[Any] = TypeAdapter(Id)
 STRING_KEY: TypeAdapter[Any] = TypeAdapter(str)
@@ -92,6 +93,8 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
 def get_key_adapter(column: InstrumentedAttribute[Any]) -> TypeAdapter[Any]:
     if isinstance(column.type, UtcDateTime):
         return TIMESTAMP_KEY
+    if isinstance(column.type, Date):
+        return DATE_KEY
     if isinstance(column.type, Integer):
         return INTEGER_KEY
     # MySQL refuses to compare an ASCII column with other characters.

@@ -1,6 +1,6 @@
 """Base classes and validated field types for request and response bodies."""
 
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import Annotated, Any, ClassVar, TypeVar
 
@@ -25,6 +25,7 @@ from rimsmith.core.models import generate_id
 MAX_AMOUNT = 99_999_999_999
 MAX_NAME_LENGTH = 120
 MAX_NOTE_LENGTH = 1000
+MAX_PERIOD_DAYS = 366
 UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 
 DateT = TypeVar("DateT", bound=date)
@@ -63,6 +64,7 @@ Percent = Annotated[
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
 # Without an offset it is branch-local; see time_zones.resolve_local_time.
 BranchTime = Annotated[datetime, AfterValidator(validate_year)]
+BranchDate = Annotated[date, AfterValidator(validate_year)]
 
 
 class ApiModel(BaseModel):
@@ -94,6 +96,25 @@ class PatchModel(ApiModel):
 
     def get_changes(self, *excluded_fields: str) -> dict[str, Any]:
         return self.model_dump(exclude_unset=True, exclude=set(excluded_fields))
+
+
+class PeriodQuery(ApiModel):
+    """A range of branch-local dates that includes both ends."""
+
+    from_date: BranchDate = Field(alias="from")
+    to_date: BranchDate = Field(alias="to")
+
+    @field_validator("to_date")
+    @classmethod
+    def check_length(cls, to_date: date, info: ValidationInfo) -> date:
+        from_date = info.data.get("from_date", to_date)
+        if not 0 <= (to_date - from_date).days < MAX_PERIOD_DAYS:
+            raise PydanticCustomError("invalid_period", "Period must span 1 to 366 days")
+        return to_date
+
+    def list_dates(self) -> list[date]:
+        day_count = (self.to_date - self.from_date).days + 1
+        return [self.from_date + timedelta(days=index) for index in range(day_count)]
 
 
 class Acknowledgement(ApiModel):

@@ -1,3 +1,4 @@
+from rimsmith.cash.schemas import OwnCash
 from rimsmith.core.schemas import ApiModel, Id
 from rimsmith.orders.schemas import OrderSummary
 
@@ -22,3 +23,4 @@ class HomeResponse(ApiModel):
 
     orders: HomeOrders | None
     setup: SetupProgress | None
+    cash: OwnCash

@@ -1,5 +1,6 @@
 from rimsmith.access.context import Context
 from rimsmith.access.roles import STAFF_ROLES, Section
+from rimsmith.cash.queries import get_own_cash
 from rimsmith.core.database import has_rows
 from rimsmith.home.schemas import HomeOrders, HomeQuery, HomeResponse, SetupProgress
 from rimsmith.invites.models import Invite
@@ -13,6 +14,7 @@ async def get_home(context: Context, query: HomeQuery) -> HomeResponse:
     sections = context.caller.sections
     return HomeResponse(
         orders=await get_home_orders(context, query) if Section.ORDERS in sections else None,
+        cash=await get_own_cash(context),
         setup=await get_setup_progress(context) if Section.SETTINGS in sections else None,
     )
 

@@ -10,7 +10,7 @@ from rimsmith.access.context import Context
 from rimsmith.access.roles import Role
 from rimsmith.clients.models import Client
 from rimsmith.clients.schemas import ClientSummary
-from rimsmith.core.errors import NotFoundError
+from rimsmith.core.database import get_row
 from rimsmith.core.pagination import Page, fetch_page
 from rimsmith.core.time_zones import localize_datetimes
 from rimsmith.orders.history import select_events
@@ -30,10 +30,8 @@ from rimsmith.photos.queries import build_photo_response
 
 
 async def get_order_card(context: Context, order_id: str) -> OrderResponse:
-    orders = select_orders(context.caller).where(Order.id == order_id)
-    row = (await context.session.execute(select_cards(orders))).one_or_none()
-    if row is None:
-        raise NotFoundError(f"Order with id={order_id} was not found")
+    statement = select_cards(select_orders(context.caller))
+    row = await get_row(context.session, statement, Order, order_id)
     [card] = await load_cards(context, [row])
     return card
 

@@ -9,6 +9,7 @@ from rimsmith.orders.models import Order, OrderEvent, OrderEventKind
 from rimsmith.orders.rules import has_unpaid_balance
 from rimsmith.orders.schemas import StageChange
 from rimsmith.payments import ledger
+from rimsmith.payments.models import BalanceEntry, BalanceEntryKind
 
 
 def is_debt_allowed(context: Context, order: Order, request: StageChange) -> bool:
@@ -30,14 +31,16 @@ async def issue_order(context: Context, order: Order, client: Client, request: S
 
     order.issued_at = order.stage_changed_at
     order.loyalty_earn_pct = context.caller.company.loyalty_earn_pct
-    await ledger.settle_debts(context, client)
+    cause = BalanceEntry(kind=BalanceEntryKind.ORDER_ISSUED, order_id=order.id)
+    await ledger.settle_debts(context, client, cause)
     update_earned_points(context, client, order)
 
 
 async def cancel_order(context: Context, order: Order, client: Client) -> None:
     record_spent_points(context, client, order, -order.points_used)
     await move_to_client_balance(context, order, order.paid)
-    await ledger.settle_debts(context, client)
+    cause = BalanceEntry(kind=BalanceEntryKind.ORDER_CANCELLED, order_id=order.id)
+    await ledger.settle_debts(context, client, cause)
 
 
 async def move_to_client_balance(context: Context, order: Order, amount: int) -> None:

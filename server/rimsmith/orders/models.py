@@ -30,6 +30,7 @@ class OrderEventKind(StrEnum):
     STAGE_CHANGED = "stageChanged"
     DEBT_ALLOWED = "debtAllowed"
     PAYMENT_RECEIVED = "paymentReceived"
+    PAYMENT_VOIDED = "paymentVoided"
     REFUNDED = "refunded"
     PAID_FROM_BALANCE = "paidFromBalance"
     MOVED_TO_BALANCE = "movedToBalance"
@@ -105,6 +106,11 @@ class Order(Entity):
     @property
     def balance(self) -> int:
         return self.total - self.paid
+
+    @property
+    def charged_at(self) -> datetime:
+        """When the balance of an issued order became the client's debt."""
+        return self.stage_changed_at
 
     @property
     def is_open(self) -> bool:

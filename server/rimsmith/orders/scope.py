@@ -5,7 +5,7 @@ from sqlalchemy import Select, select
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
 from rimsmith.clients.models import Client
-from rimsmith.clients.service import lock_client
+from rimsmith.clients.service import lock_client_of
 from rimsmith.core.database import get_by_id
 from rimsmith.orders.models import Order
 
@@ -26,8 +26,5 @@ async def get_order(context: Context, order_id: str) -> Order:
 
 
 async def lock_order(context: Context, order_id: str) -> tuple[Order, Client]:
-    """Lock the order's client, and return both as they are once the lock is held."""
     order = await get_order(context, order_id)
-    client = await lock_client(context, order.client_id)
-    await context.session.refresh(order)
-    return order, client
+    return order, await lock_client_of(context, order)

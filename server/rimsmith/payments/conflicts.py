@@ -1,6 +1,6 @@
 """Detects payments that two devices may have recorded for the same money."""
 
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 
 from rimsmith.access.context import Context
 from rimsmith.orders.models import Order, Stage
@@ -34,12 +34,13 @@ async def calculate_unseen_amount(context: Context, order: Order, expected_paid:
     """Return how much was paid on order since the device saw expected_paid."""
     if expected_paid < order.paid:
         return order.paid - expected_paid
-    # A refund lowers order.paid, which can hide a smaller payment.
+    # A refund or void lowers order.paid, which can hide a smaller payment.
     statement = select(func.sum(Payment.amount)).where(
-        Payment.order_id == order.id, Payment.kind == PaymentKind.REFUND
+        Payment.order_id == order.id,
+        or_(Payment.kind == PaymentKind.REFUND, Payment.voided_at.is_not(None)),
     )
-    refunded_amount = int(await context.session.scalar(statement) or 0)
-    return order.paid + refunded_amount - expected_paid
+    removed_amount = int(await context.session.scalar(statement) or 0)
+    return order.paid + removed_amount - expected_paid
 
 
 async def list_unseen_payments(
@@ -53,6 +54,7 @@ async def list_unseen_payments(
     statement = select(Payment).where(
         Payment.order_id == payment.order_id,
         Payment.kind == PaymentKind.PAYMENT,
+        Payment.voided_at.is_(None),
         Payment.id != payment.id,
     )
     newest_first = list(

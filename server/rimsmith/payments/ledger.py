@@ -1,7 +1,8 @@
 """Tracks where each payment's money went. The client must be locked.
 
-A payment's amount is split between its allocations and Payment.unallocated. Order.paid is the sum
-of the order's allocations, and Client.balance is unpaid debt minus unallocated money.
+A payment's amount is split between its allocations and Payment.unallocated. The `paid` of an order
+or storage fee is the sum of its allocations, and Client.balance is unpaid debt minus unallocated
+money.
 """
 
 from collections.abc import Sequence
@@ -13,13 +14,30 @@ from rimsmith.clients.models import Client
 from rimsmith.loyalty.service import update_earned_points
 from rimsmith.orders.history import record_event
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind, Stage
-from rimsmith.payments.models import Allocation, AllocationTarget, Payment
+from rimsmith.payments.models import Allocation, AllocationTarget, BalanceEntry, Payment
+from rimsmith.storage.models import StorageItem
 
 
 async def list_prepayments(context: Context, client: Client) -> Sequence[Payment]:
     """Return the client's payments that have unallocated money, oldest first."""
     statement = select(Payment).where(Payment.client_id == client.id, Payment.unallocated > 0)
     return (await context.session.scalars(statement.order_by(Payment.created_at))).all()
+
+
+async def list_debts(context: Context, client: Client) -> list[Order | StorageItem]:
+    """Return the client's unpaid issued orders and storage fees, oldest first."""
+    orders = await context.session.scalars(
+        select(Order)
+        .where(Order.client_id == client.id, Order.stage == Stage.ISSUED, Order.is_unpaid == true())
+        .order_by(Order.number)
+    )
+    storage_items = await context.session.scalars(
+        select(StorageItem).where(
+            StorageItem.client_id == client.id, StorageItem.paid < StorageItem.charged_fee
+        )
+    )
+    debts: list[Order | StorageItem] = [*orders, *storage_items]
+    return sorted(debts, key=lambda debt: debt.charged_at)
 
 
 def allocate_payments(
@@ -76,20 +94,52 @@ async def release_from_order(context: Context, order: Order, amount: int) -> lis
     return payments
 
 
-async def settle_debts(context: Context, client: Client) -> None:
-    """Pay the client's debts from unallocated money, oldest first, and update their balance."""
-    prepayments = await list_prepayments(context, client)
-    unpaid_orders = await context.session.scalars(
-        select(Order)
-        .where(Order.client_id == client.id, Order.stage == Stage.ISSUED, Order.is_unpaid == true())
-        .order_by(Order.issued_at, Order.number)
-    )
-
-    remaining_debt = 0
-    for order in unpaid_orders.all():
-        amount = allocate_to_order(context, client, prepayments, order, order.balance)
-        if amount > 0:
-            event = OrderEvent(kind=OrderEventKind.PAID_FROM_BALANCE, amount=amount)
+async def withdraw_payment(context: Context, payment: Payment) -> None:
+    """Take all of a voided payment's money out of the ledger. settle_debts must follow."""
+    session = context.session
+    payment.unallocated = 0
+    allocations = await session.scalars(select(Allocation).filter_by(payment_id=payment.id))
+    for allocation in allocations.all():
+        if allocation.target == AllocationTarget.ORDER:
+            order = await session.get_one(Order, allocation.target_id)
+            order.paid -= allocation.amount
+            event = OrderEvent(
+                kind=OrderEventKind.PAYMENT_VOIDED, amount=allocation.amount, method=payment.method
+            )
             record_event(context, order, event)
-        remaining_debt += order.balance
-    client.balance = remaining_debt - sum(payment.unallocated for payment in prepayments)
+        else:
+            storage_item = await session.get_one(StorageItem, allocation.target_id)
+            storage_item.paid -= allocation.amount
+        await session.delete(allocation)
+
+
+async def settle_debts(context: Context, client: Client, cause: BalanceEntry) -> None:
+    """Pay the client's debts from unallocated money, and record any change of balance as cause."""
+    prepayments = await list_prepayments(context, client)
+    debts = await list_debts(context, client)
+    for debt in debts:
+        settle_debt(context, client, prepayments, debt)
+
+    unallocated_amount = sum(payment.unallocated for payment in prepayments)
+    balance = sum(debt.balance for debt in debts) - unallocated_amount
+    if balance == client.balance:
+        return
+    cause.client_id = client.id
+    cause.amount = balance - client.balance
+    cause.balance = balance
+    cause.at = context.now
+    context.session.add(cause)
+    client.balance = balance
+
+
+def settle_debt(
+    context: Context, client: Client, payments: Sequence[Payment], debt: Order | StorageItem
+) -> None:
+    if isinstance(debt, StorageItem):
+        target = AllocationTarget.STORAGE_FEE
+        debt.paid += allocate_payments(context, payments, target, debt.id, debt.balance)
+        return
+    amount = allocate_to_order(context, client, payments, debt, debt.balance)
+    if amount > 0:
+        event = OrderEvent(kind=OrderEventKind.PAID_FROM_BALANCE, amount=amount)
+        record_event(context, debt, event)

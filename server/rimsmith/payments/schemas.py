@@ -2,7 +2,16 @@ from datetime import datetime
 
 from pydantic import Field
 
-from rimsmith.core.schemas import ApiModel, CreateModel, Id, PositiveAmount, Reason, Timestamp
+from rimsmith.core.pagination import PageQuery
+from rimsmith.core.schemas import (
+    ApiModel,
+    BranchDate,
+    CreateModel,
+    Id,
+    PositiveAmount,
+    Reason,
+    Timestamp,
+)
 from rimsmith.payments.models import PaymentKind, PaymentMethod
 
 
@@ -34,6 +43,24 @@ class RefundCreate(PaymentFields):
     reason: Reason
 
 
+class PaymentVoid(ApiModel):
+    reason: Reason
+
+
+class PrepaymentUse(CreateModel):
+    amount: PositiveAmount | None = Field(default=None, description="As much as fits by default.")
+
+
+class PaymentQuery(PageQuery):
+    branch_id: Id | None = None
+    client_id: Id | None = None
+    order_id: Id | None = None
+    method: PaymentMethod | None = None
+    has_conflict: bool | None = None
+    from_date: BranchDate | None = Field(default=None, alias="from")
+    to_date: BranchDate | None = Field(default=None, alias="to")
+
+
 class PaymentResponse(ApiModel):
     id: str
     kind: PaymentKind
@@ -46,3 +73,11 @@ class PaymentResponse(ApiModel):
     has_conflict: bool
     received_by: str
     at: datetime
+    voided_at: datetime | None
+    handover_id: str | None
+
+
+class PaymentDetails(PaymentResponse):
+    client_name: str
+    order_number: int | None
+    received_by_name: str

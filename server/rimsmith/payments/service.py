@@ -5,15 +5,23 @@ from sqlalchemy import Select, select
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role, Section
 from rimsmith.branches.service import get_branch
+from rimsmith.cash.entries import record_cash_entry
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import ForbiddenError, RuleViolationError
+from rimsmith.core.time_zones import convert_to_local
 from rimsmith.orders.history import record_event
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind, Stage
 from rimsmith.orders.scope import select_orders
 from rimsmith.payments import ledger
 from rimsmith.payments.conflicts import flag_conflicts
-from rimsmith.payments.models import AllocationTarget, Payment, PaymentKind
+from rimsmith.payments.models import (
+    AllocationTarget,
+    BalanceEntry,
+    BalanceEntryKind,
+    Payment,
+    PaymentKind,
+)
 from rimsmith.payments.schemas import PaymentCreate, PaymentFields, RefundCreate
 
 EVENT_KINDS = {
@@ -54,7 +62,7 @@ async def create_payment(context: Context, request: PaymentCreate) -> Payment:
         if payment.unallocated > 0:
             event = OrderEvent(kind=OrderEventKind.MOVED_TO_BALANCE, amount=payment.unallocated)
             record_event(context, order, event, payment.at)
-    await ledger.settle_debts(context, client)
+    await ledger.settle_debts(context, client, build_balance_entry(payment))
     return payment
 
 
@@ -84,7 +92,7 @@ async def create_refund(context: Context, request: RefundCreate) -> Payment:
     refund = await insert_payment(context, request, PaymentKind.REFUND, order)
     refund.reason = request.reason
     ledger.allocate_payments(context, payments, AllocationTarget.REFUND, refund.id, refund.amount)
-    await ledger.settle_debts(context, client)
+    await ledger.settle_debts(context, client, build_balance_entry(refund))
     return refund
 
 
@@ -112,6 +120,7 @@ async def insert_payment(
     context: Context, request: PaymentFields, kind: PaymentKind, order: Order | None
 ) -> Payment:
     branch = await get_branch(context, request.branch_id)
+    at = context.resolve_action_time(request.at)
     payment = Payment(
         id=request.id,
         kind=kind,
@@ -122,7 +131,8 @@ async def insert_payment(
         amount=request.amount,
         method=request.method,
         received_by=context.caller.user.id,
-        at=context.resolve_action_time(request.at),
+        at=at,
+        local_date=convert_to_local(at, branch.time_zone).date(),
         created_at=context.now,
     )
     if order:
@@ -130,4 +140,11 @@ async def insert_payment(
             id=payment.id, kind=EVENT_KINDS[kind], amount=payment.amount, method=payment.method
         )
         record_event(context, order, event, payment.at)
-    return await insert_entity(context.session, payment)
+    await insert_entity(context.session, payment)
+    await record_cash_entry(context, payment)
+    return payment
+
+
+def build_balance_entry(payment: Payment) -> BalanceEntry:
+    kind = BalanceEntryKind(payment.kind)
+    return BalanceEntry(kind=kind, payment_id=payment.id, order_id=payment.order_id)
