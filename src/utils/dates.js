@@ -87,3 +87,23 @@ export function formatRelativeDay(isoString, now = new Date()) {
 export function formatRelativeDateTime(isoString, now = new Date()) {
   return `${formatRelativeDay(isoString, now)}, ${formatTime(isoString)}`;
 }
+
+/** Returns "December 2026" for "2026-12" or any date in that month. */
+export function formatMonth(isoString, options = { month: 'long', year: 'numeric' }) {
+  return formatWallClock(`${isoString.slice(0, 7)}-01`, options);
+}
+
+/** Returns "F", "Fri" or "Friday" for the `width` "narrow", "short" or "long". */
+export function formatWeekday(isoString, width = 'short') {
+  return formatWallClock(isoString, { weekday: width });
+}
+
+/** Returns "YYYY-MM-DD". It counts in UTC, whereas date-fns counts in the phone's time zone. */
+export function addDaysToIsoDate(isoDate, dayCount) {
+  return getIsoDate(new Date(Date.parse(getIsoDate(isoDate)) + dayCount * DAY_MS).toISOString());
+}
+
+/** Returns the branch's current date as "YYYY-MM-DD". */
+export function getBranchToday(branch, now = new Date()) {
+  return getIsoDate(toOffsetIsoString(now, branch.utcOffsetMinutes));
+}
