@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, String, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from rimsmith.cash.models import CashEntry, CashEntryKind
-from rimsmith.core.models import ID_TYPE, TABLE_OPTIONS, Entity, MinorUnits
+from rimsmith.core.models import ID_TYPE, TABLE_OPTIONS, Base, Entity, MinorUnits
 from rimsmith.core.schemas import MAX_NOTE_LENGTH
 
 
