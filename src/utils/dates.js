@@ -107,3 +107,10 @@ export function addDaysToIsoDate(isoDate, dayCount) {
 export function getBranchToday(branch, now = new Date()) {
   return getIsoDate(toOffsetIsoString(now, branch.utcOffsetMinutes));
 }
+
+/** Returns "today", "yesterday", the weekday within the last week, or the date. */
+export function formatRecentDay(isoString, now = new Date()) {
+  const daysAgo = -getDaysFromToday(isoString, now);
+  if (daysAgo > 1 && daysAgo < 7) return formatWallClock(isoString, { weekday: 'long' });
+  return formatRelativeDay(isoString, now);
+}

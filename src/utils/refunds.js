@@ -13,3 +13,8 @@ export function calculateRefundableAmount({ history, client }) {
   // Part of that amount may have settled the client's other debts.
   return Math.max(0, Math.min(remainingAmount, -client.balance));
 }
+
+/** Returns how much of an order's balance the client's prepayment can pay. */
+export function calculateUsablePrepayment({ balance, client }) {
+  return Math.max(0, Math.min(balance, -client.balance));
+}

@@ -109,7 +109,15 @@ test('a double tap offline queues one stage change', async () => {
 
 test('a conflicting payment is flagged', async () => {
   await renderCard({
-    payments: [{ id: 'payment-1', amount: 20_000, method: 'card', hasConflict: true }],
+    payments: [
+      {
+        id: 'payment-1',
+        amount: 20_000,
+        method: 'card',
+        hasConflict: true,
+        at: '2027-03-12T17:00:00+01:00',
+      },
+    ],
   });
 
   expect(screen.getByRole('alert', { name: 'Payments to check' })).toHaveTextContent(

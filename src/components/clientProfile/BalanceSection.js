@@ -7,7 +7,13 @@ function describeBalance(balance) {
   return { label: 'Balance', caption: 'No debt. Open orders are not included' };
 }
 
-export function BalanceSection({ balance }) {
+export function BalanceSection({ balance, action }) {
   const { formatAmount } = useMoney();
-  return <MoneyCard {...describeBalance(balance)} amount={formatAmount(Math.abs(balance))} />;
+  return (
+    <MoneyCard
+      {...describeBalance(balance)}
+      amount={formatAmount(Math.abs(balance))}
+      right={action}
+    />
+  );
 }

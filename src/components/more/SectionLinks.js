@@ -13,6 +13,28 @@ const SECTION_LINKS = [
     section: 'clients',
   },
   {
+    title: 'Money',
+    subtitle: 'Takings, payments and handovers',
+    icon: 'wallet-outline',
+    href: '/money',
+    section: 'money',
+  },
+  { title: 'My cash', subtitle: 'Cash you have to hand over', icon: 'cash-outline', href: '/cash' },
+  {
+    title: 'Salaries',
+    subtitle: 'Pay, month by month',
+    icon: 'ribbon-outline',
+    href: '/salaries',
+    section: 'salaries',
+  },
+  {
+    title: 'Storage',
+    subtitle: 'Stored wheels and tires',
+    icon: 'cube-outline',
+    href: '/storage',
+    section: 'storage',
+  },
+  {
     title: 'Settings',
     subtitle: 'Branches, prices, team and access',
     icon: 'settings-outline',
@@ -23,8 +45,7 @@ const SECTION_LINKS = [
 
 export function SectionLinks() {
   const { hasSection } = useAccess();
-  const links = SECTION_LINKS.filter(({ section }) => hasSection(section));
-  if (links.length === 0) return null;
+  const links = SECTION_LINKS.filter(({ section }) => !section || hasSection(section));
   return (
     <Column gap="md">
       <SectionHeader title="Workshop" />

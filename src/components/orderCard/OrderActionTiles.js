@@ -4,9 +4,10 @@ import { openDialer } from '../../services/contactLinks';
 import { openCamera } from '../photos/photoNavigation';
 import { ActionTile } from '../ui/ActionTile';
 import { ActionTileRow } from '../ui/ActionTileRow';
+import { openOrderCheckIn } from './navigation';
 
 export function OrderActionTiles({ order, onOpenSheet }) {
-  const { canEdit, canRecordPayment } = useOrderPermissions(order);
+  const { canEdit, canRecordPayment, canStore } = useOrderPermissions(order);
   // Prefetched so that Assign also works after the connection drops.
   useEmployees({ enabled: canEdit });
 
@@ -27,6 +28,7 @@ export function OrderActionTiles({ order, onOpenSheet }) {
       icon: 'person-add-outline',
       onPress: () => onOpenSheet('assign'),
     },
+    canStore && { label: 'Store', icon: 'cube-outline', onPress: () => openOrderCheckIn(order) },
   ].filter(Boolean);
 
   return (

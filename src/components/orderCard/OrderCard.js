@@ -14,6 +14,7 @@ import { OrderActionTiles } from './OrderActionTiles';
 import { OrderBranchSwitcher } from './OrderBranchSwitcher';
 import { OrderFooter } from './OrderFooter';
 import { OrderNotices } from './OrderNotices';
+import { PaymentsSection } from './PaymentsSection';
 import { ServicesSection } from './ServicesSection';
 import { ActiveSheet } from './sheets/ActiveSheet';
 import { SummarySection } from './SummarySection';
@@ -29,11 +30,12 @@ export function OrderCard({ order, onRefresh }) {
         // The server has nothing to return for an unsent order.
         onRefresh={order.number === null ? undefined : onRefresh}
       >
-        <OrderNotices order={order} />
+        <OrderNotices order={order} onOpenSheet={setSheetName} />
         <SummarySection order={order} onOpenSheet={setSheetName} />
         <OrderActionTiles order={order} onOpenSheet={setSheetName} />
         <PhotosSection order={order} />
         <ServicesSection order={order} />
+        <PaymentsSection order={order} />
         <NoteSection order={order} />
         <ClientSection order={order} />
         <HistorySection order={order} />

@@ -1,12 +1,15 @@
 import { useMoney } from '../../hooks/useMoney';
+import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { openPayment } from '../money/moneyNavigation';
 import { describePayment } from '../payments/paymentText';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { Banner } from '../ui/Banner';
 
-export function OrderNotices({ order }) {
+export function OrderNotices({ order, onOpenSheet }) {
   const { formatAmount } = useMoney();
-  const flaggedPaymentsText = order.payments
-    .filter((payment) => payment.hasConflict)
+  const { canResolveConflict, canUsePrepayment } = useOrderPermissions(order);
+  const flaggedPayments = order.payments.filter((payment) => payment.hasConflict);
+  const flaggedPaymentsText = flaggedPayments
     .map((payment) => describePayment(payment, formatAmount))
     .join(', ');
 
@@ -19,6 +22,17 @@ export function OrderNotices({ order }) {
           icon="flag-outline"
           title="Payments to check"
           message={flaggedPaymentsText}
+          actionLabel="Review"
+          onAction={canResolveConflict ? () => openPayment(flaggedPayments.at(-1).id) : undefined}
+        />
+      ) : null}
+      {canUsePrepayment ? (
+        <Banner
+          tone="info"
+          icon="wallet-outline"
+          title={`${formatAmount(-order.client.balance)} prepaid`}
+          actionLabel="Use prepayment"
+          onAction={() => onOpenSheet('prepayment')}
         />
       ) : null}
     </>

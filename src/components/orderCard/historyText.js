@@ -45,6 +45,8 @@ export function describeEvent(event, formatAmount) {
       return `Allowed a debt of ${formatAmount(event.amount)}`;
     case 'paymentReceived':
       return `Received ${describePayment(event, formatAmount)}`;
+    case 'paymentVoided':
+      return `Voided ${describePayment(event, formatAmount)}`;
     case 'refunded':
       return `Refunded ${describePayment(event, formatAmount)}`;
     case 'paidFromBalance':

@@ -16,16 +16,17 @@ import { SurplusActions } from './SurplusActions';
 
 /**
  * @param {object} props
- * @param {number} props.dueAmount The initial amount, in minor units.
+ * @param {number} props.dueAmount The initial amount, in minor units. With 0, it takes a prepayment.
  * @param {string} props.subject Completes "Pays … in full", for example "order #1042".
  * @param {(payment: {amount: number, method: string}) => Promise<unknown>} props.onSubmit
  */
 export function PaymentForm({ dueAmount, subject, onSubmit }) {
   const { currencyDigits, formatAmount, formatAmountInput, parseAmount } = useMoney();
   const lastMethod = usePaymentMethodStore((state) => state.lastMethod);
+  const isPrepayment = dueAmount === 0;
   const form = useForm({
     resolver: zodResolver(createPaymentSchema(currencyDigits)),
-    defaultValues: { amount: formatAmountInput(dueAmount), method: lastMethod },
+    defaultValues: { amount: isPrepayment ? '' : formatAmountInput(dueAmount), method: lastMethod },
   });
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
@@ -47,6 +48,7 @@ export function PaymentForm({ dueAmount, subject, onSubmit }) {
   }
 
   function describeOutcome() {
+    if (isPrepayment) return 'Nothing is due, so this is a prepayment';
     if (amount === 0) return `${formatAmount(dueAmount)} is due`;
     if (surplus < 0) return `Leaves ${formatAmount(-surplus)} to pay`;
     if (surplus > 0) return `${formatAmount(surplus)} more than the ${formatAmount(dueAmount)} due`;
@@ -58,7 +60,7 @@ export function PaymentForm({ dueAmount, subject, onSubmit }) {
       <PaymentAmountField control={control} hint={describeOutcome()} />
       <PaymentMethodField control={control} />
       <FormError control={control} />
-      {surplus > 0 ? (
+      {surplus > 0 && !isPrepayment ? (
         <SurplusActions
           surplus={surplus}
           method={method}

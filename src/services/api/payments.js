@@ -17,3 +17,29 @@ export async function postRefund(request) {
   const response = await httpClient.post('/refunds', request);
   return response.data;
 }
+
+/** @returns {Promise<import('./schema').PagePaymentDetails>} */
+export async function fetchPayments(params, signal) {
+  const response = await httpClient.get('/payments', { params, signal });
+  return response.data;
+}
+
+/** @returns {Promise<import('./schema').PaymentDetails>} */
+export async function fetchPayment(paymentId) {
+  const response = await httpClient.get(`/payments/${paymentId}`);
+  return response.data;
+}
+
+export async function postPaymentVoid(paymentId, request) {
+  await httpClient.post(`/payments/${paymentId}/void`, request);
+}
+
+export async function postPaymentKeep(paymentId) {
+  await httpClient.post(`/payments/${paymentId}/keep`);
+}
+
+/** @returns {Promise<import('./schema').OrderResponse>} */
+export async function postPrepaymentUse(orderId, request) {
+  const response = await httpClient.post(`/orders/${orderId}/prepayments`, request);
+  return response.data;
+}

@@ -1,3 +1,4 @@
+import { isOrderOpen } from '../../utils/orderRules';
 import { matchesSearch } from '../../utils/search';
 
 function addVehicle(client, { request }) {
@@ -54,4 +55,12 @@ export function overlayClientList(clients, entries, search) {
     .map((client) => overlayClient(client, entries))
     .filter((client) => matchesClientSearch(client, search));
   return [...queuedClients.reverse(), ...clients.map((client) => overlayClient(client, entries))];
+}
+
+/** Sums the queued payments that will lower the balance; those on open orders are reserved. */
+export function sumQueuedClientPayments(entries, clientId) {
+  return entries
+    .filter(({ type, request }) => type === 'createPayment' && request.clientId === clientId)
+    .filter(({ order }) => !order || !isOrderOpen(order))
+    .reduce((sum, { request }) => sum + request.amount, 0);
 }

@@ -69,3 +69,15 @@ export async function updateVehicle(client, vehicle, { make, plate }) {
   await submitUpdate(client, { type: 'updateVehicle', vehicleId: vehicle.id, request });
   return { ...vehicle, ...request };
 }
+
+/** Records a payment without an order: it settles the oldest debt, and the rest is prepayment. */
+export function recordClientPayment(client, { branchId, amount, method }) {
+  const id = randomUUID();
+  return submitEntry({
+    id,
+    type: 'createPayment',
+    request: { id, branchId, clientId: client.id, amount, method, at: new Date().toISOString() },
+    dependencyIds: [client.id],
+    preview: { clientName: client.name },
+  });
+}

@@ -4,13 +4,23 @@ import { applyOrderEntry, matchesOrderFilters, toOrderSummary } from './orderOve
 
 const ORDER_CARDS_KEY = ['orders', 'card'];
 const ORDER_LISTS_KEY = ['orders', 'list'];
+const DEPENDENT_RESOURCES = [
+  'orders',
+  'home',
+  'clients',
+  'loyalty',
+  'money',
+  'cash',
+  'salaries',
+  'storage',
+];
 
 export const getOrderKey = (orderId) => [...ORDER_CARDS_KEY, orderId];
 export const getOrderListKey = (filters) => [...ORDER_LISTS_KEY, filters];
 
 /** Refetches everything that a change to an order or its money can affect. */
 export function invalidateOrders() {
-  for (const resource of ['orders', 'home', 'clients', 'loyalty']) {
+  for (const resource of DEPENDENT_RESOURCES) {
     queryClient.invalidateQueries({ queryKey: [resource] });
   }
 }

@@ -5,15 +5,19 @@ import { CancelSheet } from './CancelSheet';
 import { IssueSheet } from './IssueSheet';
 import { MenuSheet } from './MenuSheet';
 import { PaymentSheet, PickupPaymentSheet } from './PaymentSheet';
-import { RefundSheet } from './RefundSheet';
+import { PickupPrepaymentSheet, PrepaymentSheet } from './PrepaymentSheet';
+import { DepositRefundSheet, RefundSheet } from './RefundSheet';
 
 const SHEETS = {
   assign: AssignSheet,
   cancel: CancelSheet,
+  depositRefund: DepositRefundSheet,
   issue: IssueSheet,
   menu: MenuSheet,
   payment: PaymentSheet,
   pickupPayment: PickupPaymentSheet,
+  pickupPrepayment: PickupPrepaymentSheet,
+  prepayment: PrepaymentSheet,
   refund: RefundSheet,
 };
 

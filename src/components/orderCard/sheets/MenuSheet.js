@@ -13,6 +13,11 @@ export function MenuSheet({ order, onClose, onOpenSheet }) {
       icon: 'arrow-undo-outline',
       onPress: () => moveOrder(order, previousStage),
     },
+    order.paid > 0 && {
+      label: 'Refund deposit',
+      icon: 'cash-outline',
+      onPress: () => onOpenSheet('depositRefund'),
+    },
     {
       label: 'Cancel order',
       icon: 'close-circle-outline',

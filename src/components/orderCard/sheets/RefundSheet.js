@@ -3,18 +3,34 @@ import { RefundForm } from '../../payments/RefundForm';
 import { ActionButton } from '../../ui/ActionButton';
 import { Sheet } from '../../ui/Sheet';
 
-export function RefundSheet({ order, onClose }) {
-  const method = order.payments.at(-1)?.method ?? 'cash';
+function OrderRefundForm({ order, reason = '', ...formProps }) {
+  return (
+    <RefundForm
+      target={{ branchId: order.branchId, clientId: order.clientId, orderId: order.id }}
+      defaultValues={{ method: order.payments.at(-1)?.method ?? 'cash', reason }}
+      {...formProps}
+    />
+  );
+}
 
+export function RefundSheet({ order, onClose }) {
   return (
     <Sheet visible title={`Refund ${order.clientName}?`} onClose={onClose}>
-      <RefundForm
-        target={{ branchId: order.branchId, clientId: order.clientId, orderId: order.id }}
+      <OrderRefundForm
+        order={order}
         maxAmount={calculateRefundableAmount(order)}
-        defaultValues={{ method, reason: 'Order cancelled' }}
+        reason="Order cancelled"
         onRefunded={onClose}
       />
       <ActionButton label="Keep as prepayment" variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function DepositRefundSheet({ order, onClose }) {
+  return (
+    <Sheet visible title="Refund the deposit" subtitle={order.clientName} onClose={onClose}>
+      <OrderRefundForm order={order} maxAmount={order.paid} onRefunded={onClose} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useMoney } from '../../../hooks/useMoney';
 import { useOrderPermissions } from '../../../hooks/useOrderPermissions';
 import { changeStage } from '../../../services/orders/orderWrites';
 import { showToast } from '../../../stores/toastStore';
+import { calculateUsablePrepayment } from '../../../utils/refunds';
 import { FormError } from '../../forms/FormError';
 import { ActionButton } from '../../ui/ActionButton';
 import { Banner } from '../../ui/Banner';
@@ -20,9 +21,9 @@ function describeOptions({ canIssueWithDebt, canRecordPayment }) {
 export function UnpaidBalanceSheet({ order, onClose, onOpenSheet }) {
   const { formatAmount } = useMoney();
   const permissions = useOrderPermissions(order);
-  const { canIssueWithDebt, canRecordPayment } = permissions;
+  const { canIssueWithDebt, canRecordPayment, canUsePrepayment } = permissions;
   const balanceText = formatAmount(order.balance);
-  const prepaidAmount = Math.min(order.balance, -order.client.balance);
+  const prepaidAmount = calculateUsablePrepayment(order);
   const form = useForm();
 
   const issueWithDebt = useFormSubmit(form, async () => {
@@ -46,9 +47,16 @@ export function UnpaidBalanceSheet({ order, onClose, onOpenSheet }) {
       ) : null}
       <FormError control={form.control} />
       <Column gap="sm">
+        {canUsePrepayment ? (
+          <ActionButton
+            label={`Use ${formatAmount(prepaidAmount)} prepayment`}
+            onPress={() => onOpenSheet('pickupPrepayment')}
+          />
+        ) : null}
         {canRecordPayment ? (
           <ActionButton
             label={`Take ${balanceText} payment`}
+            variant={canUsePrepayment ? 'secondary' : 'primary'}
             onPress={() => onOpenSheet('pickupPayment')}
           />
         ) : null}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { formatPeriod, PERIOD_PRESETS } from '../../utils/periods';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { Sheet } from '../ui/Sheet';
+import { CustomPeriodForm } from './CustomPeriodForm';
+
+/** Takes the result of `usePeriod` as its props. */
+export function PeriodChips({ preset, period, today, onSelectPreset, onSelectPeriod }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function selectPeriod(customPeriod) {
+    setIsSheetVisible(false);
+    onSelectPeriod(customPeriod);
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {Object.entries(PERIOD_PRESETS).map(([name, { label }]) => (
+          <Chip
+            key={name}
+            label={label}
+            selected={name === preset}
+            onPress={() => onSelectPreset(name)}
+          />
+        ))}
+        <Chip
+          label={preset ? 'Custom' : formatPeriod(period)}
+          selected={!preset}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </ChipRow>
+      <Sheet visible={isSheetVisible} title="Period" onClose={() => setIsSheetVisible(false)}>
+        <CustomPeriodForm initialPeriod={period} today={today} onSubmit={selectPeriod} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PAYMENT_METHODS } from '../../constants/paymentMethods';
+import { useAccess } from '../../hooks/useAccess';
+import { useMoney } from '../../hooks/useMoney';
+import { useThemeColors } from '../../hooks/useThemeColors';
+import { spacing } from '../../theme';
+import { formatPeriod } from '../../utils/periods';
+import { MoneyCard } from '../ui/MoneyCard';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+import { openPaymentList } from './moneyNavigation';
+import { ReceivedChart } from './ReceivedChart';
+
+export function ReceivedCard({ summary, period, today }) {
+  const colors = useThemeColors();
+  const { isManager } = useAccess();
+  const { formatAmount } = useMoney();
+  const { received, refunded, byMethod, days } = summary;
+
+  return (
+    <MoneyCard
+      label={`${isManager ? 'Received' : 'Received by you'} · ${formatPeriod(period)}`}
+      amount={formatAmount(received)}
+      caption={refunded > 0 ? `After ${formatAmount(refunded)} of refunds` : undefined}
+    >
+      {days.length > 1 ? <ReceivedChart days={days} today={today} /> : null}
+      <View style={[styles.divider, { backgroundColor: colors.onNavy }]} />
+      <Row wrap style={styles.methods}>
+        {Object.entries(PAYMENT_METHODS).map(([method, { label }]) => (
+          <Touchable
+            key={method}
+            accessibilityLabel={`${label}: ${formatAmount(byMethod[method])}`}
+            onPress={() => openPaymentList({ ...period, method })}
+            style={styles.method}
+          >
+            <Typography variant="bodyStrong" color="onNavy">
+              {formatAmount(byMethod[method])}
+            </Typography>
+            <Typography variant="caption" color="onNavyMuted">
+              {label}
+            </Typography>
+          </Touchable>
+        ))}
+      </Row>
+    </MoneyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, opacity: 0.16 },
+  methods: { marginVertical: -spacing.xs },
+  method: { flexGrow: 1, minWidth: '28%' },
+});
