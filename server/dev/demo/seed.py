@@ -4,13 +4,17 @@ from random import Random
 
 from sqlalchemy import select
 
+from dev.demo.cash import seed_cash
 from dev.demo.clients import seed_clients
 from dev.demo.company import seed_company, seed_staff
+from dev.demo.money import seed_money
 from dev.demo.open_orders import seed_open_orders
 from dev.demo.past_orders import seed_past_orders
 from dev.demo.photos import seed_photos
 from dev.demo.price_list import seed_price_list
+from dev.demo.salaries import seed_salaries
 from dev.demo.state import DemoState
+from dev.demo.storage import seed_storage
 from dev.demo.timeline import Timeline
 from rimsmith.companies.models import Company
 from rimsmith.core.database import has_rows
@@ -27,6 +31,10 @@ SEEDERS = (
     seed_past_orders,
     seed_open_orders,
     seed_photos,
+    seed_money,
+    seed_salaries,
+    seed_cash,
+    seed_storage,
 )
 
 

@@ -11,6 +11,8 @@ from rimsmith.core.money import get_currency_digits
 from rimsmith.orders.scope import select_orders
 from rimsmith.payments.service import select_payments
 from rimsmith.price_list.service import select_services
+from rimsmith.salaries.scope import select_adjustments, select_paid_salaries
+from rimsmith.storage.scope import select_storage_items
 from rimsmith.users.models import PayTerms, User
 from rimsmith.users.service import select_employees
 
@@ -20,7 +22,8 @@ class CurrencyLockedError(RuleViolationError):
 
 
 async def is_currency_locked(context: Context) -> bool:
-    for select_records in (select_orders, select_payments):
+    selectors = (select_orders, select_payments, select_storage_items, select_paid_salaries)
+    for select_records in selectors:
         if await has_rows(context.session, select_records(context.caller)):
             return True
     return False
@@ -45,6 +48,8 @@ async def change_currency(context: Context, currency: str) -> None:
         service.price = rescale_amount(service.price)
     for employee in await session.scalars(select_employees(context.caller)):
         employee.base_salary = rescale_amount(employee.base_salary)
+    for adjustment in await session.scalars(select_adjustments(context.caller)):
+        adjustment.amount = rescale_amount(adjustment.amount)
     company_terms = select(PayTerms).join(User).where(User.company_id == company.id)
     for terms in await session.scalars(company_terms):
         terms.base_salary = rescale_amount(terms.base_salary)
