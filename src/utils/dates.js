@@ -111,6 +111,6 @@ export function getBranchToday(branch, now = new Date()) {
 /** Returns "today", "yesterday", the weekday within the last week, or the date. */
 export function formatRecentDay(isoString, now = new Date()) {
   const daysAgo = -getDaysFromToday(isoString, now);
-  if (daysAgo > 1 && daysAgo < 7) return formatWallClock(isoString, { weekday: 'long' });
+  if (daysAgo > 1 && daysAgo < 7) return formatWeekday(isoString, 'long');
   return formatRelativeDay(isoString, now);
 }

@@ -5,6 +5,7 @@ import { getOrderKey } from '../../src/services/orders/orderCache';
 import { queryClient } from '../../src/services/queryClient';
 import { startSession } from '../../src/services/session';
 import { createProfile } from '../support/profiles';
+import { createHome } from '../support/home';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const AT = '2026-03-02T10:00:00+01:00';
@@ -80,7 +81,7 @@ function listPaymentTokens() {
 }
 
 function mockHome(openOrders) {
-  mockApi.onGet('/home').reply(200, { orders: { hasOrders: true, openOrders }, setup: null });
+  mockApi.onGet('/home').reply(200, createHome({ orders: { hasOrders: true, openOrders } }));
 }
 
 describe('queue ownership', () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createHome } from '../support/home';
 import { createBranch, createProfile } from '../support/profiles';
 import { mockApi, renderApp } from '../support/renderApp';
 
@@ -36,7 +37,7 @@ async function fillField(label, text) {
 function mockHome(openOrders, setup = null) {
   mockApi
     .onGet('/home')
-    .reply(200, { orders: { hasOrders: openOrders.length > 0, openOrders }, setup });
+    .reply(200, createHome({ orders: { hasOrders: openOrders.length > 0, openOrders }, setup }));
 }
 
 describe('Home', () => {

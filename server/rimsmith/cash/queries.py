@@ -5,6 +5,7 @@ from sqlalchemy import Select, case, func, select
 from sqlalchemy.orm import aliased
 
 from rimsmith.access.context import Context
+from rimsmith.access.roles import Role
 from rimsmith.branches.models import Branch
 from rimsmith.cash.models import CashEntry, CashEntryKind, Handover, HandoverStatus
 from rimsmith.cash.schemas import (
@@ -12,9 +13,9 @@ from rimsmith.cash.schemas import (
     CashBalanceQuery,
     CashEntryQuery,
     CashEntryResponse,
+    EmployeeCash,
     HandoverQuery,
     HandoverResponse,
-    OwnCash,
 )
 from rimsmith.cash.scope import select_cash_holders, select_confirmers, select_handovers
 from rimsmith.clients.models import Client
@@ -24,7 +25,6 @@ from rimsmith.core.time_zones import build_local_response, convert_to_local
 from rimsmith.orders.models import Order
 from rimsmith.payments.models import Payment
 from rimsmith.users.models import User
-from rimsmith.users.service import build_works_at_condition
 
 
 async def load_balances(context: Context, employees: Sequence[User]) -> list[CashBalance]:
@@ -66,23 +66,49 @@ async def load_balances(context: Context, employees: Sequence[User]) -> list[Cas
 
 
 async def list_balances(context: Context, query: CashBalanceQuery) -> Page[CashBalance]:
-    employees = select_cash_holders(context.caller)
-    if query.branch_id:
-        employees = employees.where(build_works_at_condition([query.branch_id]))
+    employees = select_cash_holders(context.caller, query.branch_id)
     sort_columns = (User.name, User.id)
     page = await fetch_page(context.session, employees, query, sort_columns, descending=False)
     return Page(items=await load_balances(context, page.rows), next_cursor=page.next_cursor)
 
 
-async def get_own_cash(context: Context) -> OwnCash:
+async def get_own_cash(context: Context) -> EmployeeCash:
     [balance] = await load_balances(context, [context.caller.user])
     has_confirmer = await has_rows(context.session, select_confirmers(context.caller))
-    return OwnCash(**dict(balance), has_confirmer=has_confirmer)
+    return EmployeeCash(**dict(balance), has_confirmer=has_confirmer)
+
+
+async def get_employee_cash(context: Context, employee_id: str) -> EmployeeCash:
+    if employee_id == context.caller.user.id:
+        return await get_own_cash(context)
+    employee = await get_by_id(context.session, select_cash_holders(context.caller), employee_id)
+    [balance] = await load_balances(context, [employee])
+    return EmployeeCash(**dict(balance), has_confirmer=False)
+
+
+async def count_waiting_handovers(context: Context) -> int:
+    """Count the pending handovers that the caller can confirm."""
+    statement = select_handovers(context.caller).where(
+        Handover.status == HandoverStatus.PENDING, Handover.employee_id != context.caller.user.id
+    )
+    return (
+        await context.session.scalars(statement.with_only_columns(func.count(Handover.id)))
+    ).one()
 
 
 async def list_entries(context: Context, query: CashEntryQuery) -> Page[CashEntryResponse]:
-    employee_id = query.employee_id or context.caller.user.id
-    await get_by_id(context.session, select_cash_holders(context.caller), employee_id)
+    session, caller = context.session, context.caller
+    if query.handover_id:
+        handover = await get_by_id(session, select_handovers(caller), query.handover_id)
+        employee_id = handover.employee_id
+    else:
+        employee_id = query.employee_id or caller.user.id
+        await get_by_id(session, select_cash_holders(caller), employee_id)
+
+    # An entry from outside the caller's branches is part of the sum, but shows no client or order.
+    is_visible_payment = Payment.id == CashEntry.payment_id
+    if caller.role != Role.OWNER:
+        is_visible_payment &= Payment.branch_id.in_(caller.user.branch_ids)
     statement = (
         select(
             *CashEntry.__table__.columns,
@@ -91,13 +117,13 @@ async def list_entries(context: Context, query: CashEntryQuery) -> Page[CashEntr
             Order.number.label("order_number"),
             Branch.time_zone,
         )
-        .outerjoin(Payment, Payment.id == CashEntry.payment_id)
+        .outerjoin(Payment, is_visible_payment)
         .outerjoin(Client, Client.id == Payment.client_id)
         .outerjoin(Order, Order.id == Payment.order_id)
         .outerjoin(Branch, Branch.id == CashEntry.branch_id)
         .where(CashEntry.handover_id == query.handover_id, CashEntry.employee_id == employee_id)
     )
-    page = await fetch_page(context.session, statement, query, (CashEntry.at, CashEntry.id))
+    page = await fetch_page(session, statement, query, (CashEntry.at, CashEntry.id))
     return page.map_local_rows(CashEntryResponse)
 
 
@@ -124,7 +150,8 @@ async def get_handover(context: Context, handover_id: str) -> HandoverResponse:
 
 
 async def list_handovers(context: Context, query: HandoverQuery) -> Page[HandoverResponse]:
-    filters = query.model_dump(include={"branch_id", "employee_id", "status"}, exclude_none=True)
-    statement = select_handover_rows(select_handovers(context.caller).filter_by(**filters))
+    filters = query.model_dump(include={"employee_id", "status"}, exclude_none=True)
+    handovers = select_handovers(context.caller, query.branch_id).filter_by(**filters)
+    statement = select_handover_rows(handovers)
     page = await fetch_page(context.session, statement, query, (Handover.at, Handover.id))
     return page.map_local_rows(HandoverResponse)

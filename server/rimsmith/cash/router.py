@@ -9,6 +9,7 @@ from rimsmith.cash.schemas import (
     CashBalanceQuery,
     CashEntryQuery,
     CashEntryResponse,
+    EmployeeCash,
     HandoverConfirmation,
     HandoverCreate,
     HandoverQuery,
@@ -26,6 +27,11 @@ async def list_cash_balances(
     context: MoneyReader, query: Annotated[CashBalanceQuery, Query()]
 ) -> Page[CashBalance]:
     return await queries.list_balances(context, query)
+
+
+@router.get("/cash-balances/{employee_id}")
+async def get_cash_balance(context: AnyEmployee, employee_id: Id) -> EmployeeCash:
+    return await queries.get_employee_cash(context, employee_id)
 
 
 @router.get("/cash-entries")

@@ -23,13 +23,17 @@ class CashBalance(ApiModel):
     pending_amount: int = 0
 
 
-class OwnCash(CashBalance):
-    has_confirmer: bool
+class EmployeeCash(CashBalance):
+    has_confirmer: bool = Field(
+        description="True if the cash is the caller's, and a colleague could confirm its handover."
+    )
 
 
 class CashEntryQuery(PageQuery):
     employee_id: Id | None = Field(default=None, description="The caller by default.")
-    handover_id: Id | None = Field(default=None, description="Omit for cash still to hand over.")
+    handover_id: Id | None = Field(
+        default=None, description="Overrides employeeId. Omit for cash still to hand over."
+    )
 
 
 class CashEntryResponse(ApiModel):

@@ -6,20 +6,21 @@ from rimsmith.access.context import Caller
 from rimsmith.access.roles import MANAGER_ROLES, Section
 from rimsmith.cash.models import Handover
 from rimsmith.users.models import User
-from rimsmith.users.service import select_employees
+from rimsmith.users.service import build_works_at_condition, select_employees
 
 
-def select_cash_holders(caller: Caller) -> Select[User]:
+def select_cash_holders(caller: Caller, branch_id: str | None = None) -> Select[User]:
+    """Cash is not split by branch, so branch_id selects the employees who work there."""
     employees = select_employees(caller)
-    return (
-        employees
-        if caller.is_manager and Section.MONEY in caller.sections
-        else employees.where(User.id == caller.user.id)
-    )
+    if branch_id:
+        employees = employees.where(build_works_at_condition([branch_id]))
+    if caller.is_manager and Section.MONEY in caller.sections:
+        return employees
+    return employees.where(User.id == caller.user.id)
 
 
-def select_handovers(caller: Caller) -> Select[Handover]:
-    holder_ids = select_cash_holders(caller).with_only_columns(User.id).correlate(None)
+def select_handovers(caller: Caller, branch_id: str | None = None) -> Select[Handover]:
+    holder_ids = select_cash_holders(caller, branch_id).with_only_columns(User.id).correlate(None)
     return select(Handover).where(
         Handover.company_id == caller.company.id, Handover.employee_id.in_(holder_ids)
     )

@@ -34,7 +34,8 @@ class OwnHandoverError(ForbiddenError):
 async def create_handover(context: Context, request: HandoverCreate) -> Handover:
     session, caller = context.session, context.caller
     await acquire_lock(session, caller.user.id)
-    stored_handover = await find_by_id(session, select_handovers(caller), request.id)
+    own_handovers = select_handovers(caller).where(Handover.employee_id == caller.user.id)
+    stored_handover = await find_by_id(session, own_handovers, request.id)
     if stored_handover:
         return stored_handover
 
@@ -67,7 +68,8 @@ async def confirm_handover(
 ) -> None:
     handover = await lock_handover(context, handover_id)
     counted_amount = handover.amount if request.counted_amount is None else request.counted_amount
-    if handover.status == HandoverStatus.CONFIRMED and handover.counted_amount == counted_amount:
+    is_retry = is_repeated_decision(context, handover, HandoverStatus.CONFIRMED)
+    if is_retry and handover.counted_amount == counted_amount:
         return
     record_decision(context, handover, HandoverStatus.CONFIRMED, request.note)
     handover.counted_amount = counted_amount
@@ -86,7 +88,7 @@ async def confirm_handover(
 
 async def reject_handover(context: Context, handover_id: str, request: HandoverRejection) -> None:
     handover = await lock_handover(context, handover_id)
-    if handover.status == HandoverStatus.REJECTED:
+    if is_repeated_decision(context, handover, HandoverStatus.REJECTED):
         return
     record_decision(context, handover, HandoverStatus.REJECTED, request.note)
     await context.session.execute(
@@ -101,6 +103,10 @@ async def lock_handover(context: Context, handover_id: str) -> Handover:
     await acquire_lock(context.session, handover.employee_id)
     await context.session.refresh(handover)
     return handover
+
+
+def is_repeated_decision(context: Context, handover: Handover, status: HandoverStatus) -> bool:
+    return handover.status == status and handover.decided_by == context.caller.user.id
 
 
 def record_decision(

@@ -1,4 +1,4 @@
-from rimsmith.cash.schemas import OwnCash
+from rimsmith.cash.schemas import EmployeeCash
 from rimsmith.core.schemas import ApiModel, Id
 from rimsmith.orders.schemas import OrderSummary
 
@@ -23,4 +23,5 @@ class HomeResponse(ApiModel):
 
     orders: HomeOrders | None
     setup: SetupProgress | None
-    cash: OwnCash
+    cash: EmployeeCash
+    waiting_handover_count: int

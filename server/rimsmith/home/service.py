@@ -1,6 +1,6 @@
 from rimsmith.access.context import Context
 from rimsmith.access.roles import STAFF_ROLES, Section
-from rimsmith.cash.queries import get_own_cash
+from rimsmith.cash.queries import count_waiting_handovers, get_own_cash
 from rimsmith.core.database import has_rows
 from rimsmith.home.schemas import HomeOrders, HomeQuery, HomeResponse, SetupProgress
 from rimsmith.invites.models import Invite
@@ -15,6 +15,7 @@ async def get_home(context: Context, query: HomeQuery) -> HomeResponse:
     return HomeResponse(
         orders=await get_home_orders(context, query) if Section.ORDERS in sections else None,
         cash=await get_own_cash(context),
+        waiting_handover_count=await count_waiting_handovers(context),
         setup=await get_setup_progress(context) if Section.SETTINGS in sections else None,
     )
 

@@ -36,7 +36,9 @@ def get_locations(operation):
     """Map each parameter to "path" or "query", and each body field to its media type."""
     locations = {parameter["name"]: parameter["in"] for parameter in operation["parameters"]}
     for media_type, content in operation.get("requestBody", {}).get("content", {}).items():
-        schema_name = content["schema"]["$ref"].rpartition("/")[2]
+        # An optional body is anyOf(model, null).
+        body_schema = content["schema"].get("anyOf", [content["schema"]])[0]
+        schema_name = body_schema["$ref"].rpartition("/")[2]
         field_names = DOCUMENT["components"]["schemas"][schema_name]["properties"]
         locations |= dict.fromkeys(field_names, media_type)
     return locations

@@ -5,13 +5,16 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { radius, spacing } from '../../theme';
 import { Column } from './Column';
 import { Row } from './Row';
+import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 /**
  * The navy card. Text in `right` and `children` uses the 'onNavy' and 'onNavyMuted' tokens.
- * @param {{label: string, amount: string, caption?: string, right?: import('react').ReactNode}} props
+ * With `onPress`, the figures are one button.
+ * @param {{label: string, amount: string, caption?: string, right?: import('react').ReactNode, onPress?: () => void}} props
  */
-export function MoneyCard({ label, amount, caption, right, children }) {
+export function MoneyCard({ label, amount, caption, right, onPress, children }) {
+  const Figures = onPress ? Touchable : Column;
   const colors = useThemeColors();
   return (
     <LinearGradient
@@ -21,7 +24,7 @@ export function MoneyCard({ label, amount, caption, right, children }) {
       style={styles.card}
     >
       <Row wrap gap="md" justify="space-between">
-        <Column accessible style={styles.figures}>
+        <Figures accessible onPress={onPress} style={styles.figures}>
           <Typography variant="caption" color="onNavyMuted">
             {label}
           </Typography>
@@ -33,7 +36,7 @@ export function MoneyCard({ label, amount, caption, right, children }) {
               {caption}
             </Typography>
           ) : null}
-        </Column>
+        </Figures>
         {right}
       </Row>
       {children}
@@ -43,5 +46,5 @@ export function MoneyCard({ label, amount, caption, right, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.moneyCard },
-  figures: { maxWidth: '100%' },
+  figures: { flexGrow: 1, maxWidth: '100%' },
 });

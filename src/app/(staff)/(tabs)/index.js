@@ -1,3 +1,4 @@
+import { CashSection } from '../../../components/home/CashSection';
 import { HomeHeader } from '../../../components/home/HomeHeader';
 import { HomeSkeleton } from '../../../components/home/HomeSkeleton';
 import { OrderSections } from '../../../components/home/OrderSections';
@@ -31,6 +32,7 @@ export default function HomeScreen() {
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) => (
           <>
+            <CashSection home={home} />
             <OrderSections orders={home.orders} />
             <SetupSection setup={home.setup} />
           </>

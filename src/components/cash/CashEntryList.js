@@ -1,0 +1,63 @@
+import { useAccess } from '../../hooks/useAccess';
+import { useCashEntries } from '../../hooks/useCash';
+import { useMoney } from '../../hooks/useMoney';
+import { refetchCash } from '../../services/cashCache';
+import { formatDateTime } from '../../utils/dates';
+import { openOrder } from '../orders/orderNavigation';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { PagedList } from '../ui/PagedList';
+import { Typography } from '../ui/Typography';
+
+const ENTRY_KINDS = {
+  payment: { label: 'Payment', icon: 'cash-outline' },
+  refund: { label: 'Refund', icon: 'arrow-undo-outline' },
+  void: { label: 'Voided payment', icon: 'close-circle-outline' },
+  difference: { label: 'Counting difference', icon: 'calculator-outline' },
+};
+
+function renderEntry({ item }) {
+  return <CashEntryRow entry={item} />;
+}
+
+/** Other props go to `PagedList`. Refreshing also reloads the sum in its header. */
+export function CashEntryList({ employeeId, handoverId, ...listProps }) {
+  const query = useCashEntries(employeeId, handoverId);
+  return (
+    <PagedList
+      query={{ ...query, refetch: refetchCash }}
+      items={query.items}
+      renderItem={renderEntry}
+      {...listProps}
+    />
+  );
+}
+
+function CashEntryRow({ entry }) {
+  const { formatAmount } = useMoney();
+  const { hasSection } = useAccess();
+  const { label, icon } = ENTRY_KINDS[entry.kind];
+  const isPayment = entry.kind === 'payment';
+  const details = [
+    !isPayment && entry.clientName,
+    entry.orderNumber && `#${entry.orderNumber}`,
+    formatDateTime(entry.at),
+    entry.note,
+  ];
+  const canOpenOrder = entry.orderId && hasSection('orders');
+  return (
+    <ListCard>
+      <ListRow
+        icon={icon}
+        title={(isPayment && entry.clientName) || label}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <Typography variant="subheading" color={entry.amount < 0 ? 'danger' : 'text'}>
+            {formatAmount(entry.amount)}
+          </Typography>
+        }
+        onPress={canOpenOrder ? () => openOrder({ id: entry.orderId }) : undefined}
+      />
+    </ListCard>
+  );
+}

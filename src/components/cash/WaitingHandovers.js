@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { useMoney } from '../../hooks/useMoney';
+import { formatRelativeDateTime } from '../../utils/dates';
+import { ActionButton } from '../ui/ActionButton';
+import { Column } from '../ui/Column';
+import { InitialsAvatar } from '../ui/InitialsAvatar';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Row';
+import { SectionHeader } from '../ui/SectionHeader';
+import { openHandover } from './cashNavigation';
+import { describeHandover } from './cashText';
+import { HandoverDecisionSheet } from './HandoverDecisionSheet';
+
+export function WaitingHandovers({ handovers }) {
+  // The sheet outlives its row, so it can report that a colleague has already decided.
+  const [selectedHandover, setSelectedHandover] = useState(null);
+  return (
+    <>
+      {handovers.length > 0 ? (
+        <Column gap="md">
+          <SectionHeader title="Waiting for you" />
+          <ListCard>
+            {handovers.map((handover) => (
+              <WaitingRow key={handover.id} handover={handover} onConfirm={setSelectedHandover} />
+            ))}
+          </ListCard>
+        </Column>
+      ) : null}
+      {selectedHandover ? (
+        <HandoverDecisionSheet
+          handover={selectedHandover}
+          decision="confirm"
+          onClose={() => setSelectedHandover(null)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function WaitingRow({ handover, onConfirm }) {
+  const { formatAmount } = useMoney();
+  const title = describeHandover(handover, formatAmount);
+  return (
+    <Row>
+      <Column flex>
+        <ListRow
+          title={title}
+          subtitle={formatRelativeDateTime(handover.at)}
+          leading={<InitialsAvatar name={handover.employeeName} />}
+          chevron={false}
+          onPress={() => openHandover(handover)}
+        />
+      </Column>
+      <ActionButton
+        compact
+        label="Confirm"
+        accessibilityLabel={`Confirm ${title}`}
+        onPress={() => onConfirm(handover)}
+      />
+    </Row>
+  );
+}
