@@ -15,6 +15,7 @@ class Client(Entity):
     __table_args__ = (
         UniqueConstraint("company_id", "phone"),
         UniqueConstraint("company_id", "email"),
+        Index(None, "company_id", "balance"),
         Index(None, "company_id", "last_activity_at"),
         Index(None, "company_id", "search_key"),
         TABLE_OPTIONS,

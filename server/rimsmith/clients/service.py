@@ -3,7 +3,7 @@ from typing import Any, Protocol
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Mapped, selectinload
+from sqlalchemy.orm import selectinload
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
@@ -47,7 +47,8 @@ async def lock_client(context: Context, client_id: str) -> Client:
 
 
 class ClientRecord(Protocol):
-    client_id: Mapped[str]
+    @property
+    def client_id(self) -> str: ...
 
 
 async def lock_client_of(context: Context, record: ClientRecord) -> Client:

@@ -26,6 +26,15 @@ class Lock(Base):
     entity_id: Mapped[str] = mapped_column(ID_TYPE, primary_key=True)
 
 
+def create_lock(session: AsyncSession, entity_id: str) -> None:
+    """Store the lock row of a new entity.
+
+    Otherwise the first acquire_lock inserts it, and if that transaction rolls back, InnoDB
+    deadlocks the transactions that were waiting for the row.
+    """
+    session.add(Lock(entity_id=entity_id))
+
+
 async def acquire_lock(session: AsyncSession, entity_id: str) -> None:
     await insert_or_lock(session, Lock, entity_id=entity_id)
 

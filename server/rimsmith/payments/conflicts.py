@@ -1,10 +1,23 @@
 """Detects payments that two devices may have recorded for the same money."""
 
+from dataclasses import dataclass
+from datetime import datetime
+
 from sqlalchemy import func, or_, select
 
 from rimsmith.access.context import Context
-from rimsmith.orders.models import Order, Stage
+from rimsmith.orders.models import Order, OrderEvent, OrderEventKind, Stage
 from rimsmith.payments.models import Payment, PaymentKind
+
+
+@dataclass(frozen=True)
+class Credit:
+    """An increase of an order's `paid`. payment is None when it came from the client's balance."""
+
+    amount: int
+    user_id: str
+    created_at: datetime
+    payment: Payment | None = None
 
 
 async def flag_conflicts(
@@ -46,33 +59,47 @@ async def calculate_unseen_amount(context: Context, order: Order, expected_paid:
 async def list_unseen_payments(
     context: Context, payment: Payment, unseen_amount: int
 ) -> list[Payment]:
-    """Return the order's payments that add up to unseen_amount.
+    """Return the order's payments that are part of unseen_amount.
 
     The device reports only a sum. It most likely missed other employees' newest payments; when
     those do not add up to the sum, the same employee used a second device.
     """
-    statement = select(Payment).where(
-        Payment.order_id == payment.order_id,
-        Payment.kind == PaymentKind.PAYMENT,
-        Payment.voided_at.is_(None),
-        Payment.id != payment.id,
-    )
-    newest_first = list(
-        await context.session.scalars(statement.order_by(Payment.created_at.desc()))
-    )
-    others_first = sorted(newest_first, key=lambda other: other.received_by == payment.received_by)
-    unseen_payments = take_payments(others_first, unseen_amount)
-    if sum(unseen.amount for unseen in unseen_payments) == unseen_amount:
-        return unseen_payments
-    return take_payments(newest_first, unseen_amount)
+    newest_first = await list_earlier_credits(context, payment)
+    others_first = sorted(newest_first, key=lambda credit: credit.user_id == payment.received_by)
+    unseen_credits = take_credits(others_first, unseen_amount)
+    if sum(credit.amount for credit in unseen_credits) != unseen_amount:
+        unseen_credits = take_credits(newest_first, unseen_amount)
+    return [credit.payment for credit in unseen_credits if credit.payment]
 
 
-def take_payments(payments: list[Payment], amount: int) -> list[Payment]:
-    """Return the shortest prefix of payments whose sum reaches amount."""
-    taken_payments = []
-    for payment in payments:
+async def list_earlier_credits(context: Context, payment: Payment) -> list[Credit]:
+    """Return the credits that the order of payment had before it, newest first."""
+    payments = await context.session.scalars(
+        select(Payment).where(
+            Payment.order_id == payment.order_id,
+            Payment.kind == PaymentKind.PAYMENT,
+            Payment.voided_at.is_(None),
+            Payment.id != payment.id,
+        )
+    )
+    balance_events = await context.session.execute(
+        select(OrderEvent.amount, OrderEvent.user_id, OrderEvent.at).filter_by(
+            order_id=payment.order_id, kind=OrderEventKind.PAID_FROM_BALANCE
+        )
+    )
+    order_credits = [
+        *(Credit(other.amount, other.received_by, other.created_at, other) for other in payments),
+        *(Credit(event.amount, event.user_id, event.at) for event in balance_events),
+    ]
+    return sorted(order_credits, key=lambda credit: credit.created_at, reverse=True)
+
+
+def take_credits(order_credits: list[Credit], amount: int) -> list[Credit]:
+    """Return the shortest prefix of order_credits whose sum reaches amount."""
+    taken_credits = []
+    for credit in order_credits:
         if amount <= 0:
             break
-        taken_payments.append(payment)
-        amount -= payment.amount
-    return taken_payments
+        taken_credits.append(credit)
+        amount -= credit.amount
+    return taken_credits

@@ -5,6 +5,7 @@ or storage fee is the sum of its allocations, and Client.balance is unpaid debt 
 money.
 """
 
+from collections import Counter
 from collections.abc import Sequence
 
 from sqlalchemy import select, true
@@ -70,15 +71,15 @@ def allocate_to_order(
     return amount
 
 
-async def release_from_order(context: Context, order: Order, amount: int) -> list[Payment]:
-    """Make amount of the order's money unallocated, newest first, and return its payments."""
+async def release_from_order(context: Context, order: Order, amount: int) -> Counter[Payment]:
+    """Make amount of the order's money unallocated, newest first, and return it by payment."""
     rows = await context.session.execute(
         select(Allocation, Payment)
         .join(Payment, Payment.id == Allocation.payment_id)
         .where(Allocation.target == AllocationTarget.ORDER, Allocation.target_id == order.id)
         .order_by(Payment.created_at.desc())
     )
-    payments = []
+    released_amounts: Counter[Payment] = Counter()
     remaining_amount = amount
     for allocation, payment in rows.all():
         if remaining_amount == 0:
@@ -87,30 +88,35 @@ async def release_from_order(context: Context, order: Order, amount: int) -> lis
         remaining_amount -= released_amount
         allocation.amount -= released_amount
         payment.unallocated += released_amount
-        payments.append(payment)
+        released_amounts[payment] += released_amount
         if allocation.amount == 0:
             await context.session.delete(allocation)
     order.paid -= amount
-    return payments
+    return released_amounts
 
 
 async def withdraw_payment(context: Context, payment: Payment) -> None:
     """Take all of a voided payment's money out of the ledger. settle_debts must follow."""
     session = context.session
     payment.unallocated = 0
+    voided_amounts: Counter[Order] = Counter()
     allocations = await session.scalars(select(Allocation).filter_by(payment_id=payment.id))
     for allocation in allocations.all():
         if allocation.target == AllocationTarget.ORDER:
             order = await session.get_one(Order, allocation.target_id)
             order.paid -= allocation.amount
-            event = OrderEvent(
-                kind=OrderEventKind.PAYMENT_VOIDED, amount=allocation.amount, method=payment.method
-            )
-            record_event(context, order, event)
+            voided_amounts[order] += allocation.amount
         else:
             storage_item = await session.get_one(StorageItem, allocation.target_id)
             storage_item.paid -= allocation.amount
         await session.delete(allocation)
+
+    # The payment's own order lists the full amount as received, wherever the money is allocated.
+    if payment.order_id:
+        voided_amounts[await session.get_one(Order, payment.order_id)] = payment.amount
+    for order, amount in voided_amounts.items():
+        event = OrderEvent(kind=OrderEventKind.PAYMENT_VOIDED, amount=amount, method=payment.method)
+        record_event(context, order, event)
 
 
 async def settle_debts(context: Context, client: Client, cause: BalanceEntry) -> None:

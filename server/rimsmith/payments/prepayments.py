@@ -23,7 +23,10 @@ async def apply_prepayment(context: Context, order_id: str, request: PrepaymentU
     max_amount = min(order.balance, -client.balance)
     amount = request.amount or max_amount
     if not 0 < amount <= max_amount:
-        raise PrepaymentLimitError(f"amount={amount} is not from 1 to max_amount={max_amount}")
+        raise PrepaymentLimitError(
+            f"amount={amount} is not from 1 to max_amount={max_amount}",
+            fields={"amount": PrepaymentLimitError.code},
+        )
 
     prepayments = await ledger.list_prepayments(context, client)
     ledger.allocate_to_order(context, client, prepayments, order, amount)

@@ -6,6 +6,7 @@ from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role, Section
 from rimsmith.branches.service import get_branch
 from rimsmith.cash.entries import record_cash_entry
+from rimsmith.clients.models import Client
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import ForbiddenError, RuleViolationError
@@ -83,17 +84,27 @@ async def create_refund(context: Context, request: RefundCreate) -> Payment:
 
     order = await resolve_order(context, request)
     if order and order.is_open:
-        check_refund_limit(request.amount, order.paid)
-        payments = await ledger.release_from_order(context, order, request.amount)
+        await refund_deposit(context, order, request)
     else:
-        check_refund_limit(request.amount, max(0, -client.balance))
-        payments = list(reversed(await ledger.list_prepayments(context, client)))
+        await refund_prepayment(context, client, request)
 
     refund = await insert_payment(context, request, PaymentKind.REFUND, order)
     refund.reason = request.reason
-    ledger.allocate_payments(context, payments, AllocationTarget.REFUND, refund.id, refund.amount)
     await ledger.settle_debts(context, client, build_balance_entry(refund))
     return refund
+
+
+async def refund_deposit(context: Context, order: Order, request: RefundCreate) -> None:
+    check_refund_limit(request.amount, order.paid)
+    released_amounts = await ledger.release_from_order(context, order, request.amount)
+    for payment, amount in released_amounts.items():
+        ledger.allocate_payments(context, [payment], AllocationTarget.REFUND, request.id, amount)
+
+
+async def refund_prepayment(context: Context, client: Client, request: RefundCreate) -> None:
+    check_refund_limit(request.amount, max(0, -client.balance))
+    payments = list(reversed(await ledger.list_prepayments(context, client)))
+    ledger.allocate_payments(context, payments, AllocationTarget.REFUND, request.id, request.amount)
 
 
 def check_refund_limit(amount: int, refundable_amount: int) -> None:

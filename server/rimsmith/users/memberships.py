@@ -7,6 +7,7 @@ from sqlalchemy import select
 from rimsmith.access.context import AccountContext
 from rimsmith.access.roles import Role
 from rimsmith.core.database import insert_entity
+from rimsmith.core.locks import create_lock
 from rimsmith.users.models import User
 
 
@@ -35,4 +36,6 @@ async def create_membership(
         last_used_at=context.now,
     )
     user.assign_branches(branch_ids)
-    return await insert_entity(context.session, user)
+    await insert_entity(context.session, user)
+    create_lock(context.session, user.id)
+    return user

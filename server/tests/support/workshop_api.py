@@ -43,6 +43,18 @@ class WorkshopApi(ApiClient):
     def refund_order(self, order, amount, reason="Client request", **fields):
         return self.post("/refunds", **build_payment_body(order, amount, reason=reason, **fields))
 
+    def void_payment(self, payment, reason="Entered by mistake"):
+        return self.post(f"/payments/{payment['id']}/void", reason=reason)
+
+    def apply_prepayment(self, order, **fields):
+        return self.post(f"/orders/{order['id']}/prepayments", **fields)
+
+    def charge_storage_month(self, **references):
+        """Check in a set two weeks before the clock's start, release it, and return it."""
+        fields = {"description": "Tires", "count": 4, "location": "A-1", "checkedIn": "2027-02-15"}
+        storage_item = self.create_record("/storage-items", **references, **fields)
+        return self.create_record(f"/storage-items/{storage_item['id']}/release")
+
     def upload_photo(self, order, content=None, **fields):
         content = build_image() if content is None else content
         return self.http_client.post(
