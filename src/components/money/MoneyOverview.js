@@ -6,11 +6,9 @@ import { refetchMoney } from '../../services/moneyCache';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
 import { CashOverview } from '../cash/CashOverview';
 import { PaymentList } from '../payments/PaymentList';
-import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Skeleton } from '../ui/Skeleton';
 import { BalanceList } from './BalanceList';
 import { FlaggedPaymentsBanner } from './FlaggedPaymentsBanner';
 import { MoneyConnectionBanner } from './MoneyConnectionBanner';
@@ -37,9 +35,7 @@ export function MoneyOverview({ requestedTab, onChangeTab }) {
     <>
       <MoneyConnectionBanner />
       <PeriodChips {...periodProps} />
-      <QueryView query={summaryQuery} skeleton={<Skeleton height={248} shape="moneyCard" />}>
-        {(summary) => <ReceivedCard summary={summary} period={period} today={today} />}
-      </QueryView>
+      <ReceivedCard query={summaryQuery} period={period} today={today} />
       {isManager ? <FlaggedPaymentsBanner /> : null}
       <SegmentedControl options={tabs} value={tab} onChange={onChangeTab} />
     </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { formatPeriod, PERIOD_PRESETS } from '../../utils/periods';
+import { PERIOD_PRESETS } from '../../utils/periods';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Sheet } from '../ui/Sheet';
@@ -26,11 +26,7 @@ export function PeriodChips({ preset, period, today, onSelectPreset, onSelectPer
             onPress={() => onSelectPreset(name)}
           />
         ))}
-        <Chip
-          label={preset ? 'Custom' : formatPeriod(period)}
-          selected={!preset}
-          onPress={() => setIsSheetVisible(true)}
-        />
+        <Chip label="Custom" selected={!preset} onPress={() => setIsSheetVisible(true)} />
       </ChipRow>
       <Sheet visible={isSheetVisible} title="Period" onClose={() => setIsSheetVisible(false)}>
         <CustomPeriodForm initialPeriod={period} today={today} onSubmit={selectPeriod} />

@@ -5,23 +5,36 @@ import { useAccess } from '../../hooks/useAccess';
 import { useMoney } from '../../hooks/useMoney';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
 import { formatPeriod } from '../../utils/periods';
+import { ActionButton } from '../ui/ActionButton';
 import { MoneyCard } from '../ui/MoneyCard';
 import { Row } from '../ui/Row';
+import { Skeleton } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 import { openPaymentList } from './moneyNavigation';
 import { ReceivedChart } from './ReceivedChart';
 
-export function ReceivedCard({ summary, period, today }) {
+export function ReceivedCard({ query, period, today }) {
   const colors = useThemeColors();
   const { isManager } = useAccess();
   const { formatAmount } = useMoney();
-  const { received, refunded, byMethod, days } = summary;
+  const title = `${isManager ? 'Received' : 'Received by you'} · ${formatPeriod(period)}`;
 
+  if (query.isPending) return <Skeleton height={248} shape="moneyCard" />;
+  if (!query.data) {
+    return (
+      <MoneyCard label={title} amount="—" caption={getErrorMessage(query.error)}>
+        <ActionButton compact label="Retry" icon="refresh" onPress={query.refetch} />
+      </MoneyCard>
+    );
+  }
+
+  const { received, refunded, byMethod, days } = query.data;
   return (
     <MoneyCard
-      label={`${isManager ? 'Received' : 'Received by you'} · ${formatPeriod(period)}`}
+      label={title}
       amount={formatAmount(received)}
       caption={refunded > 0 ? `After ${formatAmount(refunded)} of refunds` : undefined}
     >

@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
 import { usePayments } from '../../hooks/useMoneyReports';
 import { refetchMoney } from '../../services/moneyCache';
-import { formatRelativeDateTime } from '../../utils/dates';
+import { formatDateTime } from '../../utils/dates';
 import { openPayment } from '../money/moneyNavigation';
 import { EmptyView } from '../ui/EmptyView';
 import { ListCard } from '../ui/ListCard';
@@ -9,17 +9,14 @@ import { PagedList } from '../ui/PagedList';
 import { PaymentRow } from './PaymentRow';
 
 function renderPayment({ item: payment }) {
-  const details = [
-    payment.orderNumber ? `#${payment.orderNumber}` : 'No order',
-    PAYMENT_METHODS[payment.method].label,
-    formatRelativeDateTime(payment.at),
-  ];
+  const orderLabel = payment.orderNumber ? `#${payment.orderNumber}` : 'No order';
+  const methodLabel = PAYMENT_METHODS[payment.method].label;
   return (
     <ListCard>
       <PaymentRow
         payment={payment}
         title={payment.clientName}
-        subtitle={details.join(' · ')}
+        subtitle={`${orderLabel} · ${methodLabel}\n${formatDateTime(payment.at)}`}
         onPress={() => openPayment(payment.id)}
       />
     </ListCard>
