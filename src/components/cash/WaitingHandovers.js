@@ -42,12 +42,13 @@ export function WaitingHandovers({ handovers }) {
 function WaitingRow({ handover, onConfirm }) {
   const { formatAmount } = useMoney();
   const title = describeHandover(handover, formatAmount);
+  const time = formatRelativeDateTime(handover.at);
   return (
     <Row>
       <Column flex>
         <ListRow
           title={title}
-          subtitle={formatRelativeDateTime(handover.at)}
+          subtitle={time[0].toUpperCase() + time.slice(1)}
           leading={<InitialsAvatar name={handover.employeeName} />}
           chevron={false}
           onPress={() => openHandover(handover)}
