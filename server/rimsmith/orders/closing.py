@@ -10,6 +10,7 @@ from rimsmith.orders.rules import has_unpaid_balance
 from rimsmith.orders.schemas import StageChange
 from rimsmith.payments import ledger
 from rimsmith.payments.models import BalanceEntry, BalanceEntryKind
+from rimsmith.salaries.assignment import assign_salary_month
 
 
 def is_debt_allowed(context: Context, order: Order, request: StageChange) -> bool:
@@ -34,6 +35,7 @@ async def issue_order(context: Context, order: Order, client: Client, request: S
     cause = BalanceEntry(kind=BalanceEntryKind.ORDER_ISSUED, order_id=order.id)
     await ledger.settle_debts(context, client, cause)
     update_earned_points(context, client, order)
+    await assign_salary_month(context.session, order)
 
 
 async def cancel_order(context: Context, order: Order, client: Client) -> None:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 
@@ -65,6 +65,7 @@ class Order(Entity):
         Index(None, "branch_id", "number"),
         Index(None, "client_id", "number"),
         Index(None, "technician_id", "number"),
+        Index(None, "technician_id", "salary_month", "number"),
         TABLE_OPTIONS,
     )
 
@@ -98,6 +99,8 @@ class Order(Entity):
     created_at: Mapped[datetime]
     stage_changed_at: Mapped[datetime]
     issued_at: Mapped[datetime | None]
+    # The first day of the month whose salary pays the technician for this order; set at issue.
+    salary_month: Mapped[date | None]
 
     lines: Mapped[list[OrderLine]] = relationship(
         cascade="all, delete-orphan", lazy="raise", order_by=OrderLine.line_index

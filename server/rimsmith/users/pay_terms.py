@@ -10,20 +10,30 @@ from rimsmith.core.time_zones import convert_to_local
 from rimsmith.users.models import PayTerms, User
 
 
-async def get_current_month(session: AsyncSession, user: User, now: datetime) -> date:
-    """Return the first day of the current month at the employee's oldest branch."""
-    statement = select(Branch.time_zone).where(Branch.company_id == user.company_id)
-    if user.branch_ids:
-        statement = statement.where(Branch.id.in_(user.branch_ids))
-    time_zone = (await session.scalars(statement.order_by(Branch.created_at).limit(1))).one()
-    return convert_to_local(now, time_zone).date().replace(day=1)
+async def fetch_time_zones(session: AsyncSession, company_id: str) -> dict[str, str]:
+    """Return the company's time zones by branch id, oldest branch first."""
+    statement = select(Branch.id, Branch.time_zone).where(Branch.company_id == company_id)
+    rows = await session.execute(statement.order_by(Branch.created_at))
+    return {row.id: row.time_zone for row in rows}
+
+
+def get_employee_time_zone(user: User, time_zones: dict[str, str]) -> str:
+    """Return the zone of the employee's oldest branch, or else of the company's."""
+    own_zones = [zone for branch_id, zone in time_zones.items() if user.works_at_branch(branch_id)]
+    return next(iter(own_zones or time_zones.values()))
+
+
+def get_local_month(moment: datetime, time_zone: str) -> date:
+    """Return the first day of the month that contains moment in time_zone."""
+    return convert_to_local(moment, time_zone).date().replace(day=1)
 
 
 async def record_pay_terms(
     session: AsyncSession, user: User, now: datetime, *, was_active: bool
 ) -> None:
     """Make the user's current pay and status apply from the current month."""
-    month = await get_current_month(session, user, now)
+    time_zones = await fetch_time_zones(session, user.company_id)
+    month = get_local_month(now, get_employee_time_zone(user, time_zones))
     history = select(PayTerms).where(PayTerms.user_id == user.id).order_by(PayTerms.month.desc())
     terms = await session.scalar(history.limit(1))
     # After a time zone change, the latest row can be for a month that is later than month.
