@@ -15,7 +15,8 @@ test('acceptance 9: a technician has no Salaries once the role loses it', async 
 }) => {
   const technician = await workshop.addTechnician();
   const fetchSections = async () => (await technician.api.get('/me')).sections;
-  expect(await fetchSections()).toContain('salaries');
+  const initialPage = await openApp(technician, { path: '/more' });
+  await expect(initialPage.getByText('Salaries', { exact: true })).toBeVisible();
   const ownerPage = await openApp(workshop.owner, { path: '/settings/access' });
 
   await ownerPage.getByText('Technician', { exact: true }).click();
@@ -26,6 +27,9 @@ test('acceptance 9: a technician has no Salaries once the role loses it', async 
   const page = await openApp(await createSession(technician.identifier), { path: '/more' });
   await expect(getButton(page, 'Account: Tom Becker, Northside Wheels')).toBeVisible();
   await expect(page.getByText('Salaries')).toHaveCount(0);
+
+  await page.goto('/salaries');
+  await expect(page.getByRole('heading', { name: 'No access' })).toBeVisible();
 });
 
 test('an order stays open only while the branch selection includes it', async ({

@@ -9,6 +9,7 @@ import { patchEmployee } from './api/employees';
 import { deleteInvite, postInvite } from './api/invites';
 import { patchService, postService } from './api/priceList';
 import { queryClient } from './queryClient';
+import { SALARIES_KEY } from './salaryWrites';
 import { refreshProfile } from './session';
 
 export const PRICE_LIST_KEY = ['services'];
@@ -54,6 +55,7 @@ export async function updateCompany(changes) {
   // Cached amounts are in the minor units of the previous currency.
   queryClient.resetQueries({ queryKey: PRICE_LIST_KEY });
   queryClient.resetQueries({ queryKey: EMPLOYEES_KEY });
+  queryClient.resetQueries({ queryKey: SALARIES_KEY });
 }
 
 export async function replaceCompanyCode() {

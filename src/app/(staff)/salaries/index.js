@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { BranchSwitcher } from '../../../components/branches/BranchSwitcher';
+import { MonthStepper } from '../../../components/salaries/MonthStepper';
+import { SalaryConnectionBanner } from '../../../components/salaries/SalaryConnectionBanner';
+import { SalaryList } from '../../../components/salaries/SalaryList';
+import { SalarySkeleton } from '../../../components/salaries/SalarySkeleton';
+import { AccessGuard } from '../../../components/shell/AccessGuard';
+import { QueryView } from '../../../components/ui/QueryView';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { useAccess } from '../../../hooks/useAccess';
+import { useCurrentBranch } from '../../../hooks/useCurrentBranch';
+import { useSalaryPeriods } from '../../../hooks/useSalaries';
+import { getBranchToday } from '../../../utils/dates';
+
+export default function SalariesScreen() {
+  return (
+    <AccessGuard section="salaries">
+      <MonthlySalaries />
+    </AccessGuard>
+  );
+}
+
+function MonthlySalaries() {
+  const { isManager } = useAccess();
+  const { branch, branchId } = useCurrentBranch();
+  const currentMonth = getBranchToday(branch).slice(0, 7);
+  const [month, setMonth] = useState(currentMonth);
+  const query = useSalaryPeriods({ month, branchId: isManager ? branchId : null });
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Salaries" subtitle={isManager ? <BranchSwitcher /> : null} />}
+      onRefresh={query.refetch}
+    >
+      <SalaryConnectionBanner />
+      <MonthStepper month={month} currentMonth={currentMonth} onChange={setMonth} />
+      <QueryView query={query} skeleton={<SalarySkeleton />}>
+        {(periods) => <SalaryList key={`${month}/${branchId}`} periods={periods} />}
+      </QueryView>
+    </Screen>
+  );
+}
