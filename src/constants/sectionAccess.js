@@ -65,6 +65,7 @@ export const GRANTABLE_SECTIONS = [
     icon: 'cube-outline',
     descriptions: {
       manager: 'Check sets in and release them',
+      technician: 'Look up their branches’ sets, without editing',
       client: 'See their stored sets and the fee so far',
     },
   },

@@ -23,7 +23,7 @@ function rejectValue(context, message) {
   return z.NEVER;
 }
 
-function createTextSchema(maxLength) {
+export function createTextSchema(maxLength) {
   return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
 }
 

@@ -3,9 +3,9 @@ import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
-export function ClientStep({ onSelect, onBack }) {
+export function ClientStep({ title = 'New order', onSelect, onBack }) {
   return (
-    <Screen scroll={false} header={<ScreenHeader title="New order" onBack={onBack} />}>
+    <Screen scroll={false} header={<ScreenHeader title={title} onBack={onBack} />}>
       <ConnectionBanner />
       <ClientPicker onSelect={onSelect} />
     </Screen>

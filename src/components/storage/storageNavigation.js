@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openStorageItem(item) {
+  router.navigate(`/storage/${item.id}`);
+}
