@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -27,7 +28,8 @@ export function PrepaymentSheet({ order, onClose, onApplied = onClose }) {
   const applyPrepayment = useFormSubmit(form, async () => {
     storeOrder(await postPrepaymentUse(order.id, { id, amount }).finally(invalidateOrders));
     showToast('Prepayment used');
-    onApplied();
+    // The next sheet copies the order when it mounts, so the card must receive the update first.
+    notifyManager.schedule(onApplied);
   });
 
   return (
