@@ -32,9 +32,9 @@ async function renderHome(overrides) {
   await screen.findByText('Cash to hand over');
 }
 
-async function renderHandover(role) {
+async function renderHandover(role, entries = []) {
   mockApi.onGet('/handovers/handover-1').reply(200, HANDOVER);
-  mockApi.onGet('/cash-entries').reply(200, { items: [], nextCursor: null });
+  mockApi.onGet('/cash-entries').reply(200, { items: entries, nextCursor: null });
   await renderApp({ url: '/cash/handovers/handover-1', role });
   await screen.findByText('From Anna Novak');
 }
@@ -119,4 +119,15 @@ test('a technician cannot open a colleague’s cash', async () => {
   await renderApp({ url: '/cash?employeeId=user-manager', role: 'technician' });
 
   expect(await screen.findByText('No access')).toBeOnTheScreen();
+});
+
+test('a cash entry without an order opens its payment', async () => {
+  const payment = { kind: 'payment', amount: 6000, at: TUESDAY, clientName: 'Daniel Kim' };
+  const entry = { ...payment, id: 'entry-1', paymentId: 'payment-1', orderId: null };
+  mockApi.onGet('/payments/payment-1').reply(200, { ...payment, id: 'payment-1', method: 'cash' });
+  await renderHandover('owner', [entry]);
+
+  await pressButton(/Daniel Kim/);
+
+  expect(await screen.findByText('Received by')).toBeOnTheScreen();
 });

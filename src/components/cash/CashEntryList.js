@@ -3,6 +3,7 @@ import { useCashEntries } from '../../hooks/useCash';
 import { useMoney } from '../../hooks/useMoney';
 import { refetchCash } from '../../services/cashCache';
 import { formatDateTime } from '../../utils/dates';
+import { openPayment } from '../money/moneyNavigation';
 import { openOrder } from '../orders/orderNavigation';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
@@ -33,6 +34,13 @@ export function CashEntryList({ employeeId, handoverId, ...listProps }) {
   );
 }
 
+function createPressHandler({ clientName, paymentId, orderId }, hasSection) {
+  // clientName is null for a counting difference and for a payment outside the user's branches.
+  if (clientName && hasSection('money')) return () => openPayment(paymentId);
+  if (orderId && hasSection('orders')) return () => openOrder({ id: orderId });
+  return undefined;
+}
+
 function CashEntryRow({ entry }) {
   const { formatAmount } = useMoney();
   const { hasSection } = useAccess();
@@ -44,7 +52,6 @@ function CashEntryRow({ entry }) {
     formatDateTime(entry.at),
     entry.note,
   ];
-  const canOpenOrder = entry.orderId && hasSection('orders');
   return (
     <ListCard>
       <ListRow
@@ -56,7 +63,7 @@ function CashEntryRow({ entry }) {
             {formatAmount(entry.amount)}
           </Typography>
         }
-        onPress={canOpenOrder ? () => openOrder({ id: entry.orderId }) : undefined}
+        onPress={createPressHandler(entry, hasSection)}
       />
     </ListCard>
   );
