@@ -1,23 +1,40 @@
 """A state machine that sends each operation to the API and to LedgerModel, and compares them."""
 
 from collections import Counter
+from dataclasses import dataclass
 
-from hypothesis import strategies
-from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
+from hypothesis import note, strategies
+from hypothesis.stateful import RuleBasedStateMachine, invariant, rule
 
 from tests.support.api import read_body, read_error
 from tests.support.ledger_model import PREPAID, REFUNDED, LedgerModel, OrderModel
 
 STORAGE_FEE = 12_345
+CANDIDATE_COUNT = 5
 
-amounts = strategies.sampled_from([50_000, 100_000, 250_000]) | strategies.integers(1, 200_000)
-indexes = strategies.integers(0, 20)
-employee_indexes = strategies.integers(0, 1)
-methods = strategies.sampled_from(["cash", "card"])
-# A share of the operation's limit, in percent. Above 100 the request must be refused.
-percents = strategies.sampled_from([40, 100, 150])
 
-requires_open_order = precondition(lambda machine: machine.model.list_orders("ready"))
+@dataclass(frozen=True)
+class Step:
+    """The random inputs of one operation."""
+
+    index: int
+    employee_index: int
+    amount: int
+    discount: int
+    method: str
+    # A share of the operation's limit. Above 100 the request must be refused.
+    percent: int
+
+
+steps = strategies.builds(
+    Step,
+    index=strategies.integers(0, 20),
+    employee_index=strategies.integers(0, 1),
+    amount=strategies.sampled_from([50_000, 100_000, 250_000]) | strategies.integers(1, 200_000),
+    discount=strategies.integers(0, 30_000),
+    method=strategies.sampled_from(["cash", "cash", "card"]),
+    percent=strategies.sampled_from([40, 100, 150]),
+)
 
 
 def select_item(items, index):
@@ -34,9 +51,11 @@ class LedgerMachine(RuleBasedStateMachine):
         self.service = service
         self.references = {"branchId": branch["id"], "clientId": client["id"]}
         self.model = LedgerModel()
+        self.run_counts = Counter()
         self.payments = []
         self.received_amounts = Counter()
         self.held_cash = Counter()
+        self.counted_cash = 0
         self.pending_handovers = []
 
     def build_lines(self, price):
@@ -48,88 +67,104 @@ class LedgerMachine(RuleBasedStateMachine):
     def select_open_order(self, index):
         return select_item(self.model.list_orders("ready"), index)
 
+    def list_refundable_orders(self):
+        """Return the open orders that have a deposit, and None if the client has a prepayment."""
+        model = self.model
+        orders = [order for order in model.list_orders("ready") if model.sum_account(order.id)]
+        return [*orders, None] if model.sum_account(PREPAID) else orders
+
     def record_amount(self, payment, sign):
         self.received_amounts[payment["method"]] += sign * payment["amount"]
         if payment["method"] == "cash":
             self.held_cash[payment["receivedBy"]] += sign * payment["amount"]
 
-    def send_money(self, path, employee_index, order, **fields):
-        api = self.manager_apis[employee_index]
-        return api.post(path, **self.references, orderId=order and order.id, **fields)
+    def send_money(self, path, step, order, **fields):
+        body = {**self.references, "orderId": order and order.id, "method": step.method}
+        return self.manager_apis[step.employee_index].post(path, **body, **fields)
 
-    @initialize(price=amounts, deposit=amounts)
-    def create_order_with_deposit(self, price, deposit):
-        self.create_order(price)
-        self.create_payment(0, 0, deposit, "cash")
+    def list_operations(self):
+        """Return the operations that apply to the current state, least used first."""
+        operations = [self.create_payment, self.create_order, self.release_storage_item]
+        if self.payments:
+            operations += [self.create_handover, self.void_payment]
+        if self.list_refundable_orders():
+            operations.append(self.create_refund)
+        if self.model.list_orders("ready"):
+            operations += [self.edit_order, self.issue_order, self.cancel_order]
+        if self.model.list_orders("ready") and self.model.sum_account(PREPAID):
+            operations.append(self.apply_prepayment)
+        if self.pending_handovers:
+            operations += [self.confirm_handover, self.reject_handover]
+        weights = {self.create_payment: 4, self.create_order: 3, self.issue_order: 2}
+        return sorted(operations, key=lambda item: self.run_counts[item] / weights.get(item, 1))
 
-    @rule(price=amounts)
-    def create_order(self, price):
-        points = self.model.calculate_points_limit(price)
-        fields = {"wheelCount": 4, "diameter": 18, "lines": self.build_lines(price)}
+    # With a rule for each operation, Hypothesis enables only a few of them in each example, and
+    # the examples that fit into a test run would never combine most of them.
+    @rule(operation_index=strategies.integers(0, CANDIDATE_COUNT - 1), step=steps)
+    def run_operation(self, operation_index, step):
+        operation = select_item(self.list_operations(), operation_index)
+        note(f"# {operation.__name__}")
+        self.run_counts[operation] += 1
+        operation(step)
+
+    def create_order(self, step):
+        points = self.model.calculate_points_limit(step.amount)
+        fields = {"wheelCount": 4, "diameter": 18, "lines": self.build_lines(step.amount)}
         order = self.api.create_record("/orders", **self.references, **fields, pointsUsed=points)
         for stage in ("inRepair", "painting", "qualityCheck", "ready"):
             order = read_body(self.api.change_stage(order, to=stage))
-        self.model.orders.append(OrderModel(order["id"], price, points))
+        self.model.orders.append(OrderModel(order["id"], step.amount, points))
 
-    @requires_open_order
-    @rule(index=indexes, price=amounts, discount=strategies.integers(0, 30_000), percent=percents)
-    def edit_order(self, index, price, discount, percent):
-        order = self.select_open_order(index)
-        limit = self.model.calculate_points_limit(price, discount, order.points_used)
-        points = limit * percent // 100
+    def edit_order(self, step):
+        order = self.select_open_order(step.index)
+        limit = self.model.calculate_points_limit(step.amount, step.discount, order.points_used)
+        points = limit * step.percent // 100
         response = self.api.edit_order(
-            vars(order), lines=self.build_lines(price), discount=discount, pointsUsed=points
+            vars(order),
+            lines=self.build_lines(step.amount),
+            discount=step.discount,
+            pointsUsed=points,
         )
         if points > limit:
             assert read_error(response) == (409, "points_limit")
             return
         order.version = read_body(response)["version"]
-        order.price, order.discount, order.points_used = price, discount, points
+        order.price, order.discount, order.points_used = step.amount, step.discount, points
 
-    @requires_open_order
-    @rule(index=indexes)
-    def issue_order(self, index):
-        order = self.select_open_order(index)
+    def issue_order(self, step):
+        order = self.select_open_order(step.index)
         read_body(self.api.change_stage(vars(order), to="issued", allowDebt=True))
         order.stage = "issued"
         self.model.add_charge(order.id, order.total)
 
-    @requires_open_order
-    @rule(index=indexes)
-    def cancel_order(self, index):
-        order = self.select_open_order(index)
+    def cancel_order(self, step):
+        order = self.select_open_order(step.index)
         read_body(self.api.change_stage(vars(order), to="cancelled"))
         order.stage = "cancelled"
         self.model.settle_charges()
 
-    @rule(index=indexes, employee_index=employee_indexes, amount=amounts, method=methods)
-    def create_payment(self, index, employee_index, amount, method):
-        order = select_item([*self.model.orders, None], index)
-        response = self.send_money("/payments", employee_index, order, amount=amount, method=method)
+    def create_payment(self, step):
+        order = select_item([*self.model.orders, None], step.index)
+        response = self.send_money("/payments", step, order, amount=step.amount)
         payment = read_body(response)
         self.payments.append(payment)
         self.record_amount(payment, 1)
-        self.model.add_payment(payment["id"], order.id if order else PREPAID, amount)
+        self.model.add_payment(payment["id"], order.id if order else PREPAID, step.amount)
 
-    @rule(index=indexes, employee_index=employee_indexes, percent=percents, method=methods)
-    def create_refund(self, index, employee_index, percent, method):
-        order = select_item([*self.model.list_orders("ready"), None], index)
+    def create_refund(self, step):
+        order = select_item(self.list_refundable_orders(), step.index)
         account = order.id if order else PREPAID
         limit = self.model.sum_account(account)
-        amount = max(1, limit * percent // 100)
-        response = self.send_money(
-            "/refunds", employee_index, order, amount=amount, method=method, reason="Client request"
-        )
+        amount = max(1, limit * step.percent // 100)
+        response = self.send_money("/refunds", step, order, amount=amount, reason="Client request")
         if amount > limit:
             assert read_error(response) == (409, "refund_limit")
             return
         self.record_amount(read_body(response), -1)
         self.model.transfer_money(account, REFUNDED, amount)
 
-    @precondition(lambda machine: machine.payments)
-    @rule(index=indexes)
-    def void_payment(self, index):
-        payment = select_item(self.payments, index)
+    def void_payment(self, step):
+        payment = select_item(self.payments, step.index)
         response = self.api.void_payment(payment)
         if self.model.payments[payment["id"]][REFUNDED]:
             assert read_error(response) == (409, "payment_refunded")
@@ -138,14 +173,10 @@ class LedgerMachine(RuleBasedStateMachine):
         self.record_amount(read_body(response), -1)
         self.model.void_payment(payment["id"])
 
-    @precondition(lambda machine: machine.model.sum_account(PREPAID))
-    @rule(index=indexes, percent=percents, price=amounts)
-    def apply_prepayment(self, index, percent, price):
-        if not self.model.list_orders("ready"):
-            self.create_order(price)
-        order = self.select_open_order(index)
+    def apply_prepayment(self, step):
+        order = self.select_open_order(step.index)
         limit = min(self.model.sum_account(PREPAID), order.total - self.model.sum_account(order.id))
-        amount = max(1, limit * percent // 100)
+        amount = max(1, limit * step.percent // 100)
         response = self.api.apply_prepayment(vars(order), amount=amount)
         if amount > limit:
             assert read_error(response) == (409, "prepayment_limit")
@@ -153,14 +184,12 @@ class LedgerMachine(RuleBasedStateMachine):
         read_body(response)
         self.model.transfer_money(PREPAID, order.id, amount)
 
-    @rule()
-    def release_storage_item(self):
+    def release_storage_item(self, step):
         storage_item = self.api.charge_storage_month(**self.references)
         self.model.add_charge(storage_item["id"], STORAGE_FEE)
 
-    @rule(employee_index=employee_indexes)
-    def create_handover(self, employee_index):
-        api = self.manager_apis[employee_index]
+    def create_handover(self, step):
+        api = self.manager_apis[step.employee_index]
         response = api.post("/handovers")
         if self.held_cash[api.user_id] <= 0:
             assert read_error(response) == (409, "no_cash")
@@ -169,19 +198,16 @@ class LedgerMachine(RuleBasedStateMachine):
         assert handover["amount"] == self.held_cash.pop(api.user_id)
         self.pending_handovers.append(handover)
 
-    @precondition(lambda machine: machine.pending_handovers)
-    @rule(percent=percents)
-    def confirm_handover(self, percent):
-        handover = self.pending_handovers.pop(0)
-        counted_amount = handover["amount"] * percent // 100
+    def confirm_handover(self, step):
+        handover = self.pending_handovers.pop(step.index % len(self.pending_handovers))
+        counted_amount = handover["amount"] * step.percent // 100
         path = f"/handovers/{handover['id']}/confirm"
-        read_body(self.api.post(path, countedAmount=counted_amount, note="Counted twice"))
+        response = self.api.post(path, countedAmount=counted_amount, note="Counted twice")
+        self.counted_cash += read_body(response)["countedAmount"]
         self.held_cash[handover["employeeId"]] += handover["amount"] - counted_amount
 
-    @precondition(lambda machine: machine.pending_handovers)
-    @rule()
-    def reject_handover(self):
-        handover = self.pending_handovers.pop()
+    def reject_handover(self, step):
+        handover = self.pending_handovers.pop(step.index % len(self.pending_handovers))
         read_body(self.api.post(f"/handovers/{handover['id']}/reject", note="Not received"))
         self.held_cash[handover["employeeId"]] += handover["amount"]
 
@@ -193,30 +219,33 @@ class LedgerMachine(RuleBasedStateMachine):
         }
 
     @invariant()
-    def check_balance(self):
+    def check_client(self):
+        client = self.api.fetch_client(self.client)
+        self.check_balance(client["balance"])
+        self.check_points(client["loyaltyPoints"])
+
+    def check_balance(self, balance):
         model = self.model
         reserved_amount = sum(model.sum_account(order.id) for order in model.list_orders("ready"))
         unreserved_amount = self.received_amounts.total() - reserved_amount
         expected_balance = sum(model.charges.values()) - unreserved_amount
 
         entries = self.fetch_items(f"/clients/{self.client['id']}/statement")
-        assert self.api.fetch_client(self.client)["balance"] == expected_balance
+        assert balance == expected_balance
         assert (entries[0]["balance"] if entries else 0) == expected_balance
         assert sum(entry["amount"] for entry in entries) == expected_balance
 
-    @invariant()
-    def check_points(self):
+    def check_points(self, points):
         expected_points = self.model.calculate_points()
         entries = self.fetch_items("/loyalty-entries", clientId=self.client["id"])
-        assert self.api.fetch_client(self.client)["loyaltyPoints"] == expected_points
+        assert points == expected_points
         assert sum(entry["points"] for entry in entries) == expected_points
 
     @invariant()
     def check_cash(self):
         balances = self.fetch_items("/cash-balances", branchId=self.branch_id)
-        handovers = self.fetch_items("/handovers", branchId=self.branch_id, status="confirmed")
         held_cash = Counter({balance["employeeId"]: balance["amount"] for balance in balances})
         pending_amount = sum(balance["pendingAmount"] for balance in balances)
-        counted_amount = sum(handover["countedAmount"] for handover in handovers)
+        total_cash = held_cash.total() + pending_amount + self.counted_cash
         assert held_cash == self.held_cash
-        assert held_cash.total() + pending_amount + counted_amount == self.received_amounts["cash"]
+        assert total_cash == self.received_amounts["cash"]
