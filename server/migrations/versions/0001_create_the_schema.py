@@ -1,4 +1,4 @@
-"""Create accounts, orders and payments"""
+"""Create the schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -50,6 +50,7 @@ def upgrade() -> None:
         sa.Column("storage_fee_per_month", sa.BigInteger(), nullable=False),
         sa.Column("section_access", sa.JSON(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("code", name=op.f("uq_companies_code")),
         mysql_charset="utf8mb4",
@@ -183,6 +184,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("base_salary", sa.BigInteger(), nullable=False),
+        sa.Column("piece_rate_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("last_used_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_users_account_id")),
@@ -240,6 +243,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_0900_ai_ci",
     )
     op.create_index(
+        op.f("ix_clients_company_id_balance"), "clients", ["company_id", "balance"], unique=False
+    )
+    op.create_index(
         op.f("ix_clients_company_id_last_activity_at"),
         "clients",
         ["company_id", "last_activity_at"],
@@ -250,6 +256,139 @@ def upgrade() -> None:
         "clients",
         ["company_id", "search_key"],
         unique=False,
+    )
+    op.create_table(
+        "handovers",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "PENDING",
+                "CONFIRMED",
+                "REJECTED",
+                name="handoverstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("counted_amount", sa.BigInteger(), nullable=True),
+        sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.Column("decided_by", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_handovers_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_handovers_company_id")
+        ),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_handovers_decided_by")),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["users.id"], name=op.f("fk_handovers_employee_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_handovers_branch_id"), "handovers", ["branch_id"], unique=False)
+    op.create_index(
+        op.f("ix_handovers_company_id_at"), "handovers", ["company_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_handovers_company_id_status_at"),
+        "handovers",
+        ["company_id", "status", "at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_handovers_decided_by"), "handovers", ["decided_by"], unique=False)
+    op.create_index(
+        op.f("ix_handovers_employee_id_at"), "handovers", ["employee_id", "at"], unique=False
+    )
+    op.create_table(
+        "paid_salaries",
+        sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("base", sa.BigInteger(), nullable=False),
+        sa.Column("piece", sa.BigInteger(), nullable=False),
+        sa.Column("piece_rate_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("order_total", sa.BigInteger(), nullable=False),
+        sa.Column("paid_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("paid_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["users.id"], name=op.f("fk_paid_salaries_employee_id")
+        ),
+        sa.ForeignKeyConstraint(["paid_by"], ["users.id"], name=op.f("fk_paid_salaries_paid_by")),
+        sa.PrimaryKeyConstraint("employee_id", "month"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_paid_salaries_paid_by"), "paid_salaries", ["paid_by"], unique=False)
+    op.create_table(
+        "pay_terms",
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("base_salary", sa.BigInteger(), nullable=False),
+        sa.Column("piece_rate_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("has_active_day", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pay_terms_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "month"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "salary_adjustments",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("BONUS", "DEDUCTION", name="adjustmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("reason", sa.String(length=1000), nullable=False),
+        sa.Column("created_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_salary_adjustments_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["users.id"], name=op.f("fk_salary_adjustments_employee_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_salary_adjustments_created_by"), "salary_adjustments", ["created_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_salary_adjustments_employee_id_month"),
+        "salary_adjustments",
+        ["employee_id", "month"],
+        unique=False,
+    )
+    op.create_table(
+        "user_branches",
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_user_branches_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_branches_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "branch_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_user_branches_branch_id"), "user_branches", ["branch_id"], unique=False
     )
     op.create_table(
         "invites",
@@ -276,9 +415,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("branch_ids", sa.JSON(), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("accepted_by", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
         sa.ForeignKeyConstraint(["accepted_by"], ["users.id"], name=op.f("fk_invites_accepted_by")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_invites_client_id")),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_invites_company_id")
         ),
@@ -288,26 +429,12 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_0900_ai_ci",
     )
     op.create_index(op.f("ix_invites_accepted_by"), "invites", ["accepted_by"], unique=False)
+    op.create_index(op.f("ix_invites_client_id"), "invites", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_invites_company_id_expires_at"),
         "invites",
         ["company_id", "expires_at"],
         unique=False,
-    )
-    op.create_table(
-        "user_branches",
-        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
-        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["branch_id"], ["branches.id"], name=op.f("fk_user_branches_branch_id")
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_branches_user_id")),
-        sa.PrimaryKeyConstraint("user_id", "branch_id"),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_0900_ai_ci",
-    )
-    op.create_index(
-        op.f("ix_user_branches_branch_id"), "user_branches", ["branch_id"], unique=False
     )
     op.create_table(
         "vehicles",
@@ -386,6 +513,7 @@ def upgrade() -> None:
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("stage_changed_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("issued_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("salary_month", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_orders_branch_id")),
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_orders_client_id")),
         sa.ForeignKeyConstraint(
@@ -420,6 +548,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_orders_technician_id_number"), "orders", ["technician_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_technician_id_salary_month_number"),
+        "orders",
+        ["technician_id", "salary_month", "number"],
+        unique=False,
     )
     op.create_index(op.f("ix_orders_vehicle_id"), "orders", ["vehicle_id"], unique=False)
     op.create_table(
@@ -474,6 +608,7 @@ def upgrade() -> None:
                 "STAGE_CHANGED",
                 "DEBT_ALLOWED",
                 "PAYMENT_RECEIVED",
+                "PAYMENT_VOIDED",
                 "REFUNDED",
                 "PAID_FROM_BALANCE",
                 "MOVED_TO_BALANCE",
@@ -575,6 +710,9 @@ def upgrade() -> None:
         sa.Column("received_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("voided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("voided_by", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_payments_branch_id")),
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_payments_client_id")),
         sa.ForeignKeyConstraint(
@@ -584,11 +722,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["received_by"], ["users.id"], name=op.f("fk_payments_received_by")
         ),
+        sa.ForeignKeyConstraint(["voided_by"], ["users.id"], name=op.f("fk_payments_voided_by")),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_ai_ci",
     )
-    op.create_index(op.f("ix_payments_branch_id_at"), "payments", ["branch_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_branch_id_local_date_at"),
+        "payments",
+        ["branch_id", "local_date", "at"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_payments_client_id_unallocated"),
         "payments",
@@ -596,17 +740,124 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_payments_company_id_at"), "payments", ["company_id", "at"], unique=False
+        op.f("ix_payments_company_id_has_conflict"),
+        "payments",
+        ["company_id", "has_conflict"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_local_date_at"),
+        "payments",
+        ["company_id", "local_date", "at"],
+        unique=False,
     )
     op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
     op.create_index(op.f("ix_payments_received_by"), "payments", ["received_by"], unique=False)
+    op.create_index(op.f("ix_payments_voided_by"), "payments", ["voided_by"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("BEFORE", "AFTER", name="photokind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_key", sa.String(length=48), nullable=False),
+        sa.Column("thumbnail_key", sa.String(length=48), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("taken_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("taken_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_photos_order_id")),
+        sa.ForeignKeyConstraint(["taken_by"], ["users.id"], name=op.f("fk_photos_taken_by")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_photos_order_id"), "photos", ["order_id"], unique=False)
+    op.create_index(op.f("ix_photos_taken_by"), "photos", ["taken_by"], unique=False)
+    op.create_table(
+        "storage_items",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("description", sa.String(length=120), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("location", sa.String(length=16), nullable=False),
+        sa.Column(
+            "location_key",
+            sa.String(length=400).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=400), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("STORED", "RELEASED", name="storagestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("checked_in", sa.Date(), nullable=False),
+        sa.Column("released_at", sa.Date(), nullable=True),
+        sa.Column("monthly_fee", sa.BigInteger(), nullable=False),
+        sa.Column("charged_fee", sa.BigInteger(), nullable=False),
+        sa.Column("paid", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_storage_items_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_storage_items_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_storage_items_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_storage_items_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_storage_items_branch_id_status_status_changed_at"),
+        "storage_items",
+        ["branch_id", "status", "status_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_storage_items_client_id"), "storage_items", ["client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_storage_items_company_id_location_key_status"),
+        "storage_items",
+        ["company_id", "location_key", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_storage_items_company_id_status_status_changed_at"),
+        "storage_items",
+        ["company_id", "status", "status_changed_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_storage_items_order_id"), "storage_items", ["order_id"], unique=False)
     op.create_table(
         "allocations",
         sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("payment_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column(
             "target",
-            sa.Enum("ORDER", "REFUND", name="allocationtarget", native_enum=False, length=32),
+            sa.Enum(
+                "ORDER",
+                "STORAGE_FEE",
+                "REFUND",
+                name="allocationtarget",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
         sa.Column("target_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
@@ -620,3 +871,114 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_allocations_payment_id"), "allocations", ["payment_id"], unique=False)
     op.create_index(op.f("ix_allocations_target_id"), "allocations", ["target_id"], unique=False)
+    op.create_table(
+        "balance_entries",
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ORDER_ISSUED",
+                "ORDER_CANCELLED",
+                "STORAGE_FEE",
+                "PAYMENT",
+                "REFUND",
+                "VOID",
+                "PREPAYMENT_USED",
+                name="balanceentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("payment_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("storage_item_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_balance_entries_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_balance_entries_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_balance_entries_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["storage_item_id"],
+            ["storage_items.id"],
+            name=op.f("fk_balance_entries_storage_item_id"),
+        ),
+        sa.PrimaryKeyConstraint("sequence"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_balance_entries_client_id"), "balance_entries", ["client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_balance_entries_order_id"), "balance_entries", ["order_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_balance_entries_payment_id"), "balance_entries", ["payment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_balance_entries_storage_item_id"),
+        "balance_entries",
+        ["storage_item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "cash_entries",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("payment_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("handover_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "PAYMENT",
+                "REFUND",
+                "VOID",
+                "DIFFERENCE",
+                name="cashentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_cash_entries_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["employee_id"], ["users.id"], name=op.f("fk_cash_entries_employee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["handover_id"], ["handovers.id"], name=op.f("fk_cash_entries_handover_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_cash_entries_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_cash_entries_branch_id"), "cash_entries", ["branch_id"], unique=False)
+    op.create_index(
+        op.f("ix_cash_entries_employee_id"), "cash_entries", ["employee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cash_entries_handover_id_employee_id_at"),
+        "cash_entries",
+        ["handover_id", "employee_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cash_entries_payment_id"), "cash_entries", ["payment_id"], unique=False
+    )
