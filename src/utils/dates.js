@@ -114,3 +114,8 @@ export function formatRecentDay(isoString, now = new Date()) {
   if (daysAgo > 1 && daysAgo < 7) return formatWeekday(isoString, 'long');
   return formatRelativeDay(isoString, now);
 }
+
+/** Returns "Mon 22 March". */
+export function formatWeekdayDate(isoString) {
+  return formatWallClock(isoString, { weekday: 'short', day: 'numeric', month: 'long' });
+}
