@@ -13,6 +13,7 @@ from dev.memory_database import create_memory_engine, open_memory_database
 from dev.routes import create_dev_router
 from dev.settings import MEMORY_DATABASE_URL, DevSettings
 from rimsmith.adapters.clock import SystemClock
+from rimsmith.adapters.event_bus import InProcessEventBus
 from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.app import create_app
 from rimsmith.core.database import create_database_engine
@@ -32,6 +33,7 @@ def create_dev_runtime(
         code_sender=code_sender,
         mail_sender=code_sender,
         media_store=DirectoryMediaStore(media_directory),
+        event_bus=InProcessEventBus(),
     )
 
 

@@ -2,6 +2,7 @@
 
 from rimsmith.adapters.clock import SystemClock
 from rimsmith.adapters.code_sender import CodeSender, WebhookCodeSender
+from rimsmith.adapters.event_bus import InProcessEventBus
 from rimsmith.adapters.mail_sender import MailSender, SmtpMailSender
 from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.adapters.webhook import Webhook
@@ -18,6 +19,7 @@ def create_runtime(settings: Settings) -> Runtime:
         code_sender=create_code_sender(settings),
         mail_sender=create_mail_sender(settings),
         media_store=DirectoryMediaStore(settings.media_directory),
+        event_bus=InProcessEventBus(),
     )
 
 

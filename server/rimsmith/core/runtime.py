@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from rimsmith.adapters.clock import Clock
 from rimsmith.adapters.code_sender import CodeSender
+from rimsmith.adapters.event_bus import EventBus
 from rimsmith.adapters.mail_sender import MailSender
 from rimsmith.adapters.media_store import MediaStore
 from rimsmith.core.transactions import open_transaction
@@ -23,6 +24,7 @@ class Runtime:
     code_sender: CodeSender | None
     mail_sender: MailSender | None
     media_store: MediaStore
+    event_bus: EventBus
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return open_transaction(self.engine)
