@@ -119,3 +119,10 @@ export function formatRecentDay(isoString, now = new Date()) {
 export function formatWeekdayDate(isoString) {
   return formatWallClock(isoString, { weekday: 'short', day: 'numeric', month: 'long' });
 }
+
+/** Returns "1 h 30 min". */
+export function formatDuration(durationMin) {
+  const hours = Math.floor(durationMin / 60);
+  const minutes = durationMin % 60;
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+}

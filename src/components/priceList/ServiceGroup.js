@@ -1,14 +1,9 @@
 import { useMoney } from '../../hooks/useMoney';
+import { formatDuration } from '../../utils/dates';
 import { Column } from '../ui/Column';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-
-function formatDuration(durationMin) {
-  const hours = Math.floor(durationMin / 60);
-  const minutes = durationMin % 60;
-  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
-}
 
 export function ServiceGroup({ title, services, onSelect }) {
   const { formatAmount } = useMoney();
