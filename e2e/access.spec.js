@@ -78,7 +78,7 @@ test('a member of two companies sees the orders of the selected one', async ({
 
   await openAccount('Northside Wheels');
   await page.getByRole('button', { name: 'Join with a code' }).click();
-  await getField(page, 'Invite code').fill(code);
+  await getField(page, 'Workshop or invite code').fill(code);
   await tapButton(page, 'Join workshop');
   await expect(page).toHaveURL('/');
   await expect(page.getByText('No orders yet')).toBeVisible();

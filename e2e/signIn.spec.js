@@ -67,7 +67,7 @@ test('an invite code joins the workshop with the invited role', async ({ openApp
   const page = await openApp(account);
 
   await page.getByRole('button', { name: 'Join with a code' }).click();
-  await page.getByLabel('Invite code').fill(invite.code);
+  await page.getByLabel('Workshop or invite code').fill(invite.code);
   await page.getByLabel('Your name').fill('Tom Becker');
   await page.getByRole('button', { name: 'Join workshop' }).click();
 

@@ -9,8 +9,9 @@ import { useSession } from '../hooks/useSession';
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
 export default function RootLayout() {
-  const { isStaff } = useAccess();
+  const { isStaff, isClient } = useAccess();
   const { isSignedIn } = useSession();
+  const isMember = isStaff || isClient;
 
   return (
     <NavigationTheme>
@@ -19,7 +20,13 @@ export default function RootLayout() {
           <Stack.Protected guard={isStaff}>
             <Stack.Screen name="(staff)" />
           </Stack.Protected>
-          <Stack.Protected guard={!isStaff}>
+          <Stack.Protected guard={isClient}>
+            <Stack.Screen name="(client)/my" />
+          </Stack.Protected>
+          <Stack.Protected guard={isMember}>
+            <Stack.Screen name="notifications" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isMember}>
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
           <Stack.Protected guard={isSignedIn}>

@@ -10,6 +10,7 @@ export function useAccess() {
     isOwner,
     isManager,
     isStaff: isManager || role === 'technician',
+    isClient: role === 'client',
     hasSection: (section) => sections.includes(section),
   };
 }

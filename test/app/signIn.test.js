@@ -196,7 +196,7 @@ describe('create company', () => {
 describe('join company', () => {
   async function submitInvite(code) {
     await renderApp({ url: '/join-company', profile: createProfileWithoutCompany() });
-    await fillField('Invite code', code);
+    await fillField('Workshop or invite code', code);
     await fillField('Your name', 'Tom Becker');
     await pressControl('Join workshop');
   }
@@ -217,6 +217,6 @@ describe('join company', () => {
     await submitInvite('ABCD2345');
 
     expect(screen.getByText(/wrong, used or expired/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
+    expect(screen.getByLabelText('Workshop or invite code')).toHaveDisplayValue('ABCD2345');
   });
 });

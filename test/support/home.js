@@ -21,3 +21,7 @@ export function createHome(overrides) {
     ...overrides,
   };
 }
+
+export function createClientHome(overrides) {
+  return { activeOrders: [], upcomingAppointments: [], loyaltyPoints: 0, balance: 0, ...overrides };
+}

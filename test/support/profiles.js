@@ -13,6 +13,7 @@ const ROLE_DEFAULTS = {
   owner: { name: 'Olivia Hart', sections: [...MANAGER_SECTIONS, 'settings'] },
   manager: { name: 'Anna Novak', sections: MANAGER_SECTIONS },
   technician: { name: 'Tom Becker', sections: ['orders', 'chats', 'salaries'] },
+  client: { name: 'Marta Nowak', sections: ['orders', 'schedule', 'chats', 'storage', 'loyalty'] },
 };
 
 export function createBranch(overrides) {
@@ -50,9 +51,10 @@ export function createProfileWithoutCompany() {
 export function createProfile({ role = 'owner', branches = [createBranch()], ...overrides } = {}) {
   const { name, sections } = ROLE_DEFAULTS[role];
   const branchIds = branches.map((branch) => branch.id);
+  const clientId = role === 'client' ? 'client-1' : null;
   return {
     ...createProfileWithoutCompany(),
-    user: { id: `user-${role}`, name, role, branchIds, clientId: null },
+    user: { id: `user-${role}`, name, role, branchIds, clientId },
     company: createCompany(),
     role,
     sections,

@@ -29,7 +29,7 @@ export default function WelcomeScreen() {
         <ListRow
           icon="key-outline"
           title="Join with a code"
-          subtitle="If a workshop invited you."
+          subtitle="For clients and staff of a workshop."
           onPress={() => router.push('/join-company')}
         />
       </ListCard>

@@ -48,12 +48,15 @@ export function JoinCompanyScreen() {
       submitLabel="Join workshop"
       onSubmit={submitForm}
     >
-      <IntroText title="Got an invite?">Enter the code that the workshop sent you.</IntroText>
+      <IntroText title="Got a code?">
+        Clients use the workshop’s code to book visits and follow their wheels. Staff use their
+        invite.
+      </IntroText>
       <FormTextField
         autoFocus
         control={control}
         name="code"
-        label="Invite code"
+        label="Workshop or invite code"
         placeholder={`${JOIN_CODE_LENGTH} letters and digits`}
         autoCapitalize="characters"
         autoComplete="off"
@@ -64,7 +67,7 @@ export function JoinCompanyScreen() {
         control={control}
         name="name"
         label="Your name"
-        hint="Your team will see it on orders."
+        hint="The workshop will see it on orders."
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="done"

@@ -1,5 +1,6 @@
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/plural';
+import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Typography } from '../ui/Typography';
 
@@ -24,5 +25,13 @@ export function LoyaltyEntryRow({ entry }) {
         </Typography>
       }
     />
+  );
+}
+
+export function renderLoyaltyEntry({ item }) {
+  return (
+    <ListCard>
+      <LoyaltyEntryRow entry={item} />
+    </ListCard>
   );
 }

@@ -7,11 +7,10 @@ import { refetchMoney } from '../../services/moneyCache';
 import { BalanceSection } from '../clientProfile/BalanceSection';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { PendingFiguresNotice } from '../sync/PendingFiguresNotice';
-import { EmptyView } from '../ui/EmptyView';
-import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { StatementFooter } from './StatementFooter';
+import { StatementList } from './StatementList';
 import { StatementRow } from './StatementRow';
 
 function getSourcePath({ paymentId, orderId, storageItemId }, hasSection) {
@@ -38,10 +37,8 @@ export function ClientStatement({ clientId }) {
       footer={client ? <StatementFooter client={client} /> : null}
     >
       <ConnectionBanner />
-      <PagedList
+      <StatementList
         query={{ ...query, refetch: refetchMoney }}
-        items={query.items}
-        keyExtractor={({ sequence }) => String(sequence)}
         renderItem={renderEntry}
         header={
           client ? (
@@ -50,13 +47,6 @@ export function ClientStatement({ clientId }) {
               <BalanceSection balance={client.balance} />
             </>
           ) : null
-        }
-        empty={
-          <EmptyView
-            icon="receipt-outline"
-            title="No entries yet"
-            message="Debts, prepayments and refunds appear here."
-          />
         }
       />
     </Screen>

@@ -8,9 +8,10 @@ import { ListCard } from '../ui/ListCard';
 import { SectionHeader } from '../ui/SectionHeader';
 
 export function PaymentsSection({ order }) {
-  const { isManager, hasSection } = useAccess();
+  const { isClient, isManager, hasSection } = useAccess();
   const userId = useSession().user?.id;
-  if (!hasSection('money') || order.payments.length === 0) return null;
+  const canViewPayments = isClient || hasSection('money');
+  if (!canViewPayments || order.payments.length === 0) return null;
 
   return (
     <>

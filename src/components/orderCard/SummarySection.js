@@ -1,11 +1,10 @@
-import { STAGE_SEQUENCE } from '../../constants/stages';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { OrderProgress } from '../orders/OrderProgress';
 import { describeDueDate, describeWheels } from '../orders/orderText';
 import { StagePill } from '../orders/StagePill';
 import { Card } from '../ui/Card';
 import { PlateTag } from '../ui/PlateTag';
-import { ProgressSegments } from '../ui/ProgressSegments';
 import { Row } from '../ui/Row';
 import { TextButton } from '../ui/TextButton';
 import { Typography } from '../ui/Typography';
@@ -36,17 +35,8 @@ export function SummarySection({ order, onOpenSheet }) {
         </Typography>
         <StagePill stage={order.stage} />
       </Row>
-      <Row>
-        {order.vehiclePlate ? <PlateTag plate={order.vehiclePlate} /> : null}
-        <Typography flex variant="caption" color="mutedText">
-          {[describeWheels(order), order.finish].filter(Boolean).join(' · ')}
-        </Typography>
-      </Row>
-      <ProgressSegments
-        label="Order progress"
-        total={STAGE_SEQUENCE.length}
-        completed={STAGE_SEQUENCE.indexOf(order.stage) + 1}
-      />
+      <WheelsRow order={order} />
+      <OrderProgress stage={order.stage} />
       <Row wrap justify="space-between">
         {canEdit ? (
           <TextButton
@@ -70,5 +60,16 @@ export function SummarySection({ order, onOpenSheet }) {
         </Typography>
       </Row>
     </Card>
+  );
+}
+
+export function WheelsRow({ order }) {
+  return (
+    <Row>
+      {order.vehiclePlate ? <PlateTag plate={order.vehiclePlate} /> : null}
+      <Typography flex variant="caption" color="mutedText">
+        {[describeWheels(order), order.finish].filter(Boolean).join(' · ')}
+      </Typography>
+    </Row>
   );
 }

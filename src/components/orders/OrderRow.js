@@ -14,15 +14,15 @@ import { OrderThumbnail } from './OrderThumbnail';
 import { PendingPill } from './PendingPill';
 import { StagePill } from './StagePill';
 
-export function OrderRow({ order }) {
+export function OrderRow({ order, title, onPress = openOrder }) {
   return (
-    <Card padding="md" testID="order-row" onPress={() => openOrder(order)}>
+    <Card padding="md" testID="order-row" onPress={() => onPress(order)}>
       <Row gap="md">
         <OrderThumbnail order={order} />
         <Column flex gap="xs">
           <Row>
             <Typography flex variant="bodyStrong" numberOfLines={2}>
-              {formatOrderNumber(order)} {order.clientName}
+              {title ?? `${formatOrderNumber(order)} ${order.clientName}`}
             </Typography>
             <StagePill stage={order.stage} />
           </Row>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAccess } from '../../hooks/useAccess';
 import { useCurrentBranch } from '../../hooks/useCurrentBranch';
 import { useMoney } from '../../hooks/useMoney';
 import { formatRelativeDay } from '../../utils/dates';
@@ -20,14 +21,16 @@ function describeTiming({ stage, stageChangedAt, dueAt, createdAt }) {
 
 export function OrderRowFooter({ order }) {
   const { branches, isAllBranches } = useCurrentBranch();
-  const branchName = isAllBranches && branches.find(({ id }) => id === order.branchId)?.name;
+  const { isClient } = useAccess();
+  const showsBranch = isAllBranches || isClient;
+  const branchName = showsBranch && branches.find(({ id }) => id === order.branchId)?.name;
   const assignee = order.technicianName ? getFirstName(order.technicianName) : 'Not assigned';
   const timing = describeTiming(order);
 
   return (
     <Row>
       <Typography flex variant="caption" color="mutedText">
-        {[branchName, assignee].filter(Boolean).join(' · ')}
+        {[branchName, !isClient && assignee].filter(Boolean).join(' · ')}
         {' · '}
         {timing.isLate ? (
           <Typography variant="captionStrong" color="danger">
@@ -42,7 +45,7 @@ export function OrderRowFooter({ order }) {
   );
 }
 
-function PaymentStatus({ order }) {
+export function PaymentStatus({ order }) {
   const { formatAmount } = useMoney();
   const isUnpaid = hasUnpaidBalance(order);
   const isDebt = isUnpaid && order.stage === 'issued';

@@ -5,7 +5,7 @@ import { radius, spacing, wheelColors } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { WheelIllustration } from '../ui/WheelIllustration';
 
-function getRimColor(finish) {
+export function getRimColor(finish) {
   if (/bronze|gold|copper/i.test(finish)) return wheelColors.bronze;
   if (/black|graphite|anthracite|gunmetal|gr[ae]y/i.test(finish)) return wheelColors.graphite;
   return wheelColors.silver;

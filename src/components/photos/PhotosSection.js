@@ -10,7 +10,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { openCamera, openPhoto } from './photoNavigation';
 import { PhotoTile } from './PhotoTile';
 
-export function PhotosSection({ order }) {
+export function PhotosSection({ order, onOpenPhoto = openPhoto }) {
   const photos = useOrderPhotos(order);
   if (photos.length === 0) return isOrderOpen(order) ? <NoPhotosCard order={order} /> : null;
 
@@ -21,7 +21,7 @@ export function PhotosSection({ order }) {
         horizontal
         data={photos}
         renderItem={({ item, index }) => (
-          <PhotoTile photo={item} number={index + 1} onPress={() => openPhoto(order, item)} />
+          <PhotoTile photo={item} number={index + 1} onPress={() => onOpenPhoto(order, item)} />
         )}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}

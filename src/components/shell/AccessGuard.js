@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useAccess } from '../../hooks/useAccess';
+import { getHomePath } from '../../services/homePath';
 import { FallbackScreen } from './FallbackScreen';
 
 /** Mounts `children` only for users who may open them, so a hidden section sends no request. */
@@ -15,7 +16,7 @@ export function AccessGuard({ section, managersOnly = false, children }) {
       message="Ask the workshop’s owner if you need this section."
       actionLabel="Go to Home"
       actionIcon="home-outline"
-      onAction={() => router.dismissTo('/')}
+      onAction={() => router.dismissTo(getHomePath())}
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '../../theme';
+import { getHomePath } from '../../services/homePath';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -10,7 +11,7 @@ import { Typography } from './Typography';
 export function navigateBack() {
   // A screen opened from a link or a notification has no history.
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(getHomePath());
 }
 
 /** @param {{title: string, subtitle?: import('react').ReactNode, right?: import('react').ReactNode, onBack?: () => void}} props */

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ClientHistoryScreen } from '../../../../components/clientProfile/ClientHistoryScreen';
-import { LoyaltyEntryRow } from '../../../../components/loyalty/LoyaltyEntryRow';
+import { renderLoyaltyEntry } from '../../../../components/loyalty/LoyaltyEntryRow';
 import { AccessGuard } from '../../../../components/shell/AccessGuard';
 import { EmptyView } from '../../../../components/ui/EmptyView';
-import { ListCard } from '../../../../components/ui/ListCard';
 import { useLoyaltyEntries } from '../../../../hooks/useLoyaltyEntries';
 
 export default function ClientLoyaltyScreen() {
@@ -18,14 +17,6 @@ export default function ClientLoyaltyScreen() {
   );
 }
 
-function renderEntry({ item }) {
-  return (
-    <ListCard>
-      <LoyaltyEntryRow entry={item} />
-    </ListCard>
-  );
-}
-
 function LoyaltyHistory({ clientId }) {
   const query = useLoyaltyEntries(clientId);
   return (
@@ -33,7 +24,7 @@ function LoyaltyHistory({ clientId }) {
       title="Loyalty points"
       clientId={clientId}
       query={query}
-      renderItem={renderEntry}
+      renderItem={renderLoyaltyEntry}
       empty={
         <EmptyView
           icon="star-outline"

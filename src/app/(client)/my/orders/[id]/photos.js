@@ -1,0 +1,1 @@
+export { OrderPhotosScreen as default } from '../../../../../components/photos/OrderPhotosScreen';
