@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 
 from rimsmith.access.dependencies import get_identity
 from rimsmith.accounts.router import router as accounts_router
+from rimsmith.appointments.router import router as appointments_router
 from rimsmith.auth.router import public_router as sign_in_router
 from rimsmith.auth.router import router as auth_router
 from rimsmith.branches.router import router as branches_router
@@ -36,6 +37,7 @@ from rimsmith.vehicles.router import router as vehicles_router
 PUBLIC_ROUTERS = (health_router, media_router, sign_in_router)
 AUTHENTICATED_ROUTERS = (
     accounts_router,
+    appointments_router,
     auth_router,
     branches_router,
     cash_router,

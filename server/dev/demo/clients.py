@@ -1,4 +1,5 @@
-from dev.demo.members import ANNA
+from dev.demo.company import join_member
+from dev.demo.members import ANNA, MARTA
 from dev.demo.state import DemoState
 from rimsmith.clients.schemas import ClientCreate
 from rimsmith.clients.service import create_client
@@ -52,3 +53,4 @@ async def seed_clients(state: DemoState) -> None:
         await create_vehicle(context, vehicle)
         state.client_ids[name] = client.id
         state.vehicle_ids[name] = vehicle.id
+    await join_member(state, MARTA, state.callers[ANNA.name].company.code)

@@ -3,7 +3,7 @@
 from decimal import Decimal
 from functools import partial
 
-from dev.demo.members import ANNA, IVAN, LENA, MAX, OWNER, TOM
+from dev.demo.members import ANNA, IVAN, LENA, MAX, OWNER, TOM, DemoMember
 from dev.demo.state import DemoState
 from dev.demo.timeline import CLOSING_TIME, OPEN_WEEKDAYS, OPENING_TIME, TIME_ZONE
 from rimsmith.access.callers import load_caller
@@ -66,18 +66,23 @@ async def seed_company(state: DemoState) -> None:
     state.branch_ids = {RIVERSIDE: riverside.id, AIRPORT_ROAD: airport_road.id}
 
 
+async def join_member(state: DemoState, member: DemoMember, code: str) -> None:
+    context = await start_session(
+        state.runtime, state.session, member.identifier, state.timeline.current_time
+    )
+    request = JoinRequest(code=code, name=member.name)
+    user = await join_company(context, request, remote_address="127.0.0.1")
+    state.callers[member.name] = await load_caller(state.session, user.id)
+
+
 async def seed_staff(state: DemoState) -> None:
     for member, branch_names in STAFF_BRANCHES.items():
         branch_ids = [state.branch_ids[name] for name in branch_names]
         request = InviteCreate.model_validate({"role": member.role, "branch_ids": branch_ids})
         invite = await create_invite(state.build_context(OWNER.name), request)
-        context = await start_session(
-            state.runtime, state.session, member.identifier, state.timeline.current_time
-        )
-        join_request = JoinRequest(code=invite.code, name=member.name)
-        user = await join_company(context, join_request, remote_address="127.0.0.1")
-        state.callers[member.name] = await load_caller(state.session, user.id)
-        await update_employee(state.build_context(OWNER.name), user.id, STAFF_PAY[member])
+        await join_member(state, member, invite.code)
+        user_id = state.callers[member.name].user.id
+        await update_employee(state.build_context(OWNER.name), user_id, STAFF_PAY[member])
     state.timeline.schedule_step(5, partial(create_pending_invite, state))
 
 

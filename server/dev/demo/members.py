@@ -16,5 +16,6 @@ MAX = DemoMember(Role.MANAGER, "Max Keller", "max@example.com")
 LENA = DemoMember(Role.MANAGER, "Lena Park", "lena@example.com")
 TOM = DemoMember(Role.TECHNICIAN, "Tom Becker", "tom@example.com")
 IVAN = DemoMember(Role.TECHNICIAN, "Ivan Petrov", "ivan@example.com")
+MARTA = DemoMember(Role.CLIENT, "Marta Novak", "marta@example.com")
 
-DEMO_LOGINS = (OWNER, ANNA, TOM)
+DEMO_LOGINS = (OWNER, ANNA, TOM, MARTA)

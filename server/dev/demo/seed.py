@@ -4,6 +4,7 @@ from random import Random
 
 from sqlalchemy import select
 
+from dev.demo.appointments import seed_appointments
 from dev.demo.cash import seed_cash
 from dev.demo.clients import seed_clients
 from dev.demo.company import seed_company, seed_staff
@@ -35,6 +36,7 @@ SEEDERS = (
     seed_salaries,
     seed_cash,
     seed_storage,
+    seed_appointments,
 )
 
 

@@ -29,6 +29,7 @@ STORED_PLANS = (
     StoragePlan("Jonas Weber", 4, "Summer tires on rims", "A-03", 40),
     StoragePlan("Sara Lind", 4, "Summer tires", "A-11", 79),
     StoragePlan("Daniel Kim", 4, "Track wheels", "B-02", 98),
+    StoragePlan("Marta Novak", 4, "Summer tires", "B-05", 48),
     StoragePlan("Nina Berg", 2, "Spare rims", "B-07", 21),
     StoragePlan("Paul Adler", 4, "Summer tires on rims", "C-01", 57),
     StoragePlan("Felix Braun", 4, "Summer tires on rims", "C-04", 66),

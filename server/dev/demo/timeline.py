@@ -20,6 +20,10 @@ def convert_to_utc(day: date, local_time: time) -> datetime:
     return datetime.combine(day, local_time, TIME_ZONE).astimezone(UTC)
 
 
+def is_open_day(day: date) -> bool:
+    return day.weekday() < len(OPEN_WEEKDAYS)
+
+
 class Timeline:
     """Every hours_ago counts opening hours only, so a step is never in the future or at night."""
 
@@ -37,7 +41,7 @@ class Timeline:
         while True:
             interval_end = min(convert_to_utc(day, CLOSING_TIME), self.end_time)
             duration = interval_end - convert_to_utc(day, OPENING_TIME)
-            if day.weekday() < len(OPEN_WEEKDAYS) and duration > timedelta():
+            if is_open_day(day) and duration > timedelta():
                 if remaining <= duration:
                     return interval_end - remaining
                 remaining -= duration

@@ -557,6 +557,74 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_vehicle_id"), "orders", ["vehicle_id"], unique=False)
     op.create_table(
+        "appointments",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("service_ids", sa.JSON(), nullable=False),
+        sa.Column("service_names", sa.JSON(), nullable=False),
+        sa.Column("start", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("end", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("workstation", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "BOOKED",
+                "ARRIVED",
+                "CONVERTED",
+                "CANCELLED",
+                "NO_SHOW",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.Column("reminded_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_appointments_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_appointments_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_appointments_company_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_appointments_order_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_appointments_branch_id_start"),
+        "appointments",
+        ["branch_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_client_id_start"),
+        "appointments",
+        ["client_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_company_id_start"),
+        "appointments",
+        ["company_id", "start"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_appointments_order_id"), "appointments", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_status_reminded_at_start"),
+        "appointments",
+        ["status", "reminded_at", "start"],
+        unique=False,
+    )
+    op.create_table(
         "loyalty_entries",
         sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),

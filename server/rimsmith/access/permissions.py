@@ -47,6 +47,7 @@ FORM_SECTIONS = (Section.ORDERS, Section.SCHEDULE, Section.STORAGE)
 
 AnyMember = Annotated[Context, require_grant(Grant(ALL_ROLES))]
 AnyEmployee = Annotated[Context, require_grant(Grant(STAFF_ROLES))]
+AnyClient = Annotated[Context, require_grant(Grant([Role.CLIENT]))]
 SettingsEditor = Annotated[Context, require_grant(Grant([Role.OWNER]))]
 
 EmployeeReader = Annotated[
@@ -72,6 +73,11 @@ LoyaltyReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.LOYALT
 OrderReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.ORDERS))]
 OrderWorker = Annotated[Context, require_grant(Grant(STAFF_ROLES, Section.ORDERS))]
 OrderEditor = Annotated[Context, require_grant(Grant(MANAGER_ROLES, Section.ORDERS))]
+
+AppointmentReader = Annotated[Context, require_grant(Grant(ALL_ROLES, Section.SCHEDULE))]
+AppointmentEditor = Annotated[
+    Context, require_grant(Grant([*MANAGER_ROLES, Role.CLIENT], Section.SCHEDULE))
+]
 
 PaymentReceiver = Annotated[
     Context,

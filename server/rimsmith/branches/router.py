@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from rimsmith.access.permissions import AnyMember, SettingsEditor
-from rimsmith.branches import service
+from rimsmith.branches import editing, service
 from rimsmith.branches.schemas import BranchCreate, BranchResponse, BranchUpdate
 from rimsmith.core.pagination import Page, PageQuery
 from rimsmith.core.schemas import Id
@@ -34,5 +34,5 @@ async def get_branch(context: AnyMember, branch_id: Id) -> BranchResponse:
 async def update_branch(
     context: SettingsEditor, branch_id: Id, request: BranchUpdate
 ) -> BranchResponse:
-    branch = await service.update_branch(context, branch_id, request)
+    branch = await editing.update_branch(context, branch_id, request)
     return service.build_branch_response(branch, context.now)

@@ -49,6 +49,7 @@ class BranchUpdate(PatchModel):
     time_zone: TimeZone | None = None
     workstations: WorkstationCount | None = None
     open_hours: OpenHours | None = None
+    allow_affected_bookings: bool = False
 
 
 class BranchResponse(ApiModel):

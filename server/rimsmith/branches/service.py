@@ -4,10 +4,10 @@ from sqlalchemy import Select, select
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.branches.models import Branch
-from rimsmith.branches.schemas import BranchCreate, BranchResponse, BranchUpdate
+from rimsmith.branches.schemas import BranchCreate, BranchResponse
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import InvalidInputError
-from rimsmith.core.locks import acquire_lock
+from rimsmith.core.locks import acquire_lock, create_lock
 from rimsmith.core.pagination import Page, PageQuery, fetch_page
 from rimsmith.core.time_zones import convert_to_local
 
@@ -29,6 +29,14 @@ def build_branch_response(branch: Branch, now: datetime) -> BranchResponse:
 
 async def get_branch(context: Context, branch_id: str) -> Branch:
     return await get_by_id(context.session, select_branches(context.caller), branch_id)
+
+
+async def lock_branch(context: Context, branch_id: str) -> Branch:
+    """Lock the branch's schedule, and return the branch as it is once the lock is held."""
+    branch = await get_branch(context, branch_id)
+    await acquire_lock(context.session, branch.id)
+    await context.session.refresh(branch)
+    return branch
 
 
 async def check_branches(context: Context, branch_ids: list[str]) -> None:
@@ -57,11 +65,6 @@ async def create_branch(context: Context, request: BranchCreate) -> Branch:
     stored_branch = await find_by_id(context.session, select_branches(context.caller), request.id)
     if stored_branch:
         return stored_branch
+    create_lock(context.session, request.id)
     branch = Branch(**request.model_dump(), company_id=company_id, created_at=context.now)
     return await insert_entity(context.session, branch)
-
-
-async def update_branch(context: Context, branch_id: str, request: BranchUpdate) -> Branch:
-    branch = await get_branch(context, branch_id)
-    branch.apply_changes(request.get_changes())
-    return branch

@@ -5,7 +5,7 @@ from rimsmith.companies.currency import change_currency
 from rimsmith.companies.models import Company
 from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
 from rimsmith.core.database import insert_entity
-from rimsmith.core.locks import acquire_lock
+from rimsmith.core.locks import acquire_lock, create_lock
 from rimsmith.invites.join_codes import generate_join_code
 from rimsmith.orders.models import OrderCounter
 from rimsmith.users.memberships import create_membership, find_membership
@@ -29,6 +29,7 @@ async def create_company(context: AccountContext, request: CompanyCreate) -> Use
     await insert_entity(context.session, company)
     branch = Branch(**request.branch.model_dump(), company_id=company.id, created_at=context.now)
     context.session.add_all([branch, OrderCounter(company_id=company.id)])
+    create_lock(context.session, branch.id)
     return await create_membership(context, company.id, request.owner_name, Role.OWNER, [])
 
 

@@ -1,6 +1,7 @@
+from rimsmith.appointments.schemas import AppointmentResponse
 from rimsmith.cash.schemas import EmployeeCash
 from rimsmith.core.schemas import ApiModel, Id
-from rimsmith.orders.schemas import OrderSummary
+from rimsmith.orders.schemas import OrderResponse, OrderSummary
 
 
 class HomeQuery(ApiModel):
@@ -22,6 +23,16 @@ class HomeResponse(ApiModel):
     """The staff Home screen. A part is null when the caller lacks its section."""
 
     orders: HomeOrders | None
+    appointments: list[AppointmentResponse] | None
     setup: SetupProgress | None
     cash: EmployeeCash
     waiting_handover_count: int
+
+
+class ClientHomeResponse(ApiModel):
+    """The client's Home screen. A part is null without its section; balance needs none."""
+
+    active_orders: list[OrderResponse] | None
+    upcoming_appointments: list[AppointmentResponse] | None
+    loyalty_points: int | None
+    balance: int

@@ -38,6 +38,8 @@ OrderLineInputs = Annotated[list[OrderLineInput], Field(min_length=1, max_length
 class OrderCreate(CreateModel):
     branch_id: Id
     client_id: Id
+    # Excluded from model_dump, because the link is stored on the appointment.
+    appointment_id: Id | None = Field(default=None, exclude=True)
     vehicle_id: Id | None = None
     technician_id: Id | None = None
     wheel_count: WheelCount

@@ -45,6 +45,19 @@ def test_demo_owner_sees_configured_settings(run_async, sign_in):
     assert api.list_values("/invites", "role") == ["technician"]
 
 
+def test_demo_client_has_records_in_every_section(run_async, sign_in):
+    run_async(seed_demo_company)
+
+    api = sign_in("marta@example.com")
+
+    home = api.fetch_record("/client-home")
+    assert api.list_values("/orders", "stage", active=False) == ["issued", "issued"]
+    assert api.list_values("/storage-items", "description") == ["Summer tires"]
+    assert [order["stage"] for order in home["activeOrders"]] == ["ready"]
+    assert [visit["start"] for visit in home["upcomingAppointments"]] == ["2027-03-05T16:30:00Z"]
+    assert home["loyaltyPoints"] > 0
+
+
 def test_seed_skips_database_that_has_a_company(run_async, create_company, database):
     create_company()
 
