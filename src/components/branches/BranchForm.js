@@ -12,6 +12,7 @@ import { toPhoneInput } from '../../utils/phone';
 import { FormPhoneField } from '../forms/FormPhoneField';
 import { FormTextField } from '../forms/FormTextField';
 import { SettingsForm } from '../settings/SettingsForm';
+import { AffectedBookingsSheet } from './AffectedBookingsSheet';
 import { BranchFields } from './BranchFields';
 import { branchSchema, getDefaultBranchValues } from './branchSchema';
 import { revealOpenHoursError } from './revealOpenHoursError';
@@ -52,9 +53,17 @@ export function BranchForm({ branch }) {
     defaultValues: { branch: toFormValues(branch ?? getDefaultBranchValues()) },
   });
   const branchId = branch?.id;
+  const [conflict, setConflict] = useState({ isVisible: false, bookings: [], fields: {} });
 
   function saveBranch({ branch: fields }) {
-    return branchId ? updateBranch(branchId, fields) : createBranch({ id: newBranchId, ...fields });
+    if (!branchId) return createBranch({ id: newBranchId, ...fields });
+
+    return updateBranch(branchId, fields).catch((error) => {
+      if (error.code === 'bookings_affected') {
+        setConflict({ isVisible: true, bookings: error.details.appointments, fields });
+      }
+      throw error;
+    });
   }
 
   return (
@@ -66,6 +75,16 @@ export function BranchForm({ branch }) {
       successMessage="Branch saved"
       scrollRef={scrollRef}
       onSubmit={saveBranch}
+      renderSheet={(saveValues) => (
+        <AffectedBookingsSheet
+          visible={conflict.isVisible}
+          bookings={conflict.bookings}
+          onClose={() => setConflict({ ...conflict, isVisible: false })}
+          onConfirm={() =>
+            saveValues({ branch: { ...conflict.fields, allowAffectedBookings: true } })
+          }
+        />
+      )}
       onLeave={() => router.dismissTo('/settings/branches')}
       onSettled={() => revealOpenHoursError(form, TEXT_FIELD_NAMES, scrollRef.current)}
     >

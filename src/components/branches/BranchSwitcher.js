@@ -21,8 +21,8 @@ export function listBranchOptions(branches) {
 }
 
 /** A header control; with one branch, a plain label. `onChange` receives null for all branches. */
-export function BranchSwitcher({ onChange }) {
-  const { branch, branchId, branches, isAllBranches, selectBranch } = useCurrentBranch();
+export function BranchSwitcher({ onChange, allowsAllBranches = true }) {
+  const { branch, branches, isAllBranches, selectBranch } = useCurrentBranch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!branch) return null;
 
@@ -42,7 +42,9 @@ export function BranchSwitcher({ onChange }) {
     onChange?.(nextBranchId);
   }
 
-  const label = isAllBranches ? ALL_BRANCHES_OPTION.label : branch.name;
+  const options = listBranchOptions(branches).filter(({ value }) => allowsAllBranches || value);
+  const branchId = isAllBranches && allowsAllBranches ? null : branch.id;
+  const label = branchId ? branch.name : ALL_BRANCHES_OPTION.label;
   return (
     <>
       <TextButton
@@ -58,7 +60,7 @@ export function BranchSwitcher({ onChange }) {
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Branch"
-        options={listBranchOptions(branches)}
+        options={options}
         value={branchId}
         onChange={changeBranch}
       />

@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/useSession';
 import { subscribeToResume } from '../../services/connectivity';
 import { getFirstName } from '../../utils/names';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { TabHeader } from '../ui/TabHeader';
 
 function getGreeting() {
@@ -19,5 +20,5 @@ export function HomeHeader() {
   useEffect(() => subscribeToResume(() => setGreeting(getGreeting())), []);
 
   const title = user ? `${greeting}, ${getFirstName(user.name)}` : greeting;
-  return <TabHeader title={title} eyebrow={<BranchSwitcher />} />;
+  return <TabHeader title={title} eyebrow={<BranchSwitcher />} right={<NotificationBell />} />;
 }

@@ -12,7 +12,7 @@ export function EmptyPriceListCard() {
       <Typography variant="bodyStrong">The price list is empty</Typography>
       <Typography color="mutedText">
         {isOwner
-          ? 'Price a service, then come back. This order stays as you left it.'
+          ? 'Price a service, then come back. This form stays as you left it.'
           : 'Ask the owner to add services to it.'}
       </Typography>
       {isOwner ? (

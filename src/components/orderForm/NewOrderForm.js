@@ -11,12 +11,16 @@ import { OrderForm } from './OrderForm';
 import { createInitialValues, getClientValues } from './orderValues';
 import { useOrderForm } from './useOrderForm';
 
-export function NewOrderForm({ initialClient }) {
+/** With `appointmentId`, saving converts that appointment, and the client cannot be changed. */
+export function NewOrderForm({ initialClient, appointmentId, prefilledValues }) {
   const { branch } = useCurrentBranch();
   const [selectedClient, setSelectedClient] = useState(initialClient);
   const [isChangingClient, setIsChangingClient] = useState(false);
   const { data: client } = useClient(selectedClient.id, selectedClient);
-  const orderForm = useOrderForm(client, createInitialValues(selectedClient, branch?.id));
+  const orderForm = useOrderForm(client, {
+    ...createInitialValues(selectedClient, branch?.id),
+    ...prefilledValues,
+  });
   const { form, guard } = orderForm;
 
   function changeClient(nextClient) {
@@ -37,7 +41,7 @@ export function NewOrderForm({ initialClient }) {
   }
 
   async function saveOrder(values) {
-    const order = await createOrder(client, values);
+    const order = await createOrder(client, values, appointmentId);
     guard.allowLeaving();
     router.replace(`/orders/${order.id}`);
     showToast(order.number ? 'Order saved' : 'Order saved on this phone');
@@ -57,8 +61,8 @@ export function NewOrderForm({ initialClient }) {
       orderForm={orderForm}
       submitLabel="Save order"
       onSubmit={saveOrder}
-      onChangeClient={() => setIsChangingClient(true)}
-      onSelectOwner={selectOwner}
+      onChangeClient={appointmentId ? undefined : () => setIsChangingClient(true)}
+      onSelectOwner={appointmentId ? undefined : selectOwner}
     />
   );
 }

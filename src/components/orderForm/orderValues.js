@@ -51,6 +51,15 @@ export function createLine({ id, name, price }, wheelCount) {
   return { serviceId: id, name, price, qty: wheelCount, followsWheelCount: true };
 }
 
+/** Returns the values that `appointment` prefills. Services archived since booking are omitted. */
+export function getAppointmentValues({ branchId, serviceIds, note }, client, services) {
+  const { wheelCount } = getClientValues(client);
+  const lines = services
+    .filter(({ id, active }) => active && serviceIds.includes(id))
+    .map((service) => createLine(service, wheelCount));
+  return { branchId, lines, note: note ?? '' };
+}
+
 export function applyWheelCount(lines, wheelCount) {
   return lines.map((line) => (line.followsWheelCount ? { ...line, qty: wheelCount } : line));
 }

@@ -16,6 +16,8 @@ import { SettingsScreen } from './SettingsScreen';
  * @param {(values: object) => Promise<unknown>} props.onSubmit
  * @param {(values: object) => void} [props.onLeave] Navigates away after a save.
  * @param {() => void} [props.onSettled] Runs after every attempt, valid or not.
+ * @param {(saveValues: (values: object) => Promise<void>) => import('react').ReactNode} [props.renderSheet]
+ *   A sheet that can repeat a rejected save.
  */
 export function SettingsForm({
   form,
@@ -25,6 +27,7 @@ export function SettingsForm({
   onSubmit,
   onLeave,
   onSettled,
+  renderSheet,
   children,
   ...screenProps
 }) {
@@ -58,6 +61,7 @@ export function SettingsForm({
       {...screenProps}
     >
       {children}
+      {renderSheet?.(saveValues)}
       <DiscardChangesSheet guard={guard} />
     </SettingsScreen>
   );

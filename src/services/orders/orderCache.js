@@ -13,6 +13,7 @@ const DEPENDENT_RESOURCES = [
   'cash',
   'salaries',
   'storage',
+  'appointments',
 ];
 
 export const getOrderKey = (orderId) => [...ORDER_CARDS_KEY, orderId];

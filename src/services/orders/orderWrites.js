@@ -83,9 +83,10 @@ function submitOrderEntry(order, dependencyTypes, fields) {
 /**
  * @param {import('../api/schema').ClientSummary} client
  * @param {OrderValues} values
+ * @param {string} [appointmentId] The appointment that this order converts.
  * @returns {Promise<import('../api/schema').OrderResponse>} `number` is null while it is queued.
  */
-export async function createOrder(client, values) {
+export async function createOrder(client, values, appointmentId) {
   const id = randomUUID();
   const event = createEvent(values.branchId, { kind: 'created' });
   const total = calculateOrderTotal(values);
@@ -114,7 +115,7 @@ export async function createOrder(client, values) {
   const savedOrder = await submitEntry({
     id,
     type: 'createOrder',
-    request: { ...toRequestFields(values), id, clientId: client.id, at: event.at },
+    request: { ...toRequestFields(values), id, clientId: client.id, appointmentId, at: event.at },
     dependencyIds: [client.id, card.vehicleId].filter(Boolean),
     order: toOrderSummary(card),
     preview: { card },

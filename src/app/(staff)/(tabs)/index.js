@@ -3,6 +3,8 @@ import { HomeHeader } from '../../../components/home/HomeHeader';
 import { HomeSkeleton } from '../../../components/home/HomeSkeleton';
 import { OrderSections } from '../../../components/home/OrderSections';
 import { SetupSection } from '../../../components/home/SetupSection';
+import { TodaySection } from '../../../components/home/TodaySection';
+import { PushPrompt } from '../../../components/notifications/PushPrompt';
 import { openNewOrder } from '../../../components/orders/orderNavigation';
 import { ConnectionBanner } from '../../../components/shell/ConnectionBanner';
 import { FloatingButton } from '../../../components/ui/FloatingButton';
@@ -34,7 +36,9 @@ export default function HomeScreen() {
           <>
             <CashSection home={home} />
             <OrderSections orders={home.orders} />
+            <TodaySection home={home} />
             <SetupSection setup={home.setup} />
+            {isEmpty ? null : <PushPrompt />}
           </>
         )}
       </QueryView>

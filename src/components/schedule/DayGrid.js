@@ -1,0 +1,115 @@
+import { useEffect, useRef, useState } from 'react';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PAGE_MARGIN, spacing } from '../../theme';
+import { getIsoDate } from '../../utils/dates';
+import { getMinuteOfDay, includesMinute } from '../../utils/schedule';
+import { AppointmentRow } from '../appointments/AppointmentRow';
+import { formatWorkstation } from '../appointments/appointmentText';
+import { ListCard } from '../ui/ListCard';
+import { PullToRefresh } from '../ui/PullToRefresh';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Typography } from '../ui/Typography';
+import { CurrentTimeLine } from './CurrentTimeLine';
+import { GUTTER_WIDTH, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from './gridMetrics';
+import { HourGutter } from './HourGutter';
+import { WorkstationColumn } from './WorkstationColumn';
+
+const VISIBLE_PAST_MINUTES = 90;
+
+function getInitialOffset({ date, visibleRange }, now) {
+  const minute = getMinuteOfDay(now);
+  if (getIsoDate(now) !== date || !includesMinute(visibleRange, minute)) return 0;
+  return Math.max(0, minute - visibleRange.start - VISIBLE_PAST_MINUTES) * MINUTE_HEIGHT;
+}
+
+/** `day` is a result of `buildDaySchedule` that has a `visibleRange`. */
+export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
+  const { date, visibleRange, columns, releasedBookings } = day;
+  const scrollRef = useRef(null);
+  const [initialOffset] = useState(() => getInitialOffset(day, now));
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const viewportWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - GUTTER_WIDTH;
+  const width = Math.max(MIN_COLUMN_WIDTH, viewportWidth / columns.length);
+  const height = (visibleRange.end - visibleRange.start) * MINUTE_HEIGHT;
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: initialOffset, animated: false });
+  }, [initialOffset]);
+
+  return (
+    <View style={styles.grid}>
+      <View style={styles.header}>
+        <Animated.View
+          style={[
+            styles.row,
+            {
+              width: width * columns.length,
+              transform: [{ translateX: Animated.multiply(scrollX, -1) }],
+            },
+          ]}
+        >
+          {columns.map(({ workstation }) => (
+            <Typography
+              key={workstation}
+              fit
+              variant="captionStrong"
+              color="mutedText"
+              align="center"
+              style={{ width }}
+            >
+              {formatWorkstation(workstation)}
+            </Typography>
+          ))}
+        </Animated.View>
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        showsVerticalScrollIndicator={false}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.row, { height }]}>
+          <HourGutter date={date} visibleRange={visibleRange} />
+          <Animated.ScrollView
+            horizontal
+            bounces={false}
+            scrollEventThrottle={16}
+            onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+              useNativeDriver: true,
+            })}
+          >
+            {columns.map((column) => (
+              <WorkstationColumn
+                key={column.workstation}
+                column={column}
+                date={date}
+                visibleRange={visibleRange}
+                width={width}
+                onSelectSlot={onSelectSlot}
+              />
+            ))}
+          </Animated.ScrollView>
+          <CurrentTimeLine now={now} date={date} visibleRange={visibleRange} />
+        </View>
+        {releasedBookings.length > 0 ? (
+          <>
+            <SectionHeader title="Cancelled and no-shows" />
+            <ListCard>
+              {releasedBookings.map((booking) => (
+                <AppointmentRow key={booking.id} appointment={booking} />
+              ))}
+            </ListCard>
+          </>
+        ) : null}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  header: { overflow: 'hidden', marginLeft: GUTTER_WIDTH, paddingBottom: spacing.xs },
+  row: { flexDirection: 'row' },
+  content: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});
