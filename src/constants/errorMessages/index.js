@@ -1,4 +1,5 @@
 import { ACCOUNT_ERROR_MESSAGES } from './accounts';
+import { APPOINTMENT_ERROR_MESSAGES } from './appointments';
 import { GENERAL_ERROR_MESSAGES } from './general';
 import { MONEY_ERROR_MESSAGES } from './money';
 import { ORDER_ERROR_MESSAGES } from './orders';
@@ -7,6 +8,7 @@ import { STORAGE_ERROR_MESSAGES } from './storage';
 
 /** What users read for each error code and field error code of the API. */
 export const ERROR_MESSAGES = {
+  ...APPOINTMENT_ERROR_MESSAGES,
   ...GENERAL_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
   ...ORDER_ERROR_MESSAGES,
