@@ -1,4 +1,4 @@
-"""Appointments from six days ago to eight days ahead, and the client login with its visit."""
+"""Appointments from six days ago to eight days ahead, and the client login's upcoming visit."""
 
 from datetime import date, time, timedelta
 from functools import partial
@@ -14,8 +14,10 @@ from rimsmith.appointments.schemas import AppointmentCreate, AppointmentUpdate, 
 from rimsmith.appointments.service import (
     convert_appointment,
     create_appointment,
+    insert_appointment,
     update_appointment,
 )
+from rimsmith.clients.service import lock_client
 
 DAY_OFFSETS = range(-6, 9)
 BOOKED_HOURS_AGO = 8 * HOURS_PER_DAY
@@ -91,8 +93,15 @@ def build_request(state: DemoState, plan: AppointmentPlan, day: date) -> Appoint
     )
 
 
-async def book_appointment(state: DemoState, member_name: str, request: AppointmentCreate) -> None:
-    await create_appointment(state.build_context(member_name), request)
+async def book_as_manager(state: DemoState, client_name: str, request: AppointmentCreate) -> None:
+    """Book without notifications, which would fill the managers' inboxes."""
+    context = state.build_context(ANNA.name)
+    client = await lock_client(context, state.client_ids[client_name])
+    await insert_appointment(context, client, request)
+
+
+async def book_as_client(state: DemoState, request: AppointmentCreate) -> None:
+    await create_appointment(state.build_context(MARTA.name), request)
 
 
 async def record_outcome(state: DemoState, plan: AppointmentPlan, appointment_id: str) -> None:
@@ -110,7 +119,7 @@ async def seed_appointments(state: DemoState) -> None:
     for day in open_days:
         for plan in generate_plans(state, day):
             request = build_request(state, plan, day)
-            booking_step = partial(book_appointment, state, ANNA.name, request)
+            booking_step = partial(book_as_manager, state, plan.client_name, request)
             timeline.schedule_step(BOOKED_HOURS_AGO, booking_step)
             if request.start < timeline.end_time:
                 outcome_step = partial(record_outcome, state, plan, request.id)
@@ -120,4 +129,4 @@ async def seed_appointments(state: DemoState) -> None:
     visit = build_request(
         state, AppointmentPlan(MARTA.name, FITTING, CLIENT_VISIT_TIME, 1), visit_day
     )
-    timeline.schedule_step(1.5, partial(book_appointment, state, MARTA.name, visit))
+    timeline.schedule_step(1.5, partial(book_as_client, state, visit))

@@ -9,6 +9,7 @@ from dev.demo.cash import seed_cash
 from dev.demo.clients import seed_clients
 from dev.demo.company import seed_company, seed_staff
 from dev.demo.money import seed_money
+from dev.demo.notifications import seed_notifications
 from dev.demo.open_orders import seed_open_orders
 from dev.demo.past_orders import seed_past_orders
 from dev.demo.photos import seed_photos
@@ -37,6 +38,7 @@ SEEDERS = (
     seed_cash,
     seed_storage,
     seed_appointments,
+    seed_notifications,
 )
 
 

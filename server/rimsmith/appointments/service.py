@@ -2,8 +2,9 @@
 
 from datetime import timedelta
 
+from rimsmith.access.audiences import Audience
 from rimsmith.access.context import Context
-from rimsmith.access.roles import Role
+from rimsmith.access.roles import STAFF_ROLES, Role, Section
 from rimsmith.appointments.availability import allocate_workstation
 from rimsmith.appointments.booked_services import calculate_duration, load_bookable_services
 from rimsmith.appointments.checks import (
@@ -19,18 +20,25 @@ from rimsmith.appointments.schemas import AppointmentCreate, AppointmentUpdate
 from rimsmith.appointments.scope import select_appointments
 from rimsmith.branches.models import Branch
 from rimsmith.branches.service import lock_branch
-from rimsmith.clients.service import lock_client, lock_client_of
+from rimsmith.clients.models import Client
+from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.time_zones import resolve_local_time
+from rimsmith.notifications.triggers import (
+    notify_booking_cancelled,
+    notify_booking_created,
+    notify_booking_moved,
+)
 from rimsmith.orders.models import Order
+from rimsmith.realtime.publishing import publish_change
+from rimsmith.realtime.schemas import Resource
 
 STAFF_FIELDS = ("workstation", "duration_min", "note")
 
 
 async def create_appointment(context: Context, request: AppointmentCreate) -> Appointment:
-    is_client = context.caller.role == Role.CLIENT
-    if is_client:
+    if context.caller.role == Role.CLIENT:
         request = request.model_copy(update=dict.fromkeys(STAFF_FIELDS))
     client_id = request.client_id or context.caller.client_id
     if client_id is None:
@@ -42,6 +50,16 @@ async def create_appointment(context: Context, request: AppointmentCreate) -> Ap
     if stored_appointment:
         return stored_appointment
 
+    appointment = await insert_appointment(context, client, request)
+    await publish_appointment(context, appointment)
+    await notify_booking_created(context, appointment)
+    return appointment
+
+
+async def insert_appointment(
+    context: Context, client: Client, request: AppointmentCreate
+) -> Appointment:
+    """Check the booking rules and reserve a workstation. Needs the client lock."""
     services = await load_bookable_services(context, request.service_ids)
     duration = calculate_duration(services)
     if request.duration_min:
@@ -49,7 +67,7 @@ async def create_appointment(context: Context, request: AppointmentCreate) -> Ap
     branch = await lock_branch(context, request.branch_id)
     start = resolve_local_time(request.start, branch.time_zone)
     interval = Interval(start, start + duration)
-    if is_client:
+    if context.caller.role == Role.CLIENT:
         await check_client_booking(context, branch, interval)
     else:
         check_staff_start(context, branch, interval)
@@ -68,20 +86,27 @@ async def create_appointment(context: Context, request: AppointmentCreate) -> Ap
         created_at=context.now,
     )
     client.last_activity_at = context.now
-    await insert_entity(context.session, appointment)
+    return await insert_entity(context.session, appointment)
+
+
+async def lock_appointment(context: Context, appointment_id: str) -> Appointment:
+    appointments = select_appointments(context.caller)
+    appointment = await get_by_id(context.session, appointments, appointment_id)
+    await lock_client(context, appointment.client_id)
+    # The reminder job writes the row without the client lock.
+    await context.session.refresh(appointment, with_for_update=True)
     return appointment
 
 
 async def update_appointment(
     context: Context, appointment_id: str, request: AppointmentUpdate
 ) -> None:
-    appointments = select_appointments(context.caller)
-    appointment = await get_by_id(context.session, appointments, appointment_id)
-    await lock_client_of(context, appointment)
+    appointment = await lock_appointment(context, appointment_id)
     if context.caller.role == Role.CLIENT:
         check_client_update(context, appointment, request)
     check_not_converted(appointment)
 
+    previous_start, previous_status = appointment.start, appointment.status
     branch = await lock_branch(context, appointment.branch_id)
     duration = await update_services(context, appointment, request.service_ids)
     if request.duration_min:
@@ -89,6 +114,12 @@ async def update_appointment(
     await update_reservation(context, branch, appointment, request, duration)
     if "note" in request.model_fields_set:
         appointment.note = request.note
+
+    await publish_appointment(context, appointment)
+    if appointment.status == AppointmentStatus.CANCELLED and appointment.status != previous_status:
+        await notify_booking_cancelled(context, appointment)
+    if appointment.status == AppointmentStatus.BOOKED and appointment.start != previous_start:
+        await notify_booking_moved(context, appointment)
 
 
 async def update_services(
@@ -145,3 +176,14 @@ async def convert_appointment(context: Context, appointment_id: str, order: Orde
         )
     appointment.status = AppointmentStatus.CONVERTED
     appointment.order_id = order.id
+    await publish_appointment(context, appointment)
+
+
+async def publish_appointment(context: Context, appointment: Appointment) -> None:
+    audience = Audience(
+        sections=[Section.SCHEDULE],
+        staff_roles=STAFF_ROLES,
+        branch_id=appointment.branch_id,
+        client_id=appointment.client_id,
+    )
+    await publish_change(context, Resource.APPOINTMENTS, audience)

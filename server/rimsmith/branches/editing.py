@@ -1,5 +1,6 @@
 """Edits a branch without silently invalidating its bookings."""
 
+from rimsmith.access.audiences import ALL_MEMBERS
 from rimsmith.access.context import Context
 from rimsmith.appointments.errors import BookingsAffectedError
 from rimsmith.appointments.queries import fetch_appointments, select_upcoming_appointments
@@ -8,6 +9,8 @@ from rimsmith.appointments.schemas import AppointmentResponse
 from rimsmith.branches.models import Branch
 from rimsmith.branches.schemas import BranchUpdate
 from rimsmith.branches.service import lock_branch
+from rimsmith.realtime.publishing import publish_change
+from rimsmith.realtime.schemas import Resource
 
 
 def is_booking_valid(branch: Branch, booking: AppointmentResponse) -> bool:
@@ -33,4 +36,5 @@ async def update_branch(context: Context, branch_id: str, request: BranchUpdate)
             f"the change invalidates {len(affected_bookings)} bookings of branch_id={branch.id}",
             details={"appointments": affected_bookings},
         )
+    await publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
     return branch

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import Select, select
 
+from rimsmith.access.audiences import ALL_MEMBERS
 from rimsmith.access.context import Caller, Context
 from rimsmith.branches.models import Branch
 from rimsmith.branches.schemas import BranchCreate, BranchResponse
@@ -10,6 +11,8 @@ from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.locks import acquire_lock, create_lock
 from rimsmith.core.pagination import Page, PageQuery, fetch_page
 from rimsmith.core.time_zones import convert_to_local
+from rimsmith.realtime.publishing import publish_change
+from rimsmith.realtime.schemas import Resource
 
 SORT_COLUMNS = (Branch.created_at, Branch.id)
 
@@ -67,4 +70,5 @@ async def create_branch(context: Context, request: BranchCreate) -> Branch:
         return stored_branch
     create_lock(context.session, request.id)
     branch = Branch(**request.model_dump(), company_id=company_id, created_at=context.now)
+    await publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
     return await insert_entity(context.session, branch)

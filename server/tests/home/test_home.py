@@ -33,4 +33,38 @@ def test_parts_are_null_without_their_section(manager_api, set_sections):
 
     home = manager_api.fetch_record("/home")
 
-    assert (home["orders"], home["setup"]) == (None, None)
+    assert (home["orders"], home["appointments"], home["setup"]) == (None, None, None)
+
+
+def test_home_lists_todays_appointments_except_cancelled(
+    owner_api, create_appointment, edit_appointment
+):
+    edit_appointment(owner_api, start="2027-03-01T15:00", status="cancelled")
+    create_appointment(start="2027-03-01T09:00", note="Today")
+    create_appointment(start="2027-03-02T09:00", note="Tomorrow")
+
+    home = owner_api.fetch_record("/home")
+
+    assert [appointment["note"] for appointment in home["appointments"]] == ["Today"]
+
+
+def test_client_home_summarizes_own_records(client_api, create_order, appointment):
+    create_order(stage="issued", paid=60_000)
+    create_order(stage="ready")
+
+    home = client_api.fetch_record("/client-home")
+
+    assert [order["stage"] for order in home["activeOrders"]] == ["ready"]
+    assert [visit["id"] for visit in home["upcomingAppointments"]] == [appointment["id"]]
+    assert (home["loyaltyPoints"], home["balance"]) == (30, 40_000)
+
+
+def test_client_home_has_only_balance_without_sections(client_api, set_sections):
+    set_sections("client", [])
+
+    assert client_api.fetch_record("/client-home") == {
+        "activeOrders": None,
+        "upcomingAppointments": None,
+        "loyaltyPoints": None,
+        "balance": 0,
+    }
