@@ -13,6 +13,7 @@ export const browserAdapters = {
   DatePicker: BrowserDatePicker,
   // BottomSheetTextInput throws on blur under react-native-web.
   SheetTextInput: TextInput,
+  WebSocket,
   fileStore,
   imageCache,
   network,

@@ -21,6 +21,7 @@ from dev.mysql_database import (
     migrate_schema,
 )
 from dev.settings import MEMORY_DATABASE_URL, SERVER_DIRECTORY, DevSettings
+from rimsmith.realtime.transport import MAX_FRAME_BYTES
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -73,6 +74,7 @@ def run_server(arguments: argparse.Namespace) -> None:
         reload=arguments.reload,
         reload_dirs=source_directories if arguments.reload else None,
         access_log=False,
+        ws_max_size=MAX_FRAME_BYTES,
     )
 
 

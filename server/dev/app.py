@@ -8,14 +8,14 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.demo.seed import seed_demo_company
-from dev.fakes import FakeCodeSender
+from dev.fakes import FakeCodeSender, FakePushGateway
 from dev.memory_database import create_memory_engine, open_memory_database
 from dev.routes import create_dev_router
 from dev.settings import MEMORY_DATABASE_URL, DevSettings
 from rimsmith.adapters.clock import SystemClock
 from rimsmith.adapters.event_bus import InProcessEventBus
 from rimsmith.adapters.media_store import DirectoryMediaStore
-from rimsmith.app import create_app
+from rimsmith.app import add_scheduler, create_app
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
 
@@ -34,6 +34,7 @@ def create_dev_runtime(
         mail_sender=code_sender,
         media_store=DirectoryMediaStore(media_directory),
         event_bus=InProcessEventBus(),
+        push_gateway=FakePushGateway(),
     )
 
 
@@ -55,6 +56,7 @@ def create_dev_app() -> FastAPI:
     app.include_router(create_dev_router(code_sender))
     if settings.database_url == MEMORY_DATABASE_URL:
         app.include_router(APIRouter(lifespan=prepare_memory_database))
+    add_scheduler(app)
     # The browser preview is served from another port.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]

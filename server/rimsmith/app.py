@@ -21,20 +21,28 @@ from rimsmith.core.runtime import Runtime
 from rimsmith.health.router import router as health_router
 from rimsmith.home.router import router as home_router
 from rimsmith.invites.router import router as invites_router
+from rimsmith.jobs.scheduler import run_scheduler
 from rimsmith.loyalty.router import router as loyalty_router
 from rimsmith.media.router import router as media_router
 from rimsmith.money.router import router as money_router
+from rimsmith.notifications.router import router as notifications_router
 from rimsmith.orders.router import router as orders_router
 from rimsmith.payments.router import router as payments_router
 from rimsmith.photos.router import router as photos_router
 from rimsmith.photos.router import upload_router as photo_upload_router
 from rimsmith.price_list.router import router as price_list_router
+from rimsmith.push.router import router as push_router
+from rimsmith.realtime.connections import ConnectionRegistry
+from rimsmith.realtime.dispatcher import FrameDispatcher
+from rimsmith.realtime.log_filter import install_token_filter
+from rimsmith.realtime.router import router as realtime_router
+from rimsmith.realtime.router import socket_router
 from rimsmith.salaries.router import router as salaries_router
 from rimsmith.storage.router import router as storage_router
 from rimsmith.users.router import router as users_router
 from rimsmith.vehicles.router import router as vehicles_router
 
-PUBLIC_ROUTERS = (health_router, media_router, sign_in_router)
+PUBLIC_ROUTERS = (health_router, media_router, sign_in_router, socket_router)
 AUTHENTICATED_ROUTERS = (
     accounts_router,
     appointments_router,
@@ -47,22 +55,28 @@ AUTHENTICATED_ROUTERS = (
     invites_router,
     loyalty_router,
     money_router,
+    notifications_router,
     orders_router,
     payments_router,
     photo_upload_router,
     photos_router,
     price_list_router,
+    push_router,
+    realtime_router,
     salaries_router,
     storage_router,
     users_router,
     vehicles_router,
 )
+FRAME_DISPATCHER = FrameDispatcher(handlers={}, disconnect_hooks=[])
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    yield
+    registry: ConnectionRegistry = app.state.connection_registry
+    async with runtime.event_bus.subscribe_listener(registry.handle_message):
+        yield
     await runtime.engine.dispose()
 
 
@@ -91,4 +105,12 @@ def create_api() -> FastAPI:
 def create_app(runtime: Runtime) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
+    app.state.connection_registry = ConnectionRegistry()
+    app.state.frame_dispatcher = FRAME_DISPATCHER
+    install_token_filter()
     return app
+
+
+def add_scheduler(app: FastAPI) -> None:
+    """Run the periodic jobs while app serves, starting after the lifespans added so far."""
+    app.include_router(APIRouter(lifespan=lambda _: run_scheduler(app.state.runtime)))

@@ -5,6 +5,7 @@ from rimsmith.adapters.code_sender import CodeSender, WebhookCodeSender
 from rimsmith.adapters.event_bus import InProcessEventBus
 from rimsmith.adapters.mail_sender import MailSender, SmtpMailSender
 from rimsmith.adapters.media_store import DirectoryMediaStore
+from rimsmith.adapters.push_gateway import PushGateway, WebhookPushGateway
 from rimsmith.adapters.webhook import Webhook
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
@@ -20,6 +21,7 @@ def create_runtime(settings: Settings) -> Runtime:
         mail_sender=create_mail_sender(settings),
         media_store=DirectoryMediaStore(settings.media_directory),
         event_bus=InProcessEventBus(),
+        push_gateway=create_push_gateway(settings),
     )
 
 
@@ -27,6 +29,12 @@ def create_code_sender(settings: Settings) -> CodeSender | None:
     if not settings.sms_webhook_url:
         return None
     return WebhookCodeSender(Webhook(str(settings.sms_webhook_url), settings.webhook_token))
+
+
+def create_push_gateway(settings: Settings) -> PushGateway | None:
+    if not settings.push_webhook_url:
+        return None
+    return WebhookPushGateway(Webhook(str(settings.push_webhook_url), settings.webhook_token))
 
 
 def create_mail_sender(settings: Settings) -> MailSender | None:

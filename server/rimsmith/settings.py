@@ -28,6 +28,7 @@ class Settings(DatabaseSettings):
     smtp_from: str = ""
 
     sms_webhook_url: HttpUrl | None = None
+    push_webhook_url: HttpUrl | None = None
     webhook_token: Annotated[str | None, Field(repr=False)] = None
 
     @model_validator(mode="after")

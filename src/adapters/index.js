@@ -4,6 +4,7 @@ import DatePicker from 'react-native-date-picker';
 import { fileStore } from './fileStore';
 import { imageCache } from './imageCache';
 import { network } from './network';
+import { notifications } from './notifications';
 import { secureStore } from './secureStore';
 import { share } from './share';
 import { systemSettings } from './systemSettings';
@@ -12,9 +13,11 @@ import { systemSettings } from './systemSettings';
 export const nativeAdapters = {
   DatePicker,
   SheetTextInput: BottomSheetTextInput,
+  WebSocket,
   fileStore,
   imageCache,
   network,
+  notifications,
   secureStore,
   share,
   systemSettings,

@@ -6,10 +6,12 @@ import { createContext, use } from 'react';
  * @typedef {object} Adapters
  * @property {{getItem: Function, setItem: Function, removeItem: Function}} secureStore
  * @property {{subscribe: (probeUrl: string, listener: (isOnline: boolean) => void) => Function}} network
+ * @property {typeof import('../adapters/notifications').notifications} notifications
  * @property {{shareText: (text: string) => Promise<void>}} share
  * @property {{saveFile: Function, getUri: Function, createFormPart: Function, deleteFile: Function}} fileStore Durable files, by name.
  * @property {{storeImage: (source: object, localUri: string) => Promise<unknown>, clearImages: Function}} imageCache
  * @property {{openSettings: () => Promise<void>}} systemSettings
+ * @property {typeof WebSocket} WebSocket
  * @property {import('react').ComponentType} SheetTextInput
  * @property {import('react').ComponentType} DatePicker Takes react-native-date-picker's modal props.
  * @property {import('react').ComponentType} [SignInShortcuts] Rendered under the sign-in form.

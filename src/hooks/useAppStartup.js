@@ -7,6 +7,8 @@ import { reportError } from '../services/crashReports';
 import { clearImageCache, configureMediaStorage } from '../services/media/mediaStorage';
 import { deleteOrphanedFiles } from '../services/offlineQueue/orphanedFiles';
 import { endSession, recheckAccess, restoreSession, synchronizeSession } from '../services/session';
+import { startLiveUpdates } from '../services/socket/liveUpdates';
+import { startSocket } from '../services/socket/socket';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../theme/fonts';
 
@@ -15,7 +17,10 @@ function clearImagesAfterSignOut(session, previousSession) {
 }
 
 /** Starts the services, and returns true once the fonts and the stored session are loaded. */
-export function useAppStartup({ fileStore, imageCache, network, secureStore }, { apiUrl }) {
+export function useAppStartup(
+  { WebSocket, fileStore, imageCache, network, secureStore },
+  { apiUrl },
+) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isRestored = useSessionStore((state) => state.isRestored);
 
@@ -28,6 +33,8 @@ export function useAppStartup({ fileStore, imageCache, network, secureStore }, {
   }, [apiUrl, fileStore, imageCache, network, secureStore]);
 
   useEffect(() => useSessionStore.subscribe(clearImagesAfterSignOut), []);
+  useEffect(() => startLiveUpdates(), []);
+  useEffect(() => startSocket(WebSocket), [WebSocket]);
 
   useEffect(() => {
     if (!isRestored) return undefined;

@@ -1,5 +1,7 @@
 import { TextInput, View } from 'react-native';
 
+import { FakeWebSocket } from './fakeSocket';
+
 export function createFakeSecureStore() {
   const values = new Map();
   return {
@@ -27,10 +29,27 @@ function FakeDatePicker({ open, ...props }) {
   return open ? <View {...props} testID="date-picker" /> : null;
 }
 
+/** `launchTap` is the data of the push that started the app. */
+export function createFakeNotifications({ permission = 'undetermined', launchTap } = {}) {
+  const pendingTaps = launchTap ? [launchTap] : [];
+  return {
+    getPermission: async () => permission,
+    requestPermission: async () => 'granted',
+    getDevice: async () => ({ token: 'device-1', platform: 'ios' }),
+    subscribeToTaps(listener) {
+      pendingTaps.splice(0).forEach((data) => listener(data));
+      return () => {};
+    },
+    setBadgeCount: jest.fn().mockResolvedValue(),
+    resetDevice: jest.fn().mockResolvedValue(),
+  };
+}
+
 export function createFakeAdapters({ isOnline = true } = {}) {
   return {
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
+    WebSocket: FakeWebSocket,
     fileStore: createFakeFileStore(),
     imageCache: {
       storeImage: jest.fn().mockResolvedValue(),
@@ -42,6 +61,7 @@ export function createFakeAdapters({ isOnline = true } = {}) {
         return () => {};
       },
     },
+    notifications: createFakeNotifications(),
     secureStore: createFakeSecureStore(),
     share: { shareText: jest.fn().mockResolvedValue() },
     systemSettings: { openSettings: jest.fn().mockResolvedValue() },

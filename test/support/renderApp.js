@@ -21,8 +21,12 @@ export const mockApi = new MockAdapter(httpClient);
 
 const sendMockRequest = httpClient.defaults.adapter;
 httpClient.defaults.adapter = async (config) => {
-  if (onlineManager.isOnline()) return sendMockRequest(config);
-  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  if (!onlineManager.isOnline()) {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  }
+  // Answered here, so that `mockApi.history.post` lists only a test's own writes.
+  if (config.url === '/auth/socket-token') return { status: 200, data: { token: 'socket-token' } };
+  return sendMockRequest(config);
 };
 
 afterEach(async () => {

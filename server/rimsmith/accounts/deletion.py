@@ -1,6 +1,6 @@
 """Deletes an account. The workshop's orders, payments and client records stay."""
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
 from rimsmith.access.context import AccountContext
 from rimsmith.accounts.schemas import AccountDeletionResponse
@@ -8,6 +8,8 @@ from rimsmith.auth.models import AuthSession, SignInCode
 from rimsmith.clients.linking import unlink_client
 from rimsmith.companies.models import Company
 from rimsmith.core.locks import acquire_lock
+from rimsmith.realtime.changes import publish_member_change
+from rimsmith.realtime.publishing import close_sockets
 from rimsmith.users.employment import is_last_owner, set_active
 from rimsmith.users.memberships import list_memberships
 from rimsmith.users.models import User
@@ -29,6 +31,8 @@ async def delete_account(context: AccountContext) -> AccountDeletionResponse:
 async def end_membership(context: AccountContext, user: User) -> None:
     await acquire_lock(context.session, user.company_id)
     await context.session.refresh(user)
+    close_sockets(context.runtime, context.session, [user.id])
+    await publish_member_change(context, user)
     if await is_last_owner(context.session, user):
         await close_company(context, user.company_id)
     await unlink_client(context.session, user.id)
@@ -37,6 +41,8 @@ async def end_membership(context: AccountContext, user: User) -> None:
 
 
 async def close_company(context: AccountContext, company_id: str) -> None:
+    user_ids = await context.session.scalars(select(User.id).where(User.company_id == company_id))
+    close_sockets(context.runtime, context.session, user_ids)
     await context.session.execute(
         update(Company).where(Company.id == company_id).values(closed_at=context.now)
     )

@@ -2,10 +2,13 @@
 
 from dataclasses import replace
 
+from sqlalchemy import update
+
 from rimsmith.access.callers import load_caller
 from rimsmith.access.context import AccountContext
 from rimsmith.accounts.schemas import AccountResponse, Profile, ProfileUser, SessionResponse
-from rimsmith.auth.tokens import TokenClaims, encode_token
+from rimsmith.auth.models import AuthSession
+from rimsmith.auth.tokens import BEARER_TOKEN, TokenClaims, encode_token
 from rimsmith.branches.service import list_all_branches
 from rimsmith.companies.schemas import CompanyResponse
 from rimsmith.users.models import User
@@ -46,5 +49,7 @@ async def build_session_response(context: AccountContext) -> SessionResponse:
 async def enter_company(context: AccountContext, user: User) -> SessionResponse:
     """Return a session for the membership user, which the next sign-in also opens."""
     user.last_used_at = context.now
+    auth_session = update(AuthSession).filter_by(id=context.identity.auth_session_id)
+    await context.session.execute(auth_session.values(expires_at=context.now + BEARER_TOKEN.lifetime))
     identity = replace(context.identity, caller=await load_caller(context.session, user.id))
     return await build_session_response(replace(context, identity=identity))

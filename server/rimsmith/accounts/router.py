@@ -26,7 +26,7 @@ async def get_profile(context: AnyAccount) -> Profile:
 async def update_profile(
     context: AnyMember, account_context: AnyAccount, request: ProfileUpdate
 ) -> Profile:
-    context.caller.user.apply_changes(request.get_changes())
+    await service.update_membership(account_context, context.caller.user, request)
     return await profiles.build_profile(account_context)
 
 

@@ -3,7 +3,7 @@
 from sqlalchemy import select
 
 from rimsmith.access.context import AccountContext
-from rimsmith.accounts.schemas import Membership
+from rimsmith.accounts.schemas import Membership, ProfileUpdate
 from rimsmith.auth.codes import consume_code
 from rimsmith.auth.schemas import CodeVerification, get_sign_in_method
 from rimsmith.auth.service import find_account
@@ -12,6 +12,7 @@ from rimsmith.companies.models import Company
 from rimsmith.core.errors import NotFoundError, RuleViolationError
 from rimsmith.core.locks import acquire_lock
 from rimsmith.core.pagination import Page
+from rimsmith.realtime.changes import publish_member_change
 from rimsmith.users.employment import build_last_owner_condition
 from rimsmith.users.memberships import find_membership, list_memberships
 from rimsmith.users.models import User
@@ -23,6 +24,11 @@ class ContactInUseError(RuleViolationError):
 
 class ContactAlreadySetError(RuleViolationError):
     code = "contact_already_set"
+
+
+async def update_membership(context: AccountContext, user: User, request: ProfileUpdate) -> None:
+    user.apply_changes(request.get_changes())
+    await publish_member_change(context, user)
 
 
 async def add_contact(context: AccountContext, request: CodeVerification) -> None:
@@ -43,6 +49,7 @@ async def add_contact(context: AccountContext, request: CodeVerification) -> Non
     for user in await list_memberships(context):
         await acquire_lock(context.session, user.company_id)
         await add_client_contact(context.session, user.id, field_name, request.identifier)
+        await publish_member_change(context, user)
     setattr(account, field_name, request.identifier)
 
 

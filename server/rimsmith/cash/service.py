@@ -9,6 +9,8 @@ from rimsmith.cash.scope import select_confirmers, select_handovers
 from rimsmith.core.database import find_by_id, get_by_id, has_rows, insert_entity
 from rimsmith.core.errors import ForbiddenError, RuleViolationError
 from rimsmith.core.locks import acquire_lock
+from rimsmith.notifications.triggers import notify_handover_decided, notify_handover_pending
+from rimsmith.realtime.changes import publish_cash_change
 
 
 class NoCashError(RuleViolationError):
@@ -60,6 +62,8 @@ async def create_handover(context: Context, request: HandoverCreate) -> Handover
     await insert_entity(session, handover)
     for entry in entries:
         entry.handover_id = handover.id
+    await notify_handover_pending(context, handover)
+    await publish_cash_change(context, handover.employee_id)
     return handover
 
 
@@ -84,6 +88,8 @@ async def confirm_handover(
                 at=context.now,
             )
         )
+    await notify_handover_decided(context, handover)
+    await publish_cash_change(context, handover.employee_id)
 
 
 async def reject_handover(context: Context, handover_id: str, request: HandoverRejection) -> None:
@@ -94,6 +100,8 @@ async def reject_handover(context: Context, handover_id: str, request: HandoverR
     await context.session.execute(
         update(CashEntry).where(CashEntry.handover_id == handover.id).values(handover_id=None)
     )
+    await notify_handover_decided(context, handover)
+    await publish_cash_change(context, handover.employee_id)
 
 
 async def lock_handover(context: Context, handover_id: str) -> Handover:

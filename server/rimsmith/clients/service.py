@@ -14,6 +14,7 @@ from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import InvalidInputError, RuleViolationError
 from rimsmith.core.locks import acquire_lock, lock_rows
 from rimsmith.core.pagination import Page, fetch_page
+from rimsmith.realtime.changes import publish_client_change, publish_client_edit
 
 CONTACT_FIELDS = ("phone", "email")
 
@@ -76,6 +77,7 @@ async def create_client(context: Context, request: ClientCreate) -> Client:
         return stored_client
 
     await check_contacts(context, request.id, request.model_dump())
+    await publish_client_change(context, request.id)
     return await insert_client(context.session, company_id, request, context.now)
 
 
@@ -102,6 +104,7 @@ async def update_client(context: Context, client_id: str, request: ClientUpdate)
     )
     client.apply_changes(changes)
     client.update_search_key()
+    await publish_client_edit(context, client.id)
     return client
 
 

@@ -1,3 +1,4 @@
+from rimsmith.access.audiences import ALL_EMPLOYEES, ALL_MEMBERS
 from rimsmith.access.context import AccountContext, Context
 from rimsmith.access.roles import GRANTABLE_SECTIONS, Role, Section
 from rimsmith.branches.models import Branch
@@ -8,6 +9,8 @@ from rimsmith.core.database import insert_entity
 from rimsmith.core.locks import acquire_lock, create_lock
 from rimsmith.invites.join_codes import generate_join_code
 from rimsmith.orders.models import OrderCounter
+from rimsmith.realtime.publishing import publish_change
+from rimsmith.realtime.schemas import Resource
 from rimsmith.users.memberships import create_membership, find_membership
 from rimsmith.users.models import User
 
@@ -42,6 +45,7 @@ async def update_company(context: Context, request: CompanyUpdate) -> Company:
     if request.section_access:
         update_section_access(company, request.section_access)
     company.apply_changes(request.get_changes("currency", "section_access"))
+    await publish_change(context, Resource.PROFILE, ALL_MEMBERS)
     return company
 
 
@@ -53,7 +57,8 @@ def update_section_access(company: Company, changes: dict[Role, list[Section]]) 
     company.section_access = section_access
 
 
-def replace_company_code(context: Context) -> Company:
+async def replace_company_code(context: Context) -> Company:
     company = context.caller.company
     company.code = generate_join_code()
+    await publish_change(context, Resource.PROFILE, ALL_EMPLOYEES)
     return company

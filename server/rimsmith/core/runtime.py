@@ -13,6 +13,7 @@ from rimsmith.adapters.code_sender import CodeSender
 from rimsmith.adapters.event_bus import EventBus
 from rimsmith.adapters.mail_sender import MailSender
 from rimsmith.adapters.media_store import MediaStore
+from rimsmith.adapters.push_gateway import PushGateway
 from rimsmith.core.transactions import open_transaction
 
 
@@ -25,6 +26,7 @@ class Runtime:
     mail_sender: MailSender | None
     media_store: MediaStore
     event_bus: EventBus
+    push_gateway: PushGateway | None
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return open_transaction(self.engine)

@@ -14,6 +14,7 @@ from rimsmith.core.locks import acquire_lock
 from rimsmith.core.rate_limit import RateLimit
 from rimsmith.invites.models import Invite
 from rimsmith.invites.schemas import JoinRequest
+from rimsmith.realtime.changes import publish_member_change
 from rimsmith.users.employment import set_active
 from rimsmith.users.memberships import create_membership, find_membership
 from rimsmith.users.models import User
@@ -62,6 +63,7 @@ async def join_company(context: AccountContext, request: JoinRequest, remote_add
     else:
         user = await accept_staff_invite(context, invite, user, request.name)
     invite.accepted_by = user.id
+    await publish_member_change(context, user)
     return user
 
 
@@ -95,7 +97,9 @@ async def join_as_client(
         return user
     check_not_member(user)
     client = await find_or_create_client(context, company.id, name)
-    return await create_client_membership(context, client, name)
+    user = await create_client_membership(context, client, name)
+    await publish_member_change(context, user)
+    return user
 
 
 async def accept_client_invite(

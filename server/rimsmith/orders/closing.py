@@ -10,6 +10,7 @@ from rimsmith.orders.rules import has_unpaid_balance
 from rimsmith.orders.schemas import StageChange
 from rimsmith.payments import ledger
 from rimsmith.payments.models import BalanceEntry, BalanceEntryKind
+from rimsmith.realtime.changes import publish_salary_change
 from rimsmith.salaries.assignment import assign_salary_month
 
 
@@ -36,6 +37,8 @@ async def issue_order(context: Context, order: Order, client: Client, request: S
     await ledger.settle_debts(context, client, cause)
     update_earned_points(context, client, order)
     await assign_salary_month(context.session, order)
+    if order.technician_id:
+        await publish_salary_change(context, order.technician_id)
 
 
 async def cancel_order(context: Context, order: Order, client: Client) -> None:

@@ -6,12 +6,14 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 
 from rimsmith.access.context import Context
+from rimsmith.appointments.service import convert_appointment
 from rimsmith.branches.service import get_branch
 from rimsmith.clients.schemas import OrderDefaults
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.locks import lock_rows
 from rimsmith.core.time_zones import resolve_local_time
+from rimsmith.notifications.triggers import notify_order_assigned
 from rimsmith.orders.errors import (
     OrderClosedError,
     TechnicianUnavailableError,
@@ -22,6 +24,11 @@ from rimsmith.orders.models import Order, OrderCounter, OrderEvent, OrderEventKi
 from rimsmith.orders.pricing import build_lines, update_total
 from rimsmith.orders.schemas import OrderCreate, OrderUpdate
 from rimsmith.orders.scope import lock_order, select_orders
+from rimsmith.realtime.changes import (
+    build_order_audience,
+    publish_client_change,
+    publish_order_change,
+)
 from rimsmith.users.service import get_employee
 from rimsmith.vehicles.models import Vehicle
 from rimsmith.vehicles.service import select_vehicles
@@ -49,12 +56,17 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
         stage_changed_at=created_at,
     )
     await insert_entity(context.session, order)
+    if request.appointment_id:
+        await convert_appointment(context, request.appointment_id, order)
     update_total(context, order, client, request.points_used)
     record_event(context, order, OrderEvent(kind=OrderEventKind.CREATED), created_at)
 
     client.order_count += 1
     client.order_defaults = OrderDefaults.model_validate(order).model_dump()
     client.last_activity_at = context.now
+    await notify_order_assigned(context, order)
+    await publish_order_change(context, order)
+    await publish_client_change(context, client.id)
     return order
 
 
@@ -72,9 +84,11 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
     await check_changed_references(context, order, changes)
     changed_fields = sorted(changes)
     points_used = changes.pop("points_used", order.points_used)
+    former_audience = build_order_audience(order)
     order.apply_changes(changes)
     if PRICING_FIELDS.intersection(changed_fields):
         update_total(context, order, client, points_used)
+        await publish_client_change(context, client.id)
 
     order.version += 1
     event = OrderEvent(
@@ -84,6 +98,9 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
         changed_fields=[to_camel(field_name) for field_name in changed_fields],
     )
     record_event(context, order, event, request.at)
+    if "technician_id" in changes:
+        await notify_order_assigned(context, order)
+    await publish_order_change(context, order, former_audience)
 
 
 async def collect_changes(context: Context, order: Order, request: OrderUpdate) -> dict[str, Any]:

@@ -2,6 +2,7 @@
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.core.errors import ForbiddenError
+from rimsmith.notifications.triggers import notify_order_ready
 from rimsmith.orders.closing import cancel_order, issue_order
 from rimsmith.orders.errors import InvalidTransitionError, StageConflictError
 from rimsmith.orders.history import has_event, record_event
@@ -10,6 +11,7 @@ from rimsmith.orders.rules import get_next_stage
 from rimsmith.orders.schemas import StageChange
 from rimsmith.orders.scope import lock_order
 from rimsmith.orders.service import check_order_open
+from rimsmith.realtime.changes import publish_client_change, publish_order_change
 
 
 async def change_stage(context: Context, order_id: str, request: StageChange) -> None:
@@ -41,6 +43,11 @@ async def change_stage(context: Context, order_id: str, request: StageChange) ->
         await issue_order(context, order, client, request)
     elif order.stage == Stage.CANCELLED:
         await cancel_order(context, order, client)
+    elif order.stage == Stage.READY:
+        await notify_order_ready(context, order)
+    await publish_order_change(context, order)
+    if not order.is_open:
+        await publish_client_change(context, client.id)
 
 
 def check_transition(caller: Caller, from_stage: Stage, to_stage: Stage) -> None:

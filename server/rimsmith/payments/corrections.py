@@ -17,7 +17,8 @@ from rimsmith.payments.models import (
     Payment,
     PaymentKind,
 )
-from rimsmith.payments.service import select_payments
+from rimsmith.payments.scope import select_payments
+from rimsmith.realtime.changes import publish_payment_change
 
 
 class PaymentRefundedError(RuleViolationError):
@@ -53,11 +54,13 @@ async def void_payment(context: Context, payment_id: str, reason: str) -> None:
         kind=BalanceEntryKind.VOID, payment_id=payment.id, order_id=payment.order_id
     )
     await ledger.settle_debts(context, client, cause)
+    await publish_payment_change(context, payment)
 
 
 async def keep_payment(context: Context, payment_id: str) -> None:
     payment, _ = await lock_payment(context, payment_id)
     await clear_conflict(context, payment)
+    await publish_payment_change(context, payment)
 
 
 async def clear_conflict(context: Context, payment: Payment) -> None:

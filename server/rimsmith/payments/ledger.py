@@ -16,6 +16,11 @@ from rimsmith.loyalty.service import update_earned_points
 from rimsmith.orders.history import record_event
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind, Stage
 from rimsmith.payments.models import Allocation, AllocationTarget, BalanceEntry, Payment
+from rimsmith.realtime.changes import (
+    publish_client_change,
+    publish_debt_changes,
+    publish_storage_change,
+)
 from rimsmith.storage.models import StorageItem
 
 
@@ -109,6 +114,7 @@ async def withdraw_payment(context: Context, payment: Payment) -> None:
         else:
             storage_item = await session.get_one(StorageItem, allocation.target_id)
             storage_item.paid -= allocation.amount
+            await publish_storage_change(context, storage_item)
         await session.delete(allocation)
 
     # The payment's own order lists the full amount as received, wherever the money is allocated.
@@ -117,14 +123,17 @@ async def withdraw_payment(context: Context, payment: Payment) -> None:
     for order, amount in voided_amounts.items():
         event = OrderEvent(kind=OrderEventKind.PAYMENT_VOIDED, amount=amount, method=payment.method)
         record_event(context, order, event)
+    await publish_debt_changes(context, voided_amounts)
 
 
 async def settle_debts(context: Context, client: Client, cause: BalanceEntry) -> None:
     """Pay the client's debts from unallocated money, and record any change of balance as cause."""
     prepayments = await list_prepayments(context, client)
     debts = await list_debts(context, client)
+    paid_amounts = {debt: debt.paid for debt in debts}
     for debt in debts:
         settle_debt(context, client, prepayments, debt)
+    await publish_debt_changes(context, [debt for debt in debts if debt.paid != paid_amounts[debt]])
 
     unallocated_amount = sum(payment.unallocated for payment in prepayments)
     balance = sum(debt.balance for debt in debts) - unallocated_amount
@@ -136,6 +145,7 @@ async def settle_debts(context: Context, client: Client, cause: BalanceEntry) ->
     cause.at = context.now
     context.session.add(cause)
     client.balance = balance
+    await publish_client_change(context, client.id)
 
 
 def settle_debt(

@@ -9,6 +9,7 @@ from rimsmith.orders.service import check_order_open
 from rimsmith.payments import ledger
 from rimsmith.payments.models import BalanceEntry, BalanceEntryKind
 from rimsmith.payments.schemas import PrepaymentUse
+from rimsmith.realtime.changes import publish_order_change
 
 
 class PrepaymentLimitError(RuleViolationError):
@@ -34,3 +35,4 @@ async def apply_prepayment(context: Context, order_id: str, request: PrepaymentU
     record_event(context, order, event)
     cause = BalanceEntry(kind=BalanceEntryKind.PREPAYMENT_USED, order_id=order.id)
     await ledger.settle_debts(context, client, cause)
+    await publish_order_change(context, order)

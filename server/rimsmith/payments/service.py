@@ -1,9 +1,7 @@
 """Records payments and refunds."""
 
-from sqlalchemy import Select, select
-
-from rimsmith.access.context import Caller, Context
-from rimsmith.access.roles import Role, Section
+from rimsmith.access.context import Context
+from rimsmith.access.roles import Section
 from rimsmith.branches.service import get_branch
 from rimsmith.cash.entries import record_cash_entry
 from rimsmith.clients.models import Client
@@ -11,6 +9,7 @@ from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import ForbiddenError, RuleViolationError
 from rimsmith.core.time_zones import convert_to_local
+from rimsmith.notifications.triggers import notify_payment_conflict
 from rimsmith.orders.history import record_event
 from rimsmith.orders.models import Order, OrderEvent, OrderEventKind, Stage
 from rimsmith.orders.scope import select_orders
@@ -24,6 +23,8 @@ from rimsmith.payments.models import (
     PaymentKind,
 )
 from rimsmith.payments.schemas import PaymentCreate, PaymentFields, RefundCreate
+from rimsmith.payments.scope import select_payments
+from rimsmith.realtime.changes import publish_payment_change
 
 EVENT_KINDS = {
     PaymentKind.PAYMENT: OrderEventKind.PAYMENT_RECEIVED,
@@ -33,15 +34,6 @@ EVENT_KINDS = {
 
 class RefundLimitError(RuleViolationError):
     code = "refund_limit"
-
-
-def select_payments(caller: Caller) -> Select[Payment]:
-    statement = select(Payment).where(Payment.company_id == caller.company.id)
-    if caller.role == Role.TECHNICIAN:
-        return statement.where(Payment.received_by == caller.user.id)
-    if caller.role == Role.CLIENT:
-        return statement.where(Payment.client_id == caller.client_id)
-    return statement.where(caller.build_branch_condition(Payment.branch_id))
 
 
 async def create_payment(context: Context, request: PaymentCreate) -> Payment:
@@ -64,6 +56,9 @@ async def create_payment(context: Context, request: PaymentCreate) -> Payment:
             event = OrderEvent(kind=OrderEventKind.MOVED_TO_BALANCE, amount=payment.unallocated)
             record_event(context, order, event, payment.at)
     await ledger.settle_debts(context, client, build_balance_entry(payment))
+    if payment.has_conflict:
+        await notify_payment_conflict(context, payment)
+    await publish_payment_change(context, payment)
     return payment
 
 
@@ -91,6 +86,7 @@ async def create_refund(context: Context, request: RefundCreate) -> Payment:
     refund = await insert_payment(context, request, PaymentKind.REFUND, order)
     refund.reason = request.reason
     await ledger.settle_debts(context, client, build_balance_entry(refund))
+    await publish_payment_change(context, refund)
     return refund
 
 

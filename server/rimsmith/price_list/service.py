@@ -9,6 +9,7 @@ from rimsmith.core.locks import acquire_lock
 from rimsmith.core.pagination import Page, fetch_page
 from rimsmith.price_list.models import Service
 from rimsmith.price_list.schemas import ServiceCreate, ServiceQuery, ServiceResponse, ServiceUpdate
+from rimsmith.realtime.changes import publish_price_list_change
 
 
 def select_services(caller: Caller) -> Select[Service]:
@@ -44,10 +45,12 @@ async def create_service(context: Context, request: ServiceCreate) -> Service:
     if stored_service:
         return stored_service
     service = Service(**request.model_dump(), company_id=company_id)
+    await publish_price_list_change(context)
     return await insert_entity(context.session, service)
 
 
 async def update_service(context: Context, service_id: str, request: ServiceUpdate) -> Service:
     service = await get_service(context, service_id)
     service.apply_changes(request.get_changes())
+    await publish_price_list_change(context)
     return service

@@ -15,6 +15,7 @@ class Resource(StrEnum):
     BRANCHES = "branches"
     CASH = "cash"
     CLIENTS = "clients"
+    INVITES = "invites"
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
     PAYMENTS = "payments"

@@ -6,6 +6,7 @@ from rimsmith.access.context import Context
 from rimsmith.core.database import insert_entity
 from rimsmith.core.errors import InvalidInputError, RuleViolationError
 from rimsmith.core.locks import acquire_lock
+from rimsmith.realtime.changes import publish_salary_change
 from rimsmith.salaries.models import AdjustmentKind, PaidSalary, SalaryAdjustment
 from rimsmith.salaries.queries import fetch_period
 from rimsmith.salaries.schemas import (
@@ -74,6 +75,7 @@ async def add_adjustment(context: Context, period_id: str, request: SalaryAdjust
         created_at=context.now,
     )
     await insert_entity(context.session, adjustment)
+    await publish_salary_change(context, period.employee_id)
 
 
 async def remove_adjustment(context: Context, period_id: str, adjustment_id: str) -> None:
@@ -82,6 +84,7 @@ async def remove_adjustment(context: Context, period_id: str, adjustment_id: str
         return
     check_draft(period)
     await context.session.execute(delete(SalaryAdjustment).filter_by(id=adjustment_id))
+    await publish_salary_change(context, period.employee_id)
 
 
 async def pay_period(context: Context, period_id: str, expected_total: int | None = None) -> None:
@@ -107,3 +110,4 @@ async def pay_period(context: Context, period_id: str, expected_total: int | Non
             paid_at=context.now,
         )
     )
+    await publish_salary_change(context, period.employee_id)

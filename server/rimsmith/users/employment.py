@@ -12,6 +12,8 @@ from rimsmith.branches.service import check_branches
 from rimsmith.core.database import has_rows
 from rimsmith.core.errors import RuleViolationError
 from rimsmith.core.locks import acquire_lock
+from rimsmith.realtime.changes import build_team_audiences, publish_employee_change
+from rimsmith.realtime.publishing import close_sockets
 from rimsmith.users.models import User
 from rimsmith.users.pay_terms import record_pay_terms
 from rimsmith.users.schemas import UserUpdate
@@ -57,6 +59,7 @@ async def update_employee(context: Context, user_id: str, request: UserUpdate) -
     if loses_ownership and await is_last_owner(context.session, user):
         raise LastOwnerError(f"user_id={user.id} is the company's last active owner")
 
+    former_audiences = build_team_audiences(user)
     if role == Role.OWNER:
         user.assign_branches([])
     else:
@@ -67,6 +70,9 @@ async def update_employee(context: Context, user_id: str, request: UserUpdate) -
     was_active = user.active
     user.apply_changes(request.get_changes("branch_ids"))
     await record_pay_terms(context.session, user, context.now, was_active=was_active)
+    await publish_employee_change(context, user, *former_audiences)
+    if not user.active:
+        close_sockets(context.runtime, context.session, [user.id])
     return user
 
 

@@ -6,6 +6,7 @@ from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.pagination import Page, fetch_page
 from rimsmith.core.search import normalize_plate
+from rimsmith.realtime.changes import publish_client_change, publish_client_edit
 from rimsmith.vehicles.models import Vehicle
 from rimsmith.vehicles.schemas import VehicleCreate, VehicleQuery, VehicleResponse, VehicleUpdate
 
@@ -38,10 +39,12 @@ async def create_vehicle(context: Context, request: VehicleCreate) -> Vehicle:
     if stored_vehicle:
         return stored_vehicle
     vehicle = Vehicle(**request.model_dump(), company_id=client.company_id, created_at=context.now)
+    await publish_client_change(context, client.id)
     return await insert_entity(context.session, vehicle)
 
 
 async def update_vehicle(context: Context, vehicle_id: str, request: VehicleUpdate) -> Vehicle:
     vehicle = await get_vehicle(context, vehicle_id)
     vehicle.apply_changes(request.get_changes())
+    await publish_client_edit(context, vehicle.client_id)
     return vehicle

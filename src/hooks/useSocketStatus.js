@@ -1,0 +1,6 @@
+import { useSocketStore } from '../stores/socketStore';
+
+/** @returns {'connecting' | 'connected' | 'disconnected'} */
+export function useSocketStatus() {
+  return useSocketStore((state) => state.status);
+}

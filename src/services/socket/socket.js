@@ -1,0 +1,87 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { useSessionStore } from '../../stores/sessionStore';
+import { useSocketStore } from '../../stores/socketStore';
+import { fetchSocketUrl } from '../api/socket';
+import { reportError } from '../crashReports';
+import { ReconnectingSocket } from './ReconnectingSocket';
+
+// A permission dialog or the photo picker takes the app out of the foreground for a moment.
+const BACKGROUND_TIMEOUT_MS = 15_000;
+
+const subscriptions = new Set();
+let activeSocket = null;
+
+/** Calls `listener(data)` for each frame of `type`, until the returned function is called. */
+export function subscribeToFrames(type, listener) {
+  const subscription = { type, listener };
+  subscriptions.add(subscription);
+  return () => {
+    subscriptions.delete(subscription);
+  };
+}
+
+/** Returns false, and sends nothing, while the socket is down. */
+export function sendFrame(type, data) {
+  return activeSocket?.sendFrame(type, data) ?? false;
+}
+
+function dispatchFrame(frame) {
+  for (const { type, listener } of [...subscriptions]) {
+    try {
+      if (type === frame.type) listener(frame.data);
+    } catch (error) {
+      reportError(error);
+    }
+  }
+}
+
+function getMemberToken({ token, profile }) {
+  return profile?.user ? token : null;
+}
+
+/**
+ * Keeps the socket open while a member is signed in, online and in the foreground, until the
+ * returned function is called.
+ */
+export function startSocket(WebSocket) {
+  const socket = new ReconnectingSocket({
+    WebSocket,
+    fetchUrl: fetchSocketUrl,
+    onFrame: dispatchFrame,
+    onStatusChange: (status) => useSocketStore.setState({ status }),
+  });
+  let backgroundTimerId = null;
+
+  function updateConnection() {
+    const canConnect = getMemberToken(useSessionStore.getState()) && onlineManager.isOnline();
+    if (!canConnect) socket.stop();
+    else if (focusManager.isFocused()) socket.start();
+  }
+
+  function handleFocusChange(isFocused) {
+    clearTimeout(backgroundTimerId);
+    if (isFocused) updateConnection();
+    else backgroundTimerId = setTimeout(() => socket.stop(), BACKGROUND_TIMEOUT_MS);
+  }
+
+  function handleSessionChange(session, previousSession) {
+    if (getMemberToken(session) === getMemberToken(previousSession)) return;
+    socket.stop();
+    updateConnection();
+  }
+
+  const unsubscribeFunctions = [
+    focusManager.subscribe(handleFocusChange),
+    onlineManager.subscribe(updateConnection),
+    useSessionStore.subscribe(handleSessionChange),
+  ];
+  activeSocket = socket;
+  updateConnection();
+
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(backgroundTimerId);
+    socket.stop();
+  };
+}
