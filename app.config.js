@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const APPLICATION_ID = 'com.rimsmith.app';
+const BRAND_COLOR = '#F59E0B';
 const BRAND_BACKGROUND_COLOR = '#061426';
 
 const CAMERA_PERMISSION = 'Rimsmith uses the camera for photos of wheels and for video calls.';
@@ -46,6 +47,14 @@ module.exports = ({ projectRoot }) => {
       'expo-image-picker',
       'expo-font',
       'expo-localization',
+      [
+        'expo-notifications',
+        {
+          icon: getAssetPath('notification-icon.png'),
+          color: BRAND_COLOR,
+          defaultChannel: 'default',
+        },
+      ],
       [
         'expo-splash-screen',
         {

@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+import { notifications } from './adapters/notifications';
 import { DemoSignIn } from './DemoSignIn';
+import { PushBanner } from './PushBanner';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -19,14 +21,19 @@ function getMetroHostname() {
   return new URL(`http://${Constants.expoConfig.hostUri}`).hostname;
 }
 
-const adapters = { ...loadPlatformAdapters(), SignInShortcuts: DemoSignIn };
+const adapters = { ...loadPlatformAdapters(), notifications, SignInShortcuts: DemoSignIn };
 const config = {
   // End-to-end tests set RIMSMITH_API_URL, because their server listens on a free port.
   apiUrl: globalThis.RIMSMITH_API_URL ?? `http://${getMetroHostname()}:${API_PORT}`,
 };
 
 function DevRoot() {
-  return <App adapters={adapters} config={config} />;
+  return (
+    <>
+      <App adapters={adapters} config={config} />
+      <PushBanner />
+    </>
+  );
 }
 
 registerRootComponent(DevRoot);

@@ -5,6 +5,8 @@ import re
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
+from rimsmith.adapters.push_gateway import PushPayload
+
 logger = logging.getLogger("uvicorn.error")
 
 
@@ -36,3 +38,18 @@ class FakeCodeSender:
     def record_code(self, identifier: str, code: str) -> None:
         self.codes[identifier] = code
         logger.info("Sign-in code for %s: %s", identifier, code)
+
+
+@dataclass
+class FakePushGateway:
+    """A PushGateway that logs and records what it is given."""
+
+    tokens: set[str] = field(default_factory=set)
+    payloads: list[PushPayload] = field(default_factory=list)
+
+    async def register(self, token: str) -> None:
+        self.tokens.add(token)
+
+    async def send(self, user_id: str, payload: PushPayload) -> None:
+        self.payloads.append(payload)
+        logger.info("Push for user_id=%s: %s", user_id, payload.title)

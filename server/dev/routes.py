@@ -1,12 +1,15 @@
-"""Test logins. The production entry has none of these routes."""
+"""Test logins and recorded pushes. The production entry has none of these routes."""
+
+from typing import cast
 
 from fastapi import APIRouter
 
 from dev.demo.members import DEMO_LOGINS, DemoMember
-from dev.fakes import FakeCodeSender
+from dev.fakes import FakeCodeSender, FakePushGateway
 from dev.settings import DevSettings
 from rimsmith.accounts.profiles import build_session_response
 from rimsmith.accounts.schemas import SessionResponse
+from rimsmith.adapters.push_gateway import PushPayload
 from rimsmith.auth.schemas import CodeRequest
 from rimsmith.auth.service import start_session
 from rimsmith.core.database import SessionDependency
@@ -22,6 +25,11 @@ def create_dev_router(code_sender: FakeCodeSender) -> APIRouter:
         if identifier not in code_sender.codes:
             raise NotFoundError(f"no code was sent to identifier={identifier}")
         return {"code": code_sender.codes[identifier]}
+
+    @router.get("/pushes")
+    async def list_pushes(token: str, runtime: RuntimeDependency) -> list[PushPayload]:
+        gateway = cast(FakePushGateway, runtime.push_gateway)
+        return [payload for payload in gateway.payloads if payload.token == token]
 
     @router.get("/demo-users")
     async def list_demo_users() -> list[DemoMember]:

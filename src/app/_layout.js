@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 
+import { NotificationHost } from '../components/notifications/NotificationHost';
 import { NavigationTheme } from '../components/shell/NavigationTheme';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useAccess } from '../hooks/useAccess';
@@ -10,7 +11,7 @@ export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
 export default function RootLayout() {
   const { isStaff, isClient } = useAccess();
-  const { isSignedIn } = useSession();
+  const { isSignedIn, user } = useSession();
   const isMember = isStaff || isClient;
 
   return (
@@ -35,6 +36,7 @@ export default function RootLayout() {
         </Stack>
       </BottomSheetModalProvider>
       <ToastHost />
+      {user ? <NotificationHost key={user.id} /> : null}
     </NavigationTheme>
   );
 }

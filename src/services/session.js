@@ -17,7 +17,7 @@ let isCheckingAccess = false;
 const runTransition = createSerialRunner();
 
 /** A failed background request is repeated on the next resume; any other error is a defect. */
-function reportUnlessApiError(error) {
+export function reportUnlessApiError(error) {
   if (!(error instanceof ApiError)) reportError(error);
 }
 

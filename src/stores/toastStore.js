@@ -7,11 +7,18 @@ export const useToastStore = create(() => ({ toast: null }));
 /**
  * Replaces the current toast. Callable outside React.
  * @param {string} message
- * @param {{tone?: import('../theme/colors').Tone}} [options]
+ * @param {object} [options]
+ * @param {import('../theme/colors').Tone} [options.tone]
+ * @param {string} [options.detail]
+ * @param {{label: string, onPress: () => void}} [options.action]
  */
-export function showToast(message, { tone = 'success' } = {}) {
-  useToastStore.setState({ toast: { message, tone } });
+export function showToast(message, { tone = 'success', detail, action } = {}) {
+  useToastStore.setState({ toast: { message, tone, detail, action } });
   playLightHaptic();
+}
+
+export function hideActionToast() {
+  if (useToastStore.getState().toast?.action) hideToast();
 }
 
 export function hideToast() {

@@ -108,6 +108,7 @@ def upgrade() -> None:
         sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("account_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_auth_sessions_account_id")
         ),
@@ -117,6 +118,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_table(
         "branches",
@@ -310,6 +314,71 @@ def upgrade() -> None:
         op.f("ix_handovers_employee_id_at"), "handovers", ["employee_id", "at"], unique=False
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ORDER_READY",
+                "ORDER_ASSIGNED",
+                "BOOKING_CREATED",
+                "BOOKING_MOVED",
+                "BOOKING_CANCELLED",
+                "BOOKING_REMINDER",
+                "HANDOVER_PENDING",
+                "HANDOVER_REJECTED",
+                "HANDOVER_DIFFERENCE",
+                "PAYMENT_CONFLICT",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "ORDER",
+                "APPOINTMENT",
+                "HANDOVER",
+                "PAYMENT",
+                name="recordtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_notifications_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_notifications_branch_id"), "notifications", ["branch_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_is_read"),
+        "notifications",
+        ["user_id", "is_read"],
+        unique=False,
+    )
+    op.create_table(
         "paid_salaries",
         sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("month", sa.Date(), nullable=False),
@@ -339,6 +408,32 @@ def upgrade() -> None:
         sa.Column("has_active_day", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pay_terms_user_id")),
         sa.PrimaryKeyConstraint("user_id", "month"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("auth_session_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "token",
+            sa.String(length=512).with_variant(
+                mysql.VARCHAR(collation="utf8mb4_0900_bin", length=512), "mysql"
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "platform",
+            sa.Enum("IOS", "ANDROID", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id"),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_0900_ai_ci",
     )
@@ -435,6 +530,34 @@ def upgrade() -> None:
         "invites",
         ["company_id", "expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "push_outbox",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("auth_session_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("data", sa.JSON(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["push_tokens.auth_session_id"],
+            name=op.f("fk_push_outbox_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_push_outbox_auth_session_id"), "push_outbox", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_outbox_expires_at"), "push_outbox", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_push_outbox_next_attempt_at"), "push_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "vehicles",

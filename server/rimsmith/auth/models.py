@@ -24,3 +24,5 @@ class AuthSession(Entity):
 
     account_id: Mapped[str] = mapped_column(ForeignKey("accounts.id"), index=True)
     created_at: Mapped[datetime]
+    # When its newest token expires.
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -9,7 +9,7 @@ from rimsmith.core.database import has_rows
 from rimsmith.core.errors import RuleViolationError
 from rimsmith.core.money import get_currency_digits
 from rimsmith.orders.scope import select_orders
-from rimsmith.payments.service import select_payments
+from rimsmith.payments.scope import select_payments
 from rimsmith.price_list.service import select_services
 from rimsmith.salaries.scope import select_adjustments, select_paid_salaries
 from rimsmith.storage.scope import select_storage_items

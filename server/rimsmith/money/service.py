@@ -19,7 +19,7 @@ from rimsmith.money.schemas import (
 )
 from rimsmith.orders.models import Order
 from rimsmith.payments.models import BalanceEntry, Payment, PaymentKind, PaymentMethod
-from rimsmith.payments.service import select_payments
+from rimsmith.payments.scope import select_payments
 from rimsmith.storage.models import StorageItem
 
 

@@ -11,7 +11,7 @@ from rimsmith.core.time_zones import build_local_response
 from rimsmith.orders.models import Order
 from rimsmith.payments.models import Payment
 from rimsmith.payments.schemas import PaymentDetails, PaymentQuery, PaymentResponse
-from rimsmith.payments.service import select_payments
+from rimsmith.payments.scope import select_payments
 from rimsmith.users.models import User
 
 EQUALITY_FILTERS = {"branch_id", "client_id", "order_id", "method", "has_conflict"}

@@ -1,7 +1,3 @@
-import json
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
-
 import pytest
 
 from rimsmith.adapters.code_sender import WebhookCodeSender
@@ -10,24 +6,6 @@ from rimsmith.adapters.webhook import Webhook
 from tests.support.api import read_error
 
 PHONE = "+442079460123"
-
-
-class RecordingHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        self.server.requests.append((self.headers["Authorization"], body))
-        self.send_response(self.server.status_code)
-        self.end_headers()
-
-
-@pytest.fixture
-def webhook_server():
-    with HTTPServer(("127.0.0.1", 0), RecordingHandler) as server:
-        server.requests = []
-        server.status_code = 204
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        yield server
-        server.shutdown()
 
 
 def create_sender(port, token=None):

@@ -26,18 +26,36 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
+
+  const { message, detail, tone, action } = toast;
+  const runAction = () => {
+    hideToast();
+    action?.onPress();
+  };
   return (
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOut}
-      style={[styles.host, { top: insets.top + CONTROL_HEIGHT + spacing.sm }]}
+      style={[
+        styles.host,
+        !action && styles.passive,
+        { top: insets.top + CONTROL_HEIGHT + spacing.sm },
+      ]}
     >
-      <Banner tone={toast.tone} title={toast.message} style={styles.toast} />
+      <Banner
+        tone={tone}
+        title={message}
+        message={detail}
+        actionLabel={action?.label}
+        onAction={runAction}
+        style={styles.toast}
+      />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN, pointerEvents: 'none' },
+  host: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN },
+  passive: { pointerEvents: 'none' },
   toast: { minHeight: CONTROL_HEIGHT, ...shadows.floating },
 });

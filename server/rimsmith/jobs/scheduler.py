@@ -1,0 +1,44 @@
+"""Runs the periodic jobs. Each is safe to run in several processes at once."""
+
+from collections.abc import AsyncIterator, Callable, Coroutine
+from contextlib import asynccontextmanager
+from datetime import UTC
+from functools import partial
+from typing import Any
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from rimsmith.adapters.webhook import TIMEOUT_SECONDS
+from rimsmith.core.runtime import Runtime
+from rimsmith.jobs.background import start_background_task, wait_for_background_tasks
+from rimsmith.jobs.cleanup import delete_expired_rows
+from rimsmith.jobs.reminders import send_reminders
+from rimsmith.push.delivery import deliver_outbox
+
+Job = Callable[[Runtime], Coroutine[Any, Any, None]]
+
+
+async def run_job(job: Job, runtime: Runtime) -> None:
+    task = await start_background_task(partial(job, runtime))
+    await task
+
+
+@asynccontextmanager
+async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+
+    def add_job(job: Job, **options: int) -> None:
+        scheduler.add_job(run_job, "interval", (job, runtime), name=job.__name__, **options)
+
+    # Runs overlap, so that a webhook request that hangs does not delay newer pushes.
+    add_job(deliver_outbox, seconds=1, max_instances=TIMEOUT_SECONDS + 1)
+    add_job(send_reminders, minutes=1)
+    add_job(delete_expired_rows, minutes=10)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        # shutdown() cancels running jobs, which would repeat pushes that were already sent.
+        scheduler.pause()
+        await wait_for_background_tasks()
+        scheduler.shutdown()

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { useAdapters } from '../../context/AdaptersContext';
+import { useUnreadCount } from '../../hooks/useNotifications';
+import { usePushRegistration, usePushTaps } from '../../hooks/usePush';
+import { useSocketFrames } from '../../hooks/useSocketFrames';
+import { reportError } from '../../services/crashReports';
+import { refreshInbox } from '../../services/notifications/inbox';
+import { openNotification } from '../../services/notifications/openNotification';
+import { hideActionToast, showToast } from '../../stores/toastStore';
+
+function announceNotification(notification) {
+  refreshInbox();
+  showToast(notification.title, {
+    tone: 'info',
+    detail: notification.body,
+    action: { label: 'Open', onPress: () => openNotification(notification) },
+  });
+}
+
+/** Handles live notifications, pushes and the app icon's badge. Mount one per membership. */
+export function NotificationHost() {
+  const { notifications } = useAdapters();
+  const unreadCount = useUnreadCount();
+  usePushRegistration();
+  usePushTaps();
+  useSocketFrames('notification.new', announceNotification);
+
+  useEffect(() => {
+    if (unreadCount !== undefined) notifications.setBadgeCount(unreadCount).catch(reportError);
+  }, [notifications, unreadCount]);
+
+  // The toast's action opens a record of this membership.
+  useEffect(() => hideActionToast, []);
+
+  return null;
+}
