@@ -1,0 +1,28 @@
+import { BookVisitFooter } from '../../../../components/booking/BookVisitFooter';
+import { VisitRow } from '../../../../components/booking/VisitRow';
+import { ConnectionBanner } from '../../../../components/shell/ConnectionBanner';
+import { EmptyView } from '../../../../components/ui/EmptyView';
+import { PagedList } from '../../../../components/ui/PagedList';
+import { Screen } from '../../../../components/ui/Screen';
+import { ScreenHeader } from '../../../../components/ui/ScreenHeader';
+import { useAppointments } from '../../../../hooks/useAppointments';
+
+export default function VisitsScreen() {
+  const query = useAppointments({ upcoming: true });
+
+  return (
+    <Screen
+      scroll={false}
+      header={<ScreenHeader title="Upcoming visits" />}
+      footer={<BookVisitFooter label="Book a visit" />}
+    >
+      <ConnectionBanner message="Showing saved visits" />
+      <PagedList
+        query={query}
+        items={query.items}
+        renderItem={({ item }) => <VisitRow appointment={item} />}
+        empty={<EmptyView title="No visits booked" message="Pick a time that suits you." />}
+      />
+    </Screen>
+  );
+}
