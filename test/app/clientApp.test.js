@@ -55,6 +55,20 @@ describe('routing', () => {
     expect(view.getPathname()).toBe('/');
   });
 
+  test('an owner who switches to a workshop where they are a client lands on /my', async () => {
+    const membership = { companyId: 'company-2', companyName: 'Rim Lab', role: 'client' };
+    mockApi.onGet('/me/memberships').reply(200, { items: [membership], nextCursor: null });
+    mockApi
+      .onPost('/companies/switch')
+      .reply(200, { token: 'client-token', ...createProfile({ role: 'client' }) });
+    const view = await renderClientApp({ role: 'owner', url: '/account' });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Switch to Rim Lab' }));
+    await screen.findByText('Ready when you are');
+
+    expect(view.getPathname()).toBe('/my');
+  });
+
   test('tabs and Home cards follow the sections', async () => {
     await renderClientApp({
       profile: createProfile({ role: 'client', sections: ['storage'] }),
@@ -77,6 +91,16 @@ describe('Home', () => {
     fireEvent.press(card);
 
     expect(await screen.findByTestId('footer-amount')).toHaveTextContent('Left to pay€180');
+  });
+
+  test('My orders lists Home’s active orders offline', async () => {
+    await renderClientApp({ home: { activeOrders: [ORDER] } });
+    await screen.findByText('Your wheels are ready');
+    await setOnline(false);
+
+    fireEvent.press(screen.getByLabelText('My orders'));
+
+    expect(await screen.findByText('Order #1042')).toBeOnTheScreen();
   });
 
   test.each([

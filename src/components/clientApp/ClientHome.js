@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { useAccess } from '../../hooks/useAccess';
 import { useSession } from '../../hooks/useSession';
 import { VisitRow } from '../booking/VisitRow';
+import { PushPrompt } from '../notifications/PushPrompt';
 import { Card } from '../ui/Card';
 import { EmptyView } from '../ui/EmptyView';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -14,22 +14,23 @@ import { PointsCard } from './PointsCard';
 
 /** A part of `home` is null when the client lacks its section. */
 export function ClientHome({ home }) {
-  const { hasSection } = useAccess();
   const { branches } = useSession();
   const { activeOrders, upcomingAppointments, loyaltyPoints, balance } = home;
+  const expectsUpdates = activeOrders?.length > 0 || upcomingAppointments?.length > 0;
 
   return (
     <>
       {activeOrders?.map((order) => (
         <ActiveOrderCard key={order.id} order={order} />
       ))}
-      {hasSection('orders') && activeOrders?.length === 0 ? <WelcomeCard /> : null}
+      {activeOrders?.length === 0 ? <WelcomeCard /> : null}
       <BookButton />
       {upcomingAppointments?.length > 0 ? <NextVisit appointments={upcomingAppointments} /> : null}
       {balance ? <BalanceRow balance={balance} /> : null}
       {loyaltyPoints === null ? null : (
         <PointsCard points={loyaltyPoints} onPress={() => router.navigate('/my/loyalty')} />
       )}
+      {expectsUpdates ? <PushPrompt /> : null}
       <SectionHeader title="Find us" />
       {branches.map((branch) => (
         <BranchCard key={branch.id} branch={branch} />
@@ -40,7 +41,7 @@ export function ClientHome({ home }) {
 
 function WelcomeCard() {
   return (
-    <Card padding="none">
+    <Card padding="md">
       <EmptyView
         title="Ready when you are"
         message="Bring us your wheels and follow every step of the work here."

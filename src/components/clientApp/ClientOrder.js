@@ -58,11 +58,7 @@ function AmountDueFooter({ amount, phone }) {
   return (
     <ScreenFooter label="Left to pay" amount={formatAmount(amount)}>
       {phone ? (
-        <ActionButton
-          label="Call the workshop"
-          icon="call-outline"
-          onPress={() => openDialer(phone)}
-        />
+        <ActionButton label="Call us" icon="call-outline" onPress={() => openDialer(phone)} />
       ) : null}
     </ScreenFooter>
   );

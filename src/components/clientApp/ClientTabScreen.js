@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useSession } from '../../hooks/useSession';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/TabHeader';
@@ -14,6 +15,7 @@ export function ClientTabScreen({ title, children, ...screenProps }) {
 
   const actions = (
     <>
+      <NotificationBell />
       <Touchable accessibilityLabel="Account" onPress={() => router.navigate('/account')}>
         <InitialsAvatar name={user.name} />
       </Touchable>

@@ -16,7 +16,7 @@ export function LoyaltyRules() {
           accessible
           icon="gift-outline"
           title={`Get ${company.loyaltyEarnPct}% back in points`}
-          subtitle="On what you paid, when you pick up your wheels"
+          subtitle="On what you paid, added at pickup"
         />
       ) : null}
       <ListRow

@@ -2,6 +2,7 @@ import { useSession } from '../../hooks/useSession';
 import { getLocale } from '../../utils/locale';
 import { Icon } from '../ui/Icon';
 import { MoneyCard } from '../ui/MoneyCard';
+import { Typography } from '../ui/Typography';
 
 export function PointsCard({ points, onPress }) {
   const maxRedeemPct = useSession().company?.loyaltyMaxRedeemPct;
@@ -10,9 +11,14 @@ export function PointsCard({ points, onPress }) {
     <MoneyCard
       label="Loyalty points"
       amount={points.toLocaleString(getLocale())}
-      caption={maxRedeemPct > 0 ? `Pay up to ${maxRedeemPct}% of an order with points` : undefined}
       right={<Icon name="star" size={40} color="primary" />}
       onPress={onPress}
-    />
+    >
+      {maxRedeemPct > 0 ? (
+        <Typography variant="caption" color="onNavyMuted">
+          Pay up to {maxRedeemPct}% of an order with points
+        </Typography>
+      ) : null}
+    </MoneyCard>
   );
 }

@@ -5,12 +5,13 @@ function mergeQueryRows(rows, { queryKey: [resource, scope], state: { data } }) 
   if (resource === 'orders' && scope === 'list' && data) {
     return [...rows, ...data.pages.flatMap((page) => page.items)];
   }
-  if (resource !== 'home' || !data?.orders) return rows;
+  const openOrders = data?.orders?.openOrders ?? data?.activeOrders;
+  if (resource !== 'home' || !openOrders) return rows;
 
-  // Home has every open order of its branch, so an older open row that it lacks has been closed.
-  const homeFilters = { branchId: scope, active: true };
+  // Home has every open order of its scope, so an older open row that it lacks has been closed.
+  const homeFilters = { branchId: scope === 'client' ? null : scope, active: true };
   const otherRows = rows.filter((row) => !matchesOrderFilters(row, homeFilters));
-  return [...otherRows, ...data.orders.openOrders];
+  return [...otherRows, ...openOrders];
 }
 
 /** Applies `filters` to the most recently fetched copy of each order in Home or any list. */
