@@ -33,7 +33,7 @@ test('acceptance 7: a booking that overlaps another on its workstation is reject
   await page.getByRole('radio', { name: 'Station 1' }).click();
   await tapButton(page, 'Book appointment');
 
-  await expect(page.getByText('SLOTMSG')).toBeVisible();
+  await expect(page.getByText('That time isn’t available. Choose another.')).toBeVisible();
   expect((await api.get('/appointments')).items).toHaveLength(1);
 });
 

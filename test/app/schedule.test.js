@@ -128,7 +128,7 @@ describe('the schedule', () => {
 describe('an appointment', () => {
   test('moves across a daylight saving change as a wall-clock time', async () => {
     await renderSchedule(APPOINTMENT_URL);
-    await pressButtons('Move', 'Confirm');
+    await pressButtons('Move', /confirm/i);
 
     expect(listPatchBodies()).toEqual([{ start: '2027-03-29T09:00:00' }]);
   });

@@ -28,5 +28,5 @@ export function AppointmentRow({ appointment }) {
 }
 
 const styles = StyleSheet.create({
-  time: { fontVariant: ['tabular-nums'] },
+  time: { minWidth: 44, fontVariant: ['tabular-nums'] },
 });

@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/plural';
 import { formatStart, formatWorkstation } from '../appointments/appointmentText';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DividedList } from '../ui/DividedList';
@@ -6,8 +7,8 @@ import { ListRow } from '../ui/ListRow';
 export function AffectedBookingsSheet({ bookings, ...sheetProps }) {
   return (
     <ConfirmSheet
-      title="These bookings no longer fit"
-      message="They stay on the schedule until you move or cancel them."
+      title={`This affects ${formatCount(bookings.length, 'booking')}`}
+      message="Bookings stay on the schedule until you move or cancel them."
       confirmLabel="Save anyway"
       cancelLabel="Keep editing"
       {...sheetProps}

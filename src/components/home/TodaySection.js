@@ -18,8 +18,9 @@ export function TodaySection({ home }) {
   // A new workshop's Home leads with its first order and the setup steps.
   if (bookings.length === 0 && home.orders?.hasOrders === false) return null;
 
+  // On a full day, the rows are limited to the clients who have not arrived yet.
   const rows = bookings
-    .filter(({ status }) => bookings.length <= MAX_ROW_COUNT || status !== 'converted')
+    .filter(({ status }) => bookings.length <= MAX_ROW_COUNT || status === 'booked')
     .slice(0, MAX_ROW_COUNT);
   return (
     <Column gap="md">

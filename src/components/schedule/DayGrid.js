@@ -6,6 +6,7 @@ import { getIsoDate } from '../../utils/dates';
 import { getMinuteOfDay, includesMinute } from '../../utils/schedule';
 import { AppointmentRow } from '../appointments/AppointmentRow';
 import { formatWorkstation } from '../appointments/appointmentText';
+import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/ListCard';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -39,6 +40,15 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
 
   return (
     <View style={styles.grid}>
+      {day.bookings.length === 0 ? (
+        <Banner
+          tone="neutral"
+          icon="calendar-outline"
+          title="No bookings"
+          message={onSelectSlot ? 'Tap a time to book' : null}
+          style={styles.banner}
+        />
+      ) : null}
       <View style={styles.header}>
         <Animated.View
           style={[
@@ -109,6 +119,7 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
+  banner: { marginBottom: spacing.sm },
   header: { overflow: 'hidden', marginLeft: GUTTER_WIDTH, paddingBottom: spacing.xs },
   row: { flexDirection: 'row' },
   content: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },

@@ -52,7 +52,7 @@ function DayCard({ day, isToday, onPress }) {
           <OccupancyChart columns={columns} visibleRange={visibleRange} />
           <Typography variant="caption" numberOfLines={2}>
             {bookings
-              .map(({ start, clientName }) => `${formatTime(start)} ${clientName}`)
+              .map(({ start, clientName }) => `${formatTime(start)}\u00A0${clientName}`)
               .join(' · ')}
           </Typography>
         </>
