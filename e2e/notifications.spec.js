@@ -17,7 +17,7 @@ test('acceptance 4: the client is notified when staff move the order to Ready', 
   await registration;
 
   const staffPage = await openApp(workshop.owner, { path: `/orders/${order.id}` });
-  await tapButton(staffPage, /Ready/i);
+  await tapButton(staffPage, 'Mark ready');
 
   await expect(getButton(clientPage, 'Notifications, 1')).toBeVisible();
   await expect(clientPage.getByText('Push: Your wheels are ready')).toBeVisible();
