@@ -20,10 +20,6 @@ class AppointmentConvertedError(RuleViolationError):
     code = "appointment_converted"
 
 
-class AppointmentClosedError(RuleViolationError):
-    code = "appointment_closed"
-
-
 class ServiceArchivedError(RuleViolationError):
     code = "service_archived"
 

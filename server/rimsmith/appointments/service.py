@@ -13,7 +13,6 @@ from rimsmith.appointments.checks import (
     check_not_converted,
     check_staff_start,
 )
-from rimsmith.appointments.errors import AppointmentClosedError
 from rimsmith.appointments.models import OPEN_STATUSES, Appointment, AppointmentStatus
 from rimsmith.appointments.rules import Interval
 from rimsmith.appointments.schemas import AppointmentCreate, AppointmentUpdate
@@ -29,6 +28,7 @@ from rimsmith.notifications.triggers import (
     notify_booking_cancelled,
     notify_booking_created,
     notify_booking_moved,
+    notify_booking_restored,
 )
 from rimsmith.orders.models import Order
 from rimsmith.realtime.publishing import publish_change
@@ -118,7 +118,11 @@ async def update_appointment(
     await publish_appointment(context, appointment)
     if appointment.status == AppointmentStatus.CANCELLED and appointment.status != previous_status:
         await notify_booking_cancelled(context, appointment)
-    if appointment.status == AppointmentStatus.BOOKED and appointment.start != previous_start:
+    if appointment.status != AppointmentStatus.BOOKED:
+        return
+    if previous_status == AppointmentStatus.CANCELLED:
+        await notify_booking_restored(context, appointment)
+    elif appointment.start != previous_start:
         await notify_booking_moved(context, appointment)
 
 
@@ -171,9 +175,9 @@ async def convert_appointment(context: Context, appointment_id: str, order: Orde
     appointment = await get_by_id(context.session, appointments, appointment_id)
     check_not_converted(appointment)
     if appointment.status not in OPEN_STATUSES:
-        raise AppointmentClosedError(
-            f"appointment_id={appointment.id} has status={appointment.status}"
-        )
+        # An order queued offline can arrive after a cancellation or no-show. It stays unlinked,
+        # because status=converted would occupy a slot that may have been booked again.
+        return
     appointment.status = AppointmentStatus.CONVERTED
     appointment.order_id = order.id
     await publish_appointment(context, appointment)

@@ -62,6 +62,10 @@ async def notify_booking_cancelled(context: Context, appointment: Appointment) -
     await notify_booking_client(context, appointment, kind, "Your visit was cancelled")
 
 
+async def notify_booking_restored(context: Context, appointment: Appointment) -> None:
+    await notify_booking_client(context, appointment, Kind.BOOKING_CREATED, "Your visit is back on")
+
+
 async def notify_booking_upcoming(client_context: Context, appointment: Appointment) -> None:
     """A reminder has no actor, so the caller of client_context is its recipient."""
     caller = client_context.caller

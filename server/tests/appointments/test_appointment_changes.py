@@ -109,10 +109,25 @@ def test_conversion_rejects_another_client(send_conversion, create_client):
     assert read_error(send_conversion(clientId=create_client()["id"])) == (404, "not_found")
 
 
-def test_conversion_rejects_cancelled_appointment(owner_api, edit_appointment, send_conversion):
+@pytest.mark.parametrize("status", ["cancelled", "noShow"])
+def test_order_for_closed_appointment_is_accepted_unlinked(
+    owner_api, appointment, edit_appointment, send_conversion, status
+):
+    read_body(edit_appointment(owner_api, status=status))
+
+    order = read_body(send_conversion())
+
+    stored = read_body(owner_api.get(f"/appointments/{appointment['id']}"))
+    assert (order["number"], stored["status"], stored["orderId"]) == (1, status, None)
+
+
+def test_restoring_cancelled_appointment_notifies_client(client_api, owner_api, edit_appointment):
     edit_appointment(owner_api, status="cancelled")
 
-    assert read_error(send_conversion()) == (409, "appointment_closed")
+    edit_appointment(owner_api, status="booked")
+
+    titles = client_api.list_values("/notifications", "title")
+    assert sorted(titles) == ["Your visit is back on", "Your visit was cancelled"]
 
 
 def test_converted_appointment_is_read_only(owner_api, edit_appointment, send_conversion):

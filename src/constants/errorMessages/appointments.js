@@ -1,5 +1,4 @@
 export const APPOINTMENT_ERROR_MESSAGES = {
-  appointment_closed: 'This appointment was cancelled or missed. Restore it in Schedule first.',
   appointment_converted: 'This appointment has already become an order.',
   booking_limit: 'You can have up to 5 upcoming visits. Cancel one, or call the workshop.',
   bookings_affected: 'Some bookings no longer fit these hours or workstations.',
