@@ -10,14 +10,18 @@ const RELATIVE_DAY_LABELS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 const dateFormats = new Map();
 
-function formatWallClock(isoString, options) {
+function getDateFormat(options) {
   const locale = getLocale();
   const cacheKey = JSON.stringify([locale, options]);
   if (!dateFormats.has(cacheKey)) {
     dateFormats.set(cacheKey, new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
   }
+  return dateFormats.get(cacheKey);
+}
+
+function formatWallClock(isoString, options) {
   const time = isoString.slice(11, 16) || '00:00';
-  return dateFormats.get(cacheKey).format(new Date(`${getIsoDate(isoString)}T${time}:00Z`));
+  return getDateFormat(options).format(new Date(`${getIsoDate(isoString)}T${time}:00Z`));
 }
 
 function formatUtcOffset(offsetMinutes) {
@@ -61,7 +65,8 @@ export function getDaysFromToday(isoString, now = new Date()) {
 }
 
 export function formatTime(isoString) {
-  const hourCycle = getHourCycle();
+  const hourCycle =
+    getHourCycle() ?? getDateFormat({ hour: 'numeric' }).resolvedOptions().hourCycle;
   const hour = hourCycle === 'h23' ? '2-digit' : 'numeric';
   return formatWallClock(isoString, { hour, minute: '2-digit', hourCycle });
 }

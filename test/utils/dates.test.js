@@ -1,6 +1,27 @@
-import { formatRelativeDateTime, toOffsetIsoString } from '../../src/utils/dates';
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { formatRelativeDateTime, formatTime, toOffsetIsoString } from '../../src/utils/dates';
+
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 
 const NOW = new Date('2027-03-26T23:30:00Z');
+
+function setDeviceLocale(languageTag, uses24hourClock) {
+  getLocales.mockReturnValue([{ languageTag }]);
+  getCalendars.mockReturnValue([{ uses24hourClock }]);
+}
+
+beforeEach(() => setDeviceLocale('en-GB', true));
+
+test.each([
+  ['en-GB', null, /^09:00$/],
+  ['en-US', null, /^9:00\sAM$/],
+  ['en-US', true, /^09:00$/],
+])('formats the hour for %s with uses24hourClock=%s', (languageTag, uses24hourClock, expected) => {
+  setDeviceLocale(languageTag, uses24hourClock);
+
+  expect(formatTime('2027-03-27T09:00:00+01:00')).toMatch(expected);
+});
 
 test.each([
   ['2027-03-27T09:00:00+01:00', 'today, 09:00'],
