@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { subscribeToResume } from '../services/connectivity';
+
 const REFRESH_INTERVAL_MS = 30_000;
 
 /** Returns the current time, and renders again as it advances. */
@@ -7,8 +9,14 @@ export function useNow() {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const intervalId = setInterval(() => setNow(new Date()), REFRESH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
+    const updateNow = () => setNow(new Date());
+    const intervalId = setInterval(updateNow, REFRESH_INTERVAL_MS);
+    // Timers are suspended while the app is in the background.
+    const unsubscribe = subscribeToResume(updateNow);
+    return () => {
+      clearInterval(intervalId);
+      unsubscribe();
+    };
   }, []);
 
   return now;

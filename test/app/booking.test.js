@@ -156,7 +156,7 @@ describe('Visit', () => {
     await screen.findByText('Cancel visit');
 
     jest.setSystemTime(new Date('2038-01-12T07:30:00Z'));
-    await act(async () => jest.advanceTimersByTime(2000));
+    await act(async () => jest.advanceTimersByTime(30_000));
     await pressButtons('Call the workshop');
 
     expect(screen.queryByText('Cancel visit')).not.toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useNow } from '../../hooks/useNow';
 import { updateAppointment } from '../../services/appointmentWrites';
 import { openDialer } from '../../services/contactLinks';
 import { showToast } from '../../stores/toastStore';
@@ -8,13 +9,12 @@ import { ActionButton } from '../ui/ActionButton';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ScreenFooter } from '../ui/ScreenFooter';
 import { InfoNote } from './InfoNote';
-import { useIsPast } from './useIsPast';
 import { formatVisitStart } from './visitText';
 
 export function VisitFooter({ appointment }) {
   const { id, start, cancellableUntil, branchPhone } = appointment;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isPastDeadline = useIsPast(cancellableUntil);
+  const isPastDeadline = useNow() > new Date(cancellableUntil);
 
   async function cancelVisit() {
     await updateAppointment(id, { status: 'cancelled' });

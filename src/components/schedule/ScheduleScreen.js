@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { useAccess } from '../../hooks/useAccess';
 import { useWeekAppointments } from '../../hooks/useAppointments';
-import { useBranchTime } from '../../hooks/useBranchTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
 import { showToast } from '../../stores/toastStore';
-import { formatWeekday, getIsoDate } from '../../utils/dates';
+import { formatWeekday, getIsoDate, toOffsetIsoString } from '../../utils/dates';
 import { buildDaySchedule, listWeekDates } from '../../utils/schedule';
 import { openNewAppointment } from '../appointments/appointmentNavigation';
 import { OFFLINE_MESSAGE } from '../appointments/appointmentText';
@@ -29,7 +29,7 @@ export function ScheduleScreen({ branch }) {
   const { date: selectedDate, view } = paramsSchema.parse(useLocalSearchParams());
   const { isManager } = useAccess();
   const isOnline = useIsOnline();
-  const now = useBranchTime(branch);
+  const now = toOffsetIsoString(useNow(), branch.utcOffsetMinutes);
   const today = getIsoDate(now);
   const date = selectedDate || today;
   const weekQuery = useWeekAppointments(branch.id, date);
