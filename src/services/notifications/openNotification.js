@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useSessionStore } from '../../stores/sessionStore';
+import { hideActionToast } from '../../stores/toastStore';
 import { reportUnlessApiError } from '../session';
 import { markNotificationRead } from './inbox';
 
@@ -16,6 +17,8 @@ const CLIENT_PATHS = { order: '/my/orders', appointment: '/my/visits' };
 export function openNotification({ id, isRead, recordType, recordId }) {
   const { role } = useSessionStore.getState().profile;
   const basePath = (role === 'client' ? CLIENT_PATHS : STAFF_PATHS)[recordType];
+  // The notification's toast would cover the top of the record.
+  hideActionToast();
   // A newer server may send a `recordType` that this release has no screen for.
   router.push(basePath ? `${basePath}/${recordId}` : '/notifications');
   if (id && !isRead) markNotificationRead(id).catch(reportUnlessApiError);
