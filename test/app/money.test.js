@@ -23,14 +23,12 @@ const PAYMENT = {
 function renderMoney(options) {
   mockApi.onGet('/payments').reply(200, { ...EMPTY_PAGE, items: [PAYMENT] });
   mockApi.onGet('/payments/payment-1').reply(200, PAYMENT);
-  mockApi
-    .onGet('/money-summary')
-    .reply(200, {
-      received: 5000,
-      refunded: 0,
-      byMethod: { cash: 0, card: 5000, transfer: 0 },
-      days: [],
-    });
+  mockApi.onGet('/money-summary').reply(200, {
+    received: 5000,
+    refunded: 0,
+    byMethod: { cash: 0, card: 5000, transfer: 0 },
+    days: [],
+  });
   return renderApp({ url: '/money?tab=payments', ...options });
 }
 
