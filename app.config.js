@@ -27,12 +27,16 @@ module.exports = ({ projectRoot }) => {
         NSCameraUsageDescription: CAMERA_PERMISSION,
         NSMicrophoneUsageDescription: MICROPHONE_PERMISSION,
         NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PERMISSION,
+        // Keeps a call's audio running while the app is in the background.
+        UIBackgroundModes: ['audio'],
       },
     },
     android: {
       package: APPLICATION_ID,
       // A restored backup would replay another phone's offline queue.
       allowBackup: false,
+      // Ringing and headsets. The WebRTC plugin adds the camera, microphone and audio permissions.
+      permissions: ['android.permission.VIBRATE', 'android.permission.BLUETOOTH_CONNECT'],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: BRAND_BACKGROUND_COLOR,
@@ -42,9 +46,11 @@ module.exports = ({ projectRoot }) => {
       ['expo-router', { sitemap: false }],
       'expo-status-bar',
       ['expo-secure-store', { faceIDPermission: false }],
-      // These two keep the permission texts of ios.infoPlist.
+      // These four keep the permission texts of ios.infoPlist.
       'expo-camera',
       'expo-image-picker',
+      ['expo-audio', { enableBackgroundPlayback: false }],
+      '@config-plugins/react-native-webrtc',
       'expo-font',
       'expo-localization',
       [

@@ -48,6 +48,10 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 
+// Both packages throw on import without their native modules.
+jest.mock('expo-audio', () => require('./support/fakeAudio'));
+jest.mock('expo-video', () => require('./support/fakeVideo'));
+
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London', uses24hourClock: true }]),
