@@ -10,14 +10,14 @@ const test = baseTest.extend({
   },
 
   /**
-   * `openApp(member, { path, ...contextOptions })` returns a page in its own browser context,
+   * `openApp(member, { path, preparePage, ...contextOptions })` returns a page in its own browser context,
    * signed in as `member`, or signed out without one. An uncaught page error fails the test.
    */
   openApp: async ({ browser }, use) => {
     const contexts = [];
     const pageErrors = [];
 
-    await use(async (member, { path = '/', ...contextOptions } = {}) => {
+    await use(async (member, { path = '/', preparePage, ...contextOptions } = {}) => {
       const context = await createAppContext(browser, {
         appUrl: process.env.E2E_APP_URL,
         apiUrl: process.env.E2E_API_URL,
@@ -28,6 +28,7 @@ const test = baseTest.extend({
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
 
       const page = await context.newPage();
+      await preparePage?.(page);
       await page.goto(path);
       return page;
     });

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import DatePicker from 'react-native-date-picker';
 
+import { callAudio } from './callAudio';
 import { fileStore } from './fileStore';
 import { imageCache } from './imageCache';
 import { network } from './network';
@@ -8,12 +9,17 @@ import { notifications } from './notifications';
 import { secureStore } from './secureStore';
 import { share } from './share';
 import { systemSettings } from './systemSettings';
+import { videoMetadata } from './videoMetadata';
+import { videoRecorder } from './videoRecorder';
+import { StreamView, webRtc } from './webRtc';
 
 /** @type {import('../context/AdaptersContext').Adapters} */
 export const nativeAdapters = {
   DatePicker,
   SheetTextInput: BottomSheetTextInput,
+  StreamView,
   WebSocket,
+  callAudio,
   fileStore,
   imageCache,
   network,
@@ -21,4 +27,7 @@ export const nativeAdapters = {
   secureStore,
   share,
   systemSettings,
+  videoMetadata,
+  videoRecorder,
+  webRtc,
 };

@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 
+import { CallHost } from '../components/calls/CallHost';
+import { ChatHost } from '../components/chats/ChatHost';
 import { NotificationHost } from '../components/notifications/NotificationHost';
 import { NavigationTheme } from '../components/shell/NavigationTheme';
 import { ToastHost } from '../components/ui/ToastHost';
@@ -16,26 +18,36 @@ export default function RootLayout() {
 
   return (
     <NavigationTheme>
-      <BottomSheetModalProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isStaff}>
-            <Stack.Screen name="(staff)" />
-          </Stack.Protected>
-          <Stack.Protected guard={isClient}>
-            <Stack.Screen name="(client)/my" />
-          </Stack.Protected>
-          <Stack.Protected guard={isMember}>
-            <Stack.Screen name="notifications" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isMember}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="account" />
-          </Stack.Protected>
-        </Stack>
-      </BottomSheetModalProvider>
+      <CallHost>
+        <BottomSheetModalProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isStaff}>
+              <Stack.Screen name="(staff)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isClient}>
+              <Stack.Screen name="(client)/my" />
+            </Stack.Protected>
+            <Stack.Protected guard={isMember}>
+              <Stack.Screen name="notifications" />
+              <Stack.Screen name="chats/[id]" />
+              <Stack.Screen name="chat-media" />
+            </Stack.Protected>
+            <Stack.Protected guard={isStaff}>
+              <Stack.Screen name="chats/new" />
+              <Stack.Screen name="chats/order/[id]" />
+              <Stack.Screen name="chats/client/[id]" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isMember}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="account" />
+            </Stack.Protected>
+          </Stack>
+        </BottomSheetModalProvider>
+      </CallHost>
       <ToastHost />
+      {user ? <ChatHost userId={user.id} /> : null}
       {user ? <NotificationHost key={user.id} /> : null}
     </NavigationTheme>
   );

@@ -11,7 +11,12 @@ import { createContext, use } from 'react';
  * @property {{saveFile: Function, getUri: Function, createFormPart: Function, deleteFile: Function}} fileStore Durable files, by name.
  * @property {{storeImage: (source: object, localUri: string) => Promise<unknown>, clearImages: Function}} imageCache
  * @property {{openSettings: () => Promise<void>}} systemSettings
+ * @property {typeof import('../adapters/videoMetadata').videoMetadata} videoMetadata
+ * @property {typeof import('../adapters/videoRecorder').videoRecorder} videoRecorder
  * @property {typeof WebSocket} WebSocket
+ * @property {typeof import('../adapters/webRtc').webRtc} webRtc
+ * @property {typeof import('../adapters/webRtc').StreamView} StreamView
+ * @property {typeof import('../adapters/callAudio').callAudio} callAudio
  * @property {import('react').ComponentType} SheetTextInput
  * @property {import('react').ComponentType} DatePicker Takes react-native-date-picker's modal props.
  * @property {import('react').ComponentType} [SignInShortcuts] Rendered under the sign-in form.

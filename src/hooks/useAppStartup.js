@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 
 import { configureHttpClient } from '../services/api/httpClient';
+import { startCallService } from '../services/calls';
 import { subscribeToResume, trackConnectivity } from '../services/connectivity';
 import { reportError } from '../services/crashReports';
 import { clearImageCache, configureMediaStorage } from '../services/media/mediaStorage';
@@ -18,7 +19,7 @@ function clearImagesAfterSignOut(session, previousSession) {
 
 /** Starts the services, and returns true once the fonts and the stored session are loaded. */
 export function useAppStartup(
-  { WebSocket, fileStore, imageCache, network, secureStore },
+  { WebSocket, callAudio, webRtc, fileStore, imageCache, network, secureStore },
   { apiUrl },
 ) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -34,6 +35,8 @@ export function useAppStartup(
 
   useEffect(() => useSessionStore.subscribe(clearImagesAfterSignOut), []);
   useEffect(() => startLiveUpdates(), []);
+  // Subscribes to the session before the socket does, so that a sign-out can still send `call.end`.
+  useEffect(() => startCallService({ webRtc, callAudio }), [webRtc, callAudio]);
   useEffect(() => startSocket(WebSocket), [WebSocket]);
 
   useEffect(() => {

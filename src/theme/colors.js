@@ -2,6 +2,8 @@ const sharedColors = {
   primary: '#F59E0B',
   onPrimary: '#0F172A',
   dangerFill: '#DC2626',
+  successFill: '#15803D',
+  callHalo: '#F59E0B14',
   onDanger: '#FFFFFF',
   navy: '#061426',
   onNavy: '#FFFFFF',

@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { FakeWebSocket } from './fakeSocket';
+import { createFakeCallAudio, createFakeWebRtc, FakeStreamView } from './fakeWebRtc';
 
 export function createFakeSecureStore() {
   const values = new Map();
@@ -49,7 +50,10 @@ export function createFakeAdapters({ isOnline = true } = {}) {
   return {
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
+    StreamView: FakeStreamView,
     WebSocket: FakeWebSocket,
+    callAudio: createFakeCallAudio(),
+    webRtc: createFakeWebRtc(),
     fileStore: createFakeFileStore(),
     imageCache: {
       storeImage: jest.fn().mockResolvedValue(),
@@ -65,5 +69,9 @@ export function createFakeAdapters({ isOnline = true } = {}) {
     secureStore: createFakeSecureStore(),
     share: { shareText: jest.fn().mockResolvedValue() },
     systemSettings: { openSettings: jest.fn().mockResolvedValue() },
+    videoMetadata: {
+      getDurationMs: (asset) => asset.duration,
+      createThumbnail: async (uri) => ({ uri }),
+    },
   };
 }

@@ -13,9 +13,10 @@ function extractInitials(name) {
     .toUpperCase();
 }
 
-/** @param {{name: string, size?: number}} props */
-export function InitialsAvatar({ name, size = TOUCH_TARGET }) {
-  const colors = useThemeColors();
+/** @param {{name: string, size?: number, palette?: object}} props `palette` replaces the theme's. */
+export function InitialsAvatar({ name, size = TOUCH_TARGET, palette }) {
+  const themeColors = useThemeColors();
+  const colors = palette ?? themeColors;
   return (
     <View
       aria-hidden
@@ -23,7 +24,7 @@ export function InitialsAvatar({ name, size = TOUCH_TARGET }) {
     >
       <Typography
         variant="subheading"
-        color="accent"
+        color={colors.accent}
         align="center"
         allowFontScaling={false}
         style={{ fontSize: size / 3, lineHeight: size / 2 }}

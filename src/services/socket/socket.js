@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { selectIsInCall, useCallStore } from '../../stores/callStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSocketStore } from '../../stores/socketStore';
 import { fetchSocketUrl } from '../api/socket';
@@ -40,9 +41,13 @@ function getMemberToken({ token, profile }) {
   return profile?.user ? token : null;
 }
 
+function isSocketNeeded() {
+  return focusManager.isFocused() || selectIsInCall(useCallStore.getState());
+}
+
 /**
- * Keeps the socket open while a member is signed in, online and in the foreground, until the
- * returned function is called.
+ * Keeps the socket open while a member is signed in, online, and in the foreground or in a call,
+ * until the returned function is called.
  */
 export function startSocket(WebSocket) {
   const socket = new ReconnectingSocket({
@@ -56,13 +61,18 @@ export function startSocket(WebSocket) {
   function updateConnection() {
     const canConnect = getMemberToken(useSessionStore.getState()) && onlineManager.isOnline();
     if (!canConnect) socket.stop();
-    else if (focusManager.isFocused()) socket.start();
+    else if (isSocketNeeded()) socket.start();
+  }
+
+  function updateBackgroundTimer() {
+    clearTimeout(backgroundTimerId);
+    if (isSocketNeeded()) return;
+    backgroundTimerId = setTimeout(() => socket.stop(), BACKGROUND_TIMEOUT_MS);
   }
 
   function handleFocusChange(isFocused) {
-    clearTimeout(backgroundTimerId);
+    updateBackgroundTimer();
     if (isFocused) updateConnection();
-    else backgroundTimerId = setTimeout(() => socket.stop(), BACKGROUND_TIMEOUT_MS);
   }
 
   function handleSessionChange(session, previousSession) {
@@ -74,6 +84,7 @@ export function startSocket(WebSocket) {
   const unsubscribeFunctions = [
     focusManager.subscribe(handleFocusChange),
     onlineManager.subscribe(updateConnection),
+    useCallStore.subscribe(updateBackgroundTimer),
     useSessionStore.subscribe(handleSessionChange),
   ];
   activeSocket = socket;
