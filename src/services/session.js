@@ -5,6 +5,7 @@ import { createSerialRunner } from '../utils/serialRunner';
 import { fetchProfile, revokeToken } from './api/auth';
 import { setBearerToken } from './api/httpClient';
 import { hasLostAccess } from './cacheAccess';
+import { closeChatSession, openChatSession } from './chats/chatSession';
 import { reportError, setCrashReportUser } from './crashReports';
 import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
 import { deleteStoredQueryCache } from './queryCacheStorage';
@@ -27,14 +28,16 @@ async function activateSession(token, profile) {
   if (profile.user) {
     await openQueryCache(profile.user.id);
     await openOfflineQueue(profile.user.id);
+    await openChatSession(profile.user.id);
   }
   useSessionStore.setState({ token, profile });
 }
 
 async function replaceSession(token, profile) {
   await storage.saveSession(token, profile);
-  // The queue closes before the token changes, so no entry is sent as another user.
+  // The queues close before the token changes, so no entry is sent as another user.
   closeOfflineQueue();
+  closeChatSession();
   closeQueryCache();
   await activateSession(token, profile);
 }
@@ -118,6 +121,7 @@ export function endSession() {
   return runTransition(async () => {
     useSessionStore.setState({ token: null, profile: null });
     closeOfflineQueue();
+    closeChatSession();
     setBearerToken(null);
     setCrashReportUser(null);
     closeQueryCache();

@@ -12,6 +12,12 @@ export function getTabBarOptions(colors, insets) {
     tabBarInactiveTintColor: colors.mutedText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: typography.micro,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.dangerFill,
+      color: colors.onDanger,
+      fontFamily: typography.micro.fontFamily,
+      fontSize: typography.micro.fontSize,
+    },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       paddingTop: spacing.xxs,

@@ -1,6 +1,8 @@
+import { useAccess } from '../../hooks/useAccess';
 import { useEmployees } from '../../hooks/useEmployees';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
-import { openDialer } from '../../services/contactLinks';
+import { CallClientTile, useCanChatWithClients } from '../chats/CallClientTile';
+import { openOrderChat } from '../chats/chatNavigation';
 import { openCamera } from '../photos/photoNavigation';
 import { ActionTile } from '../ui/ActionTile';
 import { ActionTileRow } from '../ui/ActionTileRow';
@@ -8,34 +10,28 @@ import { openOrderCheckIn } from './navigation';
 
 export function OrderActionTiles({ order, onOpenSheet }) {
   const { canEdit, canRecordPayment, canStore } = useOrderPermissions(order);
+  const canChat = useAccess().hasSection('chats') && order.number !== null;
+  const canCallInApp = useCanChatWithClients() && Boolean(order.client.userId);
   // Prefetched so that Assign also works after the connection drops.
   useEmployees({ enabled: canEdit });
 
-  const tiles = [
-    { label: 'Photo', icon: 'camera-outline', onPress: () => openCamera(order) },
-    canRecordPayment && {
-      label: 'Payment',
-      icon: 'card-outline',
-      onPress: () => onOpenSheet('payment'),
-    },
-    order.clientPhone && {
-      label: 'Call',
-      icon: 'call-outline',
-      onPress: () => openDialer(order.clientPhone),
-    },
-    canEdit && {
-      label: 'Assign',
-      icon: 'person-add-outline',
-      onPress: () => onOpenSheet('assign'),
-    },
-    canStore && { label: 'Store', icon: 'cube-outline', onPress: () => openOrderCheckIn(order) },
-  ].filter(Boolean);
-
   return (
     <ActionTileRow>
-      {tiles.map((tile) => (
-        <ActionTile key={tile.label} {...tile} />
-      ))}
+      <ActionTile label="Photo" icon="camera-outline" onPress={() => openCamera(order)} />
+      {canRecordPayment ? (
+        <ActionTile label="Payment" icon="card-outline" onPress={() => onOpenSheet('payment')} />
+      ) : null}
+      {canChat ? (
+        <ActionTile
+          label="Chat"
+          icon="chatbubble-outline"
+          onPress={() => openOrderChat(order.id)}
+        />
+      ) : null}
+      {canCallInApp || order.client.phone ? <CallClientTile client={order.client} /> : null}
+      {canStore ? (
+        <ActionTile label="Store" icon="cube-outline" onPress={() => openOrderCheckIn(order)} />
+      ) : null}
     </ActionTileRow>
   );
 }

@@ -6,6 +6,10 @@ import { Typography } from './Typography';
 
 const MAX_COUNT = 99;
 
+export function formatBadgeCount(count) {
+  return count > MAX_COUNT ? `${MAX_COUNT}+` : count;
+}
+
 /** A count over the top right corner of its parent. Renders nothing for zero. */
 export function CountIndicator({ count }) {
   const colors = useThemeColors();
@@ -13,7 +17,7 @@ export function CountIndicator({ count }) {
   return (
     <View style={[styles.indicator, { backgroundColor: colors.dangerFill }]}>
       <Typography variant="micro" color="onDanger" align="center">
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Typography>
     </View>
   );

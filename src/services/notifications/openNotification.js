@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 
+import { useChatStore } from '../../stores/chatStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { hideActionToast } from '../../stores/toastStore';
+import { hideActionToast, showToast } from '../../stores/toastStore';
+import { getErrorMessage } from '../../utils/errors';
+import { openIncomingCall } from '../calls';
 import { reportUnlessApiError } from '../session';
 import { markNotificationRead } from './inbox';
 
@@ -10,16 +13,34 @@ const STAFF_PATHS = {
   appointment: '/appointments',
   handover: '/cash/handovers',
   payment: '/money/payments',
+  chat: '/chats',
 };
-const CLIENT_PATHS = { order: '/my/orders', appointment: '/my/visits' };
+const CLIENT_PATHS = { order: '/my/orders', appointment: '/my/visits', chat: '/chats' };
+
+function openRecord(recordType, recordId) {
+  if (recordType === 'chat' && recordId === useChatStore.getState().focusedChatId) return;
+
+  const { role } = useSessionStore.getState().profile;
+  const basePath = (role === 'client' ? CLIENT_PATHS : STAFF_PATHS)[recordType];
+  // A newer server may send a `recordType` that this release has no screen for.
+  router.push(basePath ? `${basePath}/${recordId}` : '/notifications');
+}
+
+async function openCall(callId) {
+  try {
+    const { chatId } = await openIncomingCall(callId);
+    openRecord('chat', chatId);
+  } catch (error) {
+    reportUnlessApiError(error);
+    showToast(getErrorMessage(error), { tone: 'danger' });
+  }
+}
 
 /** Takes an inbox entry or the data of a push. A push without an inbox entry has no `id`. */
 export function openNotification({ id, isRead, recordType, recordId }) {
-  const { role } = useSessionStore.getState().profile;
-  const basePath = (role === 'client' ? CLIENT_PATHS : STAFF_PATHS)[recordType];
   // The notification's toast would cover the top of the record.
   hideActionToast();
-  // A newer server may send a `recordType` that this release has no screen for.
-  router.push(basePath ? `${basePath}/${recordId}` : '/notifications');
+  if (recordType === 'call') openCall(recordId);
+  else openRecord(recordType, recordId);
   if (id && !isRead) markNotificationRead(id).catch(reportUnlessApiError);
 }

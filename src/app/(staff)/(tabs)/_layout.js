@@ -1,10 +1,15 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { getTabOptions, useTabBarOptions } from '../../../components/shell/tabOptions';
+import {
+  getTabOptions,
+  useChatTabOptions,
+  useTabBarOptions,
+} from '../../../components/shell/tabOptions';
 import { useAccess } from '../../../hooks/useAccess';
 
 export default function TabsLayout() {
   const tabBarOptions = useTabBarOptions();
+  const chatTabOptions = useChatTabOptions('Chats', 'chatbubbles');
   const { hasSection } = useAccess();
 
   return (
@@ -15,6 +20,7 @@ export default function TabsLayout() {
         name="schedule"
         options={getTabOptions('Schedule', 'calendar', hasSection('schedule'))}
       />
+      <Tabs.Screen name="chats" options={chatTabOptions} />
       <Tabs.Screen name="more" options={getTabOptions('More', 'grid')} />
     </Tabs>
   );

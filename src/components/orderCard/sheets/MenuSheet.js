@@ -8,6 +8,11 @@ export function MenuSheet({ order, onClose, onOpenSheet }) {
   const previousStage = getPreviousStage(order.stage);
   const actions = [
     { label: 'Edit order', icon: 'create-outline', onPress: () => openOrderEditor(order) },
+    {
+      label: 'Assign technician',
+      icon: 'person-add-outline',
+      onPress: () => onOpenSheet('assign'),
+    },
     previousStage && {
       label: `Back to ${STAGES[previousStage].label}`,
       icon: 'arrow-undo-outline',

@@ -1,11 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { getTabOptions, useTabBarOptions } from '../../../../components/shell/tabOptions';
+import {
+  getTabOptions,
+  useChatTabOptions,
+  useTabBarOptions,
+} from '../../../../components/shell/tabOptions';
 import { useAccess } from '../../../../hooks/useAccess';
 
 export default function ClientTabsLayout() {
   const { hasSection } = useAccess();
   const tabBarOptions = useTabBarOptions();
+  const chatTabOptions = useChatTabOptions('Chat', 'chatbubble');
 
   return (
     <Tabs screenOptions={tabBarOptions}>
@@ -22,6 +27,7 @@ export default function ClientTabsLayout() {
         name="loyalty"
         options={getTabOptions('Loyalty', 'star', hasSection('loyalty'))}
       />
+      <Tabs.Screen name="chat" options={chatTabOptions} />
     </Tabs>
   );
 }

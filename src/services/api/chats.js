@@ -1,0 +1,37 @@
+import { httpClient } from './httpClient';
+import { fetchAllItems } from './pagination';
+
+export async function fetchChats({ kind, cursor, signal }) {
+  const response = await httpClient.get('/chats', { params: { kind, cursor }, signal });
+  return response.data;
+}
+
+export async function fetchChat(chatId, { signal }) {
+  const response = await httpClient.get(`/chats/${chatId}`, { signal });
+  return response.data;
+}
+
+/** Returns the chat that `fields` identify, and creates it if there is none. */
+export async function postChat(fields) {
+  const response = await httpClient.post('/chats', fields);
+  return response.data;
+}
+
+/** Returns a page of messages, newest first. */
+export async function fetchMessages(chatId, { cursor, signal }) {
+  const response = await httpClient.get(`/chats/${chatId}/messages`, {
+    params: { cursor },
+    signal,
+  });
+  return response.data;
+}
+
+/** @returns {Promise<number>} */
+export async function fetchChatUnreadCount({ signal }) {
+  const response = await httpClient.get('/chat-unread-count', { signal });
+  return response.data.count;
+}
+
+export function fetchChatContacts() {
+  return fetchAllItems('/chat-contacts');
+}
