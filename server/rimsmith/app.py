@@ -13,6 +13,9 @@ from rimsmith.auth.router import public_router as sign_in_router
 from rimsmith.auth.router import router as auth_router
 from rimsmith.branches.router import router as branches_router
 from rimsmith.cash.router import router as cash_router
+from rimsmith.chats.frames import CHAT_FRAME_HANDLERS
+from rimsmith.chats.router import router as chats_router
+from rimsmith.chats.router import upload_router as attachment_upload_router
 from rimsmith.clients.router import router as clients_router
 from rimsmith.companies.router import router as companies_router
 from rimsmith.core.body_limit import BodyLimitMiddleware
@@ -46,9 +49,11 @@ PUBLIC_ROUTERS = (health_router, media_router, sign_in_router, socket_router)
 AUTHENTICATED_ROUTERS = (
     accounts_router,
     appointments_router,
+    attachment_upload_router,
     auth_router,
     branches_router,
     cash_router,
+    chats_router,
     clients_router,
     companies_router,
     home_router,
@@ -68,7 +73,7 @@ AUTHENTICATED_ROUTERS = (
     users_router,
     vehicles_router,
 )
-FRAME_DISPATCHER = FrameDispatcher(handlers={}, disconnect_hooks=[])
+FRAME_DISPATCHER = FrameDispatcher(handlers=CHAT_FRAME_HANDLERS, disconnect_hooks=[])
 
 
 @asynccontextmanager

@@ -539,6 +539,8 @@ def upgrade() -> None:
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("data", sa.JSON(), nullable=False),
+        sa.Column("topic_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("topic_sequence", sa.Integer(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -559,6 +561,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_push_outbox_next_attempt_at"), "push_outbox", ["next_attempt_at"], unique=False
     )
+    op.create_index(op.f("ix_push_outbox_topic_id"), "push_outbox", ["topic_id"], unique=False)
     op.create_table(
         "vehicles",
         sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
@@ -745,6 +748,53 @@ def upgrade() -> None:
         op.f("ix_appointments_status_reminded_at_start"),
         "appointments",
         ["status", "reminded_at", "start"],
+        unique=False,
+    )
+    op.create_table(
+        "chats",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("ORDER", "TEAM", "CLIENT", name="chatkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("client_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("branch_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("technician_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("name", sa.String(length=120), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_chats_branch_id")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_chats_client_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_chats_company_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_chats_order_id")),
+        sa.ForeignKeyConstraint(
+            ["technician_id"], ["users.id"], name=op.f("fk_chats_technician_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("client_id", name=op.f("uq_chats_client_id")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_chats_order_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_chats_branch_id_kind_last_activity_at"),
+        "chats",
+        ["branch_id", "kind", "last_activity_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chats_company_id_kind_last_activity_at"),
+        "chats",
+        ["company_id", "kind", "last_activity_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chats_technician_id_branch_id_last_activity_at"),
+        "chats",
+        ["technician_id", "branch_id", "last_activity_at"],
         unique=False,
     )
     op.create_table(
@@ -1172,4 +1222,124 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_cash_entries_payment_id"), "cash_entries", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "chat_attachments",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("chat_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("uploaded_by", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "TEXT",
+                "PHOTO",
+                "VIDEO",
+                "VOICE",
+                "CALL",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_key", sa.String(length=48), nullable=False),
+        sa.Column("thumbnail_key", sa.String(length=48), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("waveform", sa.JSON(), nullable=False),
+        sa.Column("uploaded_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_chat_attachments_chat_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by"], ["users.id"], name=op.f("fk_chat_attachments_uploaded_by")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_chat_attachments_chat_id"), "chat_attachments", ["chat_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_attachments_uploaded_by"), "chat_attachments", ["uploaded_by"], unique=False
+    )
+    op.create_table(
+        "chat_read_states",
+        sa.Column("chat_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_chat_read_states_chat_id")
+        ),
+        sa.PrimaryKeyConstraint("chat_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_chat_read_states_user_id_unread_count"),
+        "chat_read_states",
+        ["user_id", "unread_count"],
+        unique=False,
+    )
+    op.create_table(
+        "custom_chat_members",
+        sa.Column("chat_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chat_id"], ["chats.id"], name=op.f("fk_custom_chat_members_chat_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_custom_chat_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("chat_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_custom_chat_members_user_id"), "custom_chat_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("chat_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "TEXT",
+                "PHOTO",
+                "VIDEO",
+                "VOICE",
+                "CALL",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("attachment_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("call", sa.JSON(), nullable=True),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["chat_attachments.id"], name=op.f("fk_chat_messages_attachment_id")
+        ),
+        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_chat_messages_chat_id")),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("chat_id", "sequence", name=op.f("uq_chat_messages_chat_id_sequence")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_chat_messages_attachment_id"), "chat_messages", ["attachment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_messages_sender_id"), "chat_messages", ["sender_id"], unique=False
     )

@@ -79,6 +79,10 @@ AppointmentEditor = Annotated[
     Context, require_grant(Grant([*MANAGER_ROLES, Role.CLIENT], Section.SCHEDULE))
 ]
 
+CHAT_GRANT = Grant(ALL_ROLES, Section.CHATS)
+ChatUser = Annotated[Context, require_grant(CHAT_GRANT)]
+ChatEmployee = Annotated[Context, require_grant(Grant(STAFF_ROLES, Section.CHATS))]
+
 PaymentReceiver = Annotated[
     Context,
     require_grant(Grant(MANAGER_ROLES, Section.ORDERS), Grant(STAFF_ROLES, Section.MONEY)),

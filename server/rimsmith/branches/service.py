@@ -6,6 +6,7 @@ from rimsmith.access.audiences import ALL_MEMBERS
 from rimsmith.access.context import Caller, Context
 from rimsmith.branches.models import Branch
 from rimsmith.branches.schemas import BranchCreate, BranchResponse
+from rimsmith.chats.lifecycle import create_branch_chat
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.errors import InvalidInputError
 from rimsmith.core.locks import acquire_lock, create_lock
@@ -71,4 +72,6 @@ async def create_branch(context: Context, request: BranchCreate) -> Branch:
     create_lock(context.session, request.id)
     branch = Branch(**request.model_dump(), company_id=company_id, created_at=context.now)
     await publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
-    return await insert_entity(context.session, branch)
+    await insert_entity(context.session, branch)
+    create_branch_chat(context.session, branch)
+    return branch

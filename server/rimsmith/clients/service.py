@@ -7,6 +7,7 @@ from sqlalchemy.orm import selectinload
 
 from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
+from rimsmith.chats.lifecycle import create_client_chat
 from rimsmith.clients.models import Client
 from rimsmith.clients.schemas import ClientCreate, ClientQuery, ClientResponse, ClientUpdate
 from rimsmith.clients.search import build_client_condition
@@ -92,7 +93,9 @@ async def insert_client(
         created_at=now,
     )
     client.update_search_key()
-    return await insert_entity(session, client)
+    await insert_entity(session, client)
+    create_client_chat(session, client)
+    return client
 
 
 async def update_client(context: Context, client_id: str, request: ClientUpdate) -> Client:

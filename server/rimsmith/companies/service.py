@@ -2,6 +2,7 @@ from rimsmith.access.audiences import ALL_EMPLOYEES, ALL_MEMBERS
 from rimsmith.access.context import AccountContext, Context
 from rimsmith.access.roles import GRANTABLE_SECTIONS, Role, Section
 from rimsmith.branches.models import Branch
+from rimsmith.chats.lifecycle import create_branch_chat
 from rimsmith.companies.currency import change_currency
 from rimsmith.companies.models import Company
 from rimsmith.companies.schemas import CompanyCreate, CompanyUpdate
@@ -31,7 +32,9 @@ async def create_company(context: AccountContext, request: CompanyCreate) -> Use
     )
     await insert_entity(context.session, company)
     branch = Branch(**request.branch.model_dump(), company_id=company.id, created_at=context.now)
-    context.session.add_all([branch, OrderCounter(company_id=company.id)])
+    await insert_entity(context.session, branch)
+    context.session.add(OrderCounter(company_id=company.id))
+    create_branch_chat(context.session, branch)
     create_lock(context.session, branch.id)
     return await create_membership(context, company.id, request.owner_name, Role.OWNER, [])
 

@@ -1,9 +1,9 @@
 """Transaction-scoped locks.
 
 Take them in this order: account, company, order (for its photos), client, branch, employee,
-order counter.
+order counter, chat.
 
-A client is locked on its own row, which is also the row that changes. Other entities are locked
+A client or chat is locked on its own row, which is the row that changes. Other entities are locked
 through the `locks` table: nearly every insert takes a shared lock on their rows through its foreign
 keys, so locking them directly would deadlock with unrelated requests.
 """

@@ -60,16 +60,29 @@ async def fetch_page(
 
     sort_columns must be selected by statement and be unique together.
     """
-    if query.cursor:
-        sort_key = decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(build_after_condition(sort_columns, sort_key, descending))
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    result = await session.execute(statement.order_by(*ordering).limit(query.limit + 1))
+    result = await session.execute(
+        limit_to_page(statement, query, sort_columns, descending=descending)
+    )
     rows = result.scalars().all() if len(result.keys()) == 1 else result.all()
 
     if len(rows) <= query.limit:
         return RowPage(rows, None)
     return RowPage(rows[: query.limit], encode_cursor(rows[query.limit - 1], sort_columns))
+
+
+def limit_to_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    sort_columns: SortColumns,
+    *,
+    descending: bool = True,
+) -> Select[*tuple[Any, ...]]:
+    """Limit statement to the page and one more row, which shows that a next page exists."""
+    if query.cursor:
+        sort_key = decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(build_after_condition(sort_columns, sort_key, descending))
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    return statement.order_by(*ordering).limit(query.limit + 1)
 
 
 def encode_cursor(row: object, sort_columns: SortColumns) -> str:

@@ -7,8 +7,8 @@ from io import BytesIO
 from fastapi import UploadFile
 
 from rimsmith.access.context import Context
-from rimsmith.core.errors import TooLargeError, UnavailableError
-from rimsmith.media.files import FileExtension, save_file
+from rimsmith.core.errors import UnavailableError
+from rimsmith.media.files import FileExtension, check_upload_size, save_file
 from rimsmith.media.image_encoding import EncodedImage, transcode_image
 
 MAX_IMAGE_BYTES = 25 * 1024 * 1024
@@ -22,8 +22,7 @@ pending_images = asyncio.Semaphore(MAX_PENDING_IMAGES)
 
 
 async def process_image(upload: UploadFile) -> EncodedImage:
-    if upload.size and upload.size > MAX_IMAGE_BYTES:
-        raise TooLargeError(f"file has size={upload.size}; expected size <= {MAX_IMAGE_BYTES}")
+    check_upload_size(upload, MAX_IMAGE_BYTES)
     if pending_images.locked():
         raise UnavailableError(f"{MAX_PENDING_IMAGES} images are pending; retry the request")
     async with pending_images:

@@ -10,6 +10,7 @@ from rimsmith.access.dependencies import bearer_scheme, decode_credentials
 from rimsmith.core.body_limit import MAX_BODY_BYTES, set_body_limit
 from rimsmith.core.runtime import get_runtime
 from rimsmith.media.images import MAX_IMAGE_BYTES
+from rimsmith.media.recordings import MAX_VIDEO_BYTES
 
 
 class UploadRoute(APIRoute):
@@ -33,3 +34,7 @@ class UploadRoute(APIRoute):
 
 class ImageUploadRoute(UploadRoute):
     max_file_bytes = MAX_IMAGE_BYTES
+
+
+class VideoUploadRoute(UploadRoute):
+    max_file_bytes = MAX_VIDEO_BYTES

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from rimsmith.access.context import Context
 from rimsmith.appointments.service import convert_appointment
 from rimsmith.branches.service import get_branch
+from rimsmith.chats.lifecycle import create_order_chat, reassign_order_chat
 from rimsmith.clients.schemas import OrderDefaults
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
@@ -33,6 +34,7 @@ from rimsmith.users.service import get_employee
 from rimsmith.vehicles.models import Vehicle
 from rimsmith.vehicles.service import select_vehicles
 
+ASSIGNMENT_FIELDS = frozenset({"branch_id", "technician_id"})
 PRICING_FIELDS = frozenset({"lines", "discount", "points_used"})
 
 
@@ -56,6 +58,7 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
         stage_changed_at=created_at,
     )
     await insert_entity(context.session, order)
+    create_order_chat(context.session, order)
     if request.appointment_id:
         await convert_appointment(context, request.appointment_id, order)
     update_total(context, order, client, request.points_used)
@@ -98,6 +101,8 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
         changed_fields=[to_camel(field_name) for field_name in changed_fields],
     )
     record_event(context, order, event, request.at)
+    if ASSIGNMENT_FIELDS.intersection(changes):
+        await reassign_order_chat(context, order)
     if "technician_id" in changes:
         await notify_order_assigned(context, order)
     await publish_order_change(context, order, former_audience)
@@ -134,7 +139,7 @@ async def check_changed_references(context: Context, order: Order, changes: dict
         await get_branch(context, changes["branch_id"])
     if "vehicle_id" in changes:
         await check_vehicle(context, changes["vehicle_id"], order.client_id)
-    if "technician_id" in changes or "branch_id" in changes:
+    if ASSIGNMENT_FIELDS.intersection(changes):
         technician_id = changes.get("technician_id", order.technician_id)
         await check_technician(context, technician_id, changes.get("branch_id", order.branch_id))
 

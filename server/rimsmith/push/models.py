@@ -34,6 +34,8 @@ class QueuedPush(Entity):
     title: Mapped[str] = mapped_column(Text)
     body: Mapped[str] = mapped_column(Text)
     data: Mapped[dict[str, str]] = mapped_column(JSON)
+    topic_id: Mapped[str | None] = mapped_column(ID_TYPE, index=True)
+    topic_sequence: Mapped[int | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)

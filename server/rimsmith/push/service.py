@@ -1,7 +1,7 @@
 """Registers devices, and addresses messages to them."""
 
 from collections.abc import Collection
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from functools import partial
 
@@ -20,6 +20,14 @@ from rimsmith.push.schemas import PushTokenCreate
 from rimsmith.users.models import User
 
 PUSH_LIFETIME = timedelta(hours=24)
+
+
+@dataclass(frozen=True)
+class PushTopic:
+    """A position in a series of pushes, such as a chat's, by which they can be withdrawn."""
+
+    id: str
+    sequence: int
 
 
 async def register_token(context: AccountContext, request: PushTokenCreate) -> None:
@@ -42,6 +50,9 @@ async def enqueue_push(
     user_ids: Collection[str],
     message: PushMessage,
     expires_at: datetime | None = None,
+    *,
+    delay: timedelta = timedelta(),
+    topic: PushTopic | None = None,
 ) -> None:
     """Store message in the outbox for each device of user_ids, who must be allowed to see it."""
     if context.runtime.push_gateway is None:
@@ -54,11 +65,25 @@ async def enqueue_push(
             title=message.title,
             body=message.body,
             data=build_data(context, user_id, message),
-            next_attempt_at=context.now,
+            topic_id=topic.id if topic else None,
+            topic_sequence=topic.sequence if topic else None,
+            next_attempt_at=context.now + delay,
             expires_at=min(expires_at or latest_expiry, latest_expiry),
         )
         for user_id, device in await list_devices(context.session, user_ids)
     )
+
+
+async def withdraw_pushes(session: AsyncSession, user_id: str, topic: PushTopic) -> None:
+    """Delete the user's unsent pushes of topic, up to and including its sequence."""
+    statement = select(QueuedPush.id).where(
+        QueuedPush.user_id == user_id,
+        QueuedPush.topic_id == topic.id,
+        QueuedPush.topic_sequence <= topic.sequence,
+    )
+    # Delivery deletes by primary key; deleting through another index could deadlock with it.
+    if push_ids := (await session.scalars(statement)).all():
+        await session.execute(delete(QueuedPush).where(QueuedPush.id.in_(push_ids)))
 
 
 async def send_urgent_push(

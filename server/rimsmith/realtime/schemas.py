@@ -14,6 +14,7 @@ class Resource(StrEnum):
     APPOINTMENTS = "appointments"
     BRANCHES = "branches"
     CASH = "cash"
+    CHATS = "chats"
     CLIENTS = "clients"
     INVITES = "invites"
     NOTIFICATIONS = "notifications"

@@ -1,0 +1,60 @@
+"""Read receipts and unread counts. A chat's read states change only while the chat is locked."""
+
+from collections.abc import Collection
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rimsmith.access.context import Context
+from rimsmith.chats.membership import select_chats
+from rimsmith.chats.models import Chat, ReadState
+from rimsmith.push.service import PushTopic, withdraw_pushes
+
+# The badge shows "99+" from here on, so counting further would only cost time.
+MAX_UNREAD_COUNT = 100
+
+
+async def load_read_states(
+    session: AsyncSession, chat: Chat, user_ids: Collection[str]
+) -> dict[str, ReadState]:
+    """Map each of user_ids to its state. A state that is not stored yet is not added to session."""
+    statement = select(ReadState).filter_by(chat_id=chat.id)
+    stored_states = {state.user_id: state for state in await session.scalars(statement)}
+    return {
+        user_id: stored_states.get(user_id)
+        or ReadState(chat_id=chat.id, user_id=user_id, last_read_sequence=0, unread_count=0)
+        for user_id in user_ids
+    }
+
+
+async def increment_unread_counts(
+    session: AsyncSession, chat: Chat, user_ids: Collection[str]
+) -> None:
+    for state in (await load_read_states(session, chat, user_ids)).values():
+        state.unread_count += 1
+        session.add(state)
+
+
+async def advance_read_state(context: Context, chat: Chat, sequence: int) -> bool:
+    """Mark chat as read by the caller up to sequence, and return whether that changed anything."""
+    session, user_id = context.session, context.caller.user.id
+    state = (await load_read_states(session, chat, [user_id]))[user_id]
+    if sequence <= state.last_read_sequence:
+        return False
+    state.last_read_sequence = sequence
+    state.unread_count = min(state.unread_count, chat.last_sequence - sequence)
+    session.add(state)
+    await withdraw_pushes(session, user_id, PushTopic(chat.id, sequence))
+    return True
+
+
+async def count_unread_messages(context: Context) -> int:
+    own_chat_id = select_chats(context.caller).with_only_columns(Chat.id)
+    statement = select(ReadState.unread_count).where(
+        ReadState.user_id == context.caller.user.id,
+        ReadState.unread_count > 0,
+        # MySQL would turn EXISTS into a join, and might then start from the company's chats.
+        own_chat_id.where(Chat.id == ReadState.chat_id).scalar_subquery().is_not(None),
+    )
+    unread_counts = await context.session.scalars(statement.limit(MAX_UNREAD_COUNT))
+    return min(sum(unread_counts), MAX_UNREAD_COUNT)
