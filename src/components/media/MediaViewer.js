@@ -15,7 +15,8 @@ import { MediaScreen } from './MediaScreen';
  * @param {{id: string}[]} props.items At least one.
  * @param {string} [props.initialId]
  * @param {(item: object, pageProps: object) => import('react').ReactNode} props.renderPage
- *   `pageProps` has `size`, `isActive`, `isZoomed`, `onZoomChange` and `onTap`.
+ *   `pageProps` has `size`, `isActive`, `isZoomed`, `onZoomChange`, `onTap`, `areControlsVisible`
+ *   and `footerHeight`.
  * @param {(item: object) => import('react').ReactNode} props.renderHeader
  * @param {(item: object) => import('react').ReactNode} [props.renderCaption]
  */
@@ -33,6 +34,7 @@ export function MediaViewer({ items, initialId, renderPage, renderHeader, render
   const [scrollIndex, setScrollIndex] = useState(initialIndex);
   const [zoomedById, setZoomedById] = useState({});
   const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const [footerHeight, setFooterHeight] = useState(0);
   // Overscroll and deleting the last item both put the scroll position out of range.
   const index = Math.max(0, Math.min(scrollIndex, items.length - 1));
   const activeItem = items[index];
@@ -42,6 +44,8 @@ export function MediaViewer({ items, initialId, renderPage, renderHeader, render
     return renderPage(item, {
       size: { width, height },
       isActive: item === activeItem,
+      areControlsVisible,
+      footerHeight,
       isZoomed: Boolean(zoomedById[item.id]),
       onZoomChange: (isZoomed) => setZoomedById((state) => ({ ...state, [item.id]: isZoomed })),
       onTap: () => setAreControlsVisible((isVisible) => !isVisible),
@@ -74,7 +78,11 @@ export function MediaViewer({ items, initialId, renderPage, renderHeader, render
       {areControlsVisible ? (
         <>
           <View style={[barStyle, styles.header]}>{renderHeader(activeItem)}</View>
-          <Column gap="md" style={[barStyle, styles.footer]}>
+          <Column
+            gap="md"
+            style={[barStyle, styles.footer]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
             {renderCaption?.(activeItem)}
             <PageControls
               index={index}

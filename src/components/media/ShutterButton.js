@@ -5,18 +5,21 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { radius, spacing } from '../../theme';
 import { Touchable } from '../ui/Touchable';
 
-export function ShutterButton({ disabled, onPress }) {
+const ACTION_LABELS = { photo: 'Take photo', record: 'Record video', stop: 'Stop recording' };
+
+export function ShutterButton({ action = 'photo', disabled, onPress }) {
   const colors = useThemeColors();
   const { isPending, runAction } = usePendingAction(onPress);
+  const backgroundColor = action === 'photo' ? colors.onNavy : colors.dangerFill;
 
   return (
     <Touchable
-      accessibilityLabel="Take photo"
+      accessibilityLabel={ACTION_LABELS[action]}
       disabled={disabled || isPending}
       onPress={runAction}
       style={[styles.ring, { borderColor: colors.onNavy }]}
     >
-      <View style={[styles.disc, { backgroundColor: colors.onNavy }]} />
+      <View style={[styles.disc, action === 'stop' && styles.square, { backgroundColor }]} />
     </Touchable>
   );
 }
@@ -24,4 +27,5 @@ export function ShutterButton({ disabled, onPress }) {
 const styles = StyleSheet.create({
   ring: { width: 76, height: 76, padding: spacing.xs, borderWidth: 4, borderRadius: radius.round },
   disc: { flex: 1, borderRadius: radius.round },
+  square: { margin: spacing.lg, borderRadius: radius.pill },
 });

@@ -13,6 +13,7 @@ export const GENERAL_ERROR_MESSAGES = {
   file_missing: 'The file is no longer on this phone.',
   unreadable_image: 'This picture couldn’t be read. Try another one.',
   invalid_image: 'This photo cannot be read. Use a JPEG, PNG or WebP picture.',
+  video_too_large: 'This video is over 100 MB. Trim it or choose a shorter one.',
   too_large: 'This is too large to send.',
   rate_limited: 'Too many tries. Please wait a few minutes.',
   invalid_input: 'Some details aren’t valid. Check them and try again.',

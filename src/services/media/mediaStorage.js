@@ -31,6 +31,11 @@ export function getStoredFileUri(fileName) {
   return fileStore.getUri(fileName);
 }
 
+/** Resolves with the URI of the stored file if `media` has one, or else with its absolute URL. */
+export async function getMediaUri({ fileName, url }) {
+  return fileName ? fileStore.getUri(fileName) : httpClient.getUri({ url });
+}
+
 export async function createFormPart(fileName, mimeType) {
   // Android reports a missing file as a network error. A 4xx status makes the queue stop retrying.
   if (!(await fileStore.getUri(fileName))) {

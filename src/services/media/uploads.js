@@ -6,7 +6,10 @@ import { createFormPart } from './mediaStorage';
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** Posts a stored file as the multipart field `file`, and resolves with the response body. */
-export async function uploadStoredFile(path, { fileName, mimeType, fields }) {
+export async function uploadStoredFile(
+  path,
+  { fileName, mimeType, fields, timeoutMs = UPLOAD_TIMEOUT_MS },
+) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append('file', await createFormPart(fileName, mimeType));
@@ -15,7 +18,7 @@ export async function uploadStoredFile(path, { fileName, mimeType, fields }) {
   setUploadProgress(fileName, 0);
   try {
     const response = await httpClient.postForm(path, form, {
-      timeout: UPLOAD_TIMEOUT_MS,
+      timeout: timeoutMs,
       onUploadProgress: ({ progress = 0 }) => {
         // axios throttles these events, so one can follow a failed request.
         if (!isSettled) setUploadProgress(fileName, progress);
