@@ -16,6 +16,7 @@ from rimsmith.adapters.clock import SystemClock
 from rimsmith.adapters.event_bus import InProcessEventBus
 from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.app import add_scheduler, create_app
+from rimsmith.calls.turn import TurnServer
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
 
@@ -23,7 +24,10 @@ JWT_SECRET = "development-secret-that-protects-nothing"
 
 
 def create_dev_runtime(
-    database_url: str, media_directory: Path, code_sender: FakeCodeSender
+    database_url: str,
+    media_directory: Path,
+    code_sender: FakeCodeSender,
+    turn_server: TurnServer | None = None,
 ) -> Runtime:
     is_in_memory = database_url == MEMORY_DATABASE_URL
     return Runtime(
@@ -35,6 +39,7 @@ def create_dev_runtime(
         media_store=DirectoryMediaStore(media_directory),
         event_bus=InProcessEventBus(),
         push_gateway=FakePushGateway(),
+        turn_server=turn_server,
     )
 
 
@@ -50,9 +55,10 @@ async def prepare_memory_database(app: FastAPI) -> AsyncIterator[None]:
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
     code_sender = FakeCodeSender()
-    app = create_app(
-        create_dev_runtime(settings.database_url, settings.media_directory, code_sender)
+    runtime = create_dev_runtime(
+        settings.database_url, settings.media_directory, code_sender, settings.create_turn_server()
     )
+    app = create_app(runtime)
     app.include_router(create_dev_router(code_sender))
     if settings.database_url == MEMORY_DATABASE_URL:
         app.include_router(APIRouter(lifespan=prepare_memory_database))

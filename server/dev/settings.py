@@ -1,12 +1,14 @@
 from pathlib import Path
 
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
+
+from rimsmith.settings import TurnSettings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 MEMORY_DATABASE_URL = "sqlite+aiosqlite:///file:dev?mode=memory&cache=shared&uri=true"
 
 
-class DevSettings(BaseSettings):
+class DevSettings(TurnSettings):
     model_config = SettingsConfigDict(
         env_file=SERVER_DIRECTORY.parent / ".env", env_ignore_empty=True, extra="ignore"
     )

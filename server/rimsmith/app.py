@@ -12,6 +12,8 @@ from rimsmith.appointments.router import router as appointments_router
 from rimsmith.auth.router import public_router as sign_in_router
 from rimsmith.auth.router import router as auth_router
 from rimsmith.branches.router import router as branches_router
+from rimsmith.calls.router import CALL_FRAME_HANDLERS
+from rimsmith.calls.router import router as calls_router
 from rimsmith.cash.router import router as cash_router
 from rimsmith.chats.frames import CHAT_FRAME_HANDLERS
 from rimsmith.chats.router import router as chats_router
@@ -52,6 +54,7 @@ AUTHENTICATED_ROUTERS = (
     attachment_upload_router,
     auth_router,
     branches_router,
+    calls_router,
     cash_router,
     chats_router,
     clients_router,
@@ -73,7 +76,7 @@ AUTHENTICATED_ROUTERS = (
     users_router,
     vehicles_router,
 )
-FRAME_DISPATCHER = FrameDispatcher(handlers=CHAT_FRAME_HANDLERS, disconnect_hooks=[])
+FRAME_DISPATCHER = FrameDispatcher(CHAT_FRAME_HANDLERS | CALL_FRAME_HANDLERS)
 
 
 @asynccontextmanager
@@ -118,4 +121,5 @@ def create_app(runtime: Runtime) -> FastAPI:
 
 def add_scheduler(app: FastAPI) -> None:
     """Run the periodic jobs while app serves, starting after the lifespans added so far."""
-    app.include_router(APIRouter(lifespan=lambda _: run_scheduler(app.state.runtime)))
+    registry: ConnectionRegistry = app.state.connection_registry
+    app.include_router(APIRouter(lifespan=lambda _: run_scheduler(app.state.runtime, registry)))

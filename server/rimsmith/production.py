@@ -22,6 +22,7 @@ def create_runtime(settings: Settings) -> Runtime:
         media_store=DirectoryMediaStore(settings.media_directory),
         event_bus=InProcessEventBus(),
         push_gateway=create_push_gateway(settings),
+        turn_server=settings.create_turn_server(),
     )
 
 

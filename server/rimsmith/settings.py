@@ -6,6 +6,9 @@ from pydantic import DirectoryPath, Field, HttpUrl, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from rimsmith.adapters.mail_sender import SmtpSecurity
+from rimsmith.calls.turn import TurnServer
+
+ICE_URL_PATTERN = r"\s*(stuns?|turns?):[^\s,/]+\s*"
 
 
 class DatabaseSettings(BaseSettings):
@@ -16,7 +19,26 @@ class DatabaseSettings(BaseSettings):
     database_url: Annotated[str, Field(pattern=r"^mysql\+aiomysql://.+/.+", repr=False)]
 
 
-class Settings(DatabaseSettings):
+class TurnSettings(BaseSettings):
+    turn_urls: Annotated[str | None, Field(pattern=f"^{ICE_URL_PATTERN}(,{ICE_URL_PATTERN})*$")] = (
+        None
+    )
+    turn_secret: Annotated[str | None, Field(min_length=32, repr=False)] = None
+
+    @model_validator(mode="after")
+    def check_turn_server(self) -> Self:
+        if bool(self.turn_urls) != bool(self.turn_secret):
+            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
+        return self
+
+    def create_turn_server(self) -> TurnServer | None:
+        if not self.turn_urls or not self.turn_secret:
+            return None
+        return TurnServer([url.strip() for url in self.turn_urls.split(",")], self.turn_secret)
+
+
+# pydantic merges model_config from left to right, so DatabaseSettings must come last.
+class Settings(TurnSettings, DatabaseSettings):
     jwt_secret: Annotated[str, Field(min_length=32, repr=False)]
     media_directory: DirectoryPath
 

@@ -1172,6 +1172,46 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calls",
+        sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("chat_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("caller_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("is_video", sa.Boolean(), nullable=False),
+        sa.Column("is_client_call", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("RINGING", "ACTIVE", "ENDED", name="callstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "COMPLETED",
+                "MISSED",
+                "DECLINED",
+                "BUSY",
+                "FAILED",
+                name="calloutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["caller_id"], ["users.id"], name=op.f("fk_calls_caller_id")),
+        sa.ForeignKeyConstraint(["chat_id"], ["chats.id"], name=op.f("fk_calls_chat_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_calls_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(op.f("ix_calls_caller_id"), "calls", ["caller_id"], unique=False)
+    op.create_index(op.f("ix_calls_chat_id_status"), "calls", ["chat_id", "status"], unique=False)
+    op.create_index(
+        op.f("ix_calls_company_id_status"), "calls", ["company_id", "status"], unique=False
+    )
+    op.create_table(
         "cash_entries",
         sa.Column("id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("employee_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
@@ -1300,6 +1340,46 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_custom_chat_members_user_id"), "custom_chat_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "call_participants",
+        sa.Column("call_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column("user_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "RINGING",
+                "JOINED",
+                "DECLINED",
+                "LEFT",
+                "BUSY",
+                name="participantstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("auth_session_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.Column("connection_id", mysql.CHAR(36, collation="ascii_bin"), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("call_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_0900_ai_ci",
+    )
+    op.create_index(
+        op.f("ix_call_participants_expires_at"), "call_participants", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_call_participants_user_id_expires_at"),
+        "call_participants",
+        ["user_id", "expires_at"],
+        unique=False,
     )
     op.create_table(
         "chat_messages",

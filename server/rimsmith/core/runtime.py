@@ -14,6 +14,7 @@ from rimsmith.adapters.event_bus import EventBus
 from rimsmith.adapters.mail_sender import MailSender
 from rimsmith.adapters.media_store import MediaStore
 from rimsmith.adapters.push_gateway import PushGateway
+from rimsmith.calls.turn import TurnServer
 from rimsmith.core.transactions import open_transaction
 
 
@@ -27,6 +28,7 @@ class Runtime:
     media_store: MediaStore
     event_bus: EventBus
     push_gateway: PushGateway | None
+    turn_server: TurnServer | None
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         return open_transaction(self.engine)

@@ -9,11 +9,14 @@ from typing import Any
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from rimsmith.adapters.webhook import TIMEOUT_SECONDS
+from rimsmith.calls.transitions import LEASE_RENEWAL_SECONDS
 from rimsmith.core.runtime import Runtime
 from rimsmith.jobs.background import start_background_task, wait_for_background_tasks
+from rimsmith.jobs.call_timeouts import expire_call_participants, renew_call_leases
 from rimsmith.jobs.cleanup import delete_expired_rows
 from rimsmith.jobs.reminders import send_reminders
 from rimsmith.push.delivery import deliver_outbox
+from rimsmith.realtime.connections import ConnectionRegistry
 
 Job = Callable[[Runtime], Coroutine[Any, Any, None]]
 
@@ -24,14 +27,19 @@ async def run_job(job: Job, runtime: Runtime) -> None:
 
 
 @asynccontextmanager
-async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
+async def run_scheduler(runtime: Runtime, registry: ConnectionRegistry) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
 
     def add_job(job: Job, **options: int) -> None:
         scheduler.add_job(run_job, "interval", (job, runtime), name=job.__name__, **options)
 
+    async def renew_local_leases(runtime: Runtime) -> None:
+        await renew_call_leases(runtime, registry)
+
     # Runs overlap, so that a webhook request that hangs does not delay newer pushes.
     add_job(deliver_outbox, seconds=1, max_instances=TIMEOUT_SECONDS + 1)
+    add_job(expire_call_participants, seconds=1)
+    add_job(renew_local_leases, seconds=LEASE_RENEWAL_SECONDS)
     add_job(send_reminders, minutes=1)
     add_job(delete_expired_rows, minutes=10)
     scheduler.start()

@@ -1,7 +1,7 @@
 """Routes the frames that an app sends to their handlers."""
 
 import logging
-from collections.abc import AsyncIterator, Awaitable, Callable, Mapping, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
@@ -23,8 +23,12 @@ logger = logging.getLogger(__name__)
 
 ModelT = TypeVar("ModelT", bound=ApiModel)
 
-# A hook gets no Context, because the socket may have closed when its user lost access.
-DisconnectHook = Callable[[Runtime, Connection], Awaitable[None]]
+
+@dataclass(frozen=True)
+class FrameContext(Context):
+    """The transaction of one frame, and the socket that sent it."""
+
+    connection: Connection
 
 
 @dataclass(frozen=True)
@@ -32,11 +36,11 @@ class FrameHandler(Generic[ModelT]):
     grant: Grant
     data_model: type[ModelT]
     # Called as handle_data(context, data, connection_id), in a transaction of its own.
-    handle_data: Callable[[Context, ModelT, str], Awaitable[None]]
+    handle_data: Callable[[FrameContext, ModelT, str], Awaitable[None]]
 
 
 class FrameError(ErrorResponse):
-    # The type and data.id of the refused frame, so that the app can tell which one failed.
+    # The type and data.id or data.callId of the refused frame, which identify it to the app.
     frame_type: str | None = None
     id: str | None = None
 
@@ -44,7 +48,6 @@ class FrameError(ErrorResponse):
 @dataclass(frozen=True)
 class FrameDispatcher:
     handlers: Mapping[str, FrameHandler[Any]] = field(default_factory=dict)
-    disconnect_hooks: Sequence[DisconnectHook] = ()
 
     async def dispatch_frame(
         self, runtime: Runtime, connection: Connection, payload: bytes
@@ -72,28 +75,21 @@ class FrameDispatcher:
                 raise ForbiddenError(f"role={context.caller.role} cannot send type={frame.type}")
             await handler.handle_data(context, data, connection.id)
 
-    async def run_disconnect_hooks(self, runtime: Runtime, connection: Connection) -> None:
-        for run_hook in self.disconnect_hooks:
-            try:
-                await run_hook(runtime, connection)
-            except Exception:
-                logger.exception("Disconnect hook failed for connection_id=%s", connection.id)
-
 
 @asynccontextmanager
-async def open_context(runtime: Runtime, connection: Connection) -> AsyncIterator[Context]:
+async def open_context(runtime: Runtime, connection: Connection) -> AsyncIterator[FrameContext]:
     """Begin a transaction with the user's current access, or raise UnauthorizedError."""
     claims = TokenClaims(connection.auth_session_id, connection.user_id)
     async with runtime.begin_transaction() as session:
         identity = await load_identity(session, claims)
         assert identity.caller, "claims with a user_id always load a caller"
-        yield Context(runtime, session, identity.caller, runtime.clock.get_time())
+        yield FrameContext(runtime, session, identity.caller, runtime.clock.get_time(), connection)
 
 
 def build_error_frame(error: Exception, refused_frame: Frame | None) -> Frame:
     data = describe_error(error)
     if refused_frame:
-        data_id = refused_frame.data.get("id")
+        data_id = refused_frame.data.get("id") or refused_frame.data.get("callId")
         data.id = data_id if isinstance(data_id, str) else None
         data.frame_type = refused_frame.type
     return build_frame("error", data)

@@ -30,15 +30,11 @@ class SocketTransport:
     receive_times: deque[datetime] = field(default_factory=deque)
 
     async def exchange_frames(self) -> None:
-        """Return once either side has closed the socket and the disconnect hooks have run."""
-        try:
-            with self.connection.cancel_scope:
-                async with anyio.create_task_group() as task_group:
-                    task_group.start_soon(self.write_frames)
-                    task_group.start_soon(self.read_frames)
-        finally:
-            with anyio.CancelScope(shield=True):
-                await self.dispatcher.run_disconnect_hooks(self.runtime, self.connection)
+        """Return once either side has closed the socket."""
+        with self.connection.cancel_scope:
+            async with anyio.create_task_group() as task_group:
+                task_group.start_soon(self.write_frames)
+                task_group.start_soon(self.read_frames)
         if self.connection.close_code:
             # A peer that has stopped reading never takes the close frame either.
             with anyio.move_on_after(CLOSE_TIMEOUT_SECONDS), suppress(WebSocketDisconnect):

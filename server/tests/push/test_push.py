@@ -12,6 +12,7 @@ from rimsmith.jobs.background import wait_for_background_tasks
 from rimsmith.jobs.scheduler import run_scheduler
 from rimsmith.push.delivery import deliver_outbox
 from rimsmith.push.service import send_urgent_push
+from rimsmith.realtime.connections import ConnectionRegistry
 from tests.support.api import read_invalid_fields
 
 
@@ -128,7 +129,9 @@ def test_scheduler_delivers_without_holding_a_connection(ready_order, run_async)
             async def send(self, user_id, payload):
                 connection_count.set_result(runtime.engine.pool.checkedout())
 
-        async with run_scheduler(replace(runtime, push_gateway=ObservingGateway())):
+        async with run_scheduler(
+            replace(runtime, push_gateway=ObservingGateway()), ConnectionRegistry()
+        ):
             return await asyncio.wait_for(connection_count, timeout=60)
 
     assert run_async(count_connections_during_send) == 0
