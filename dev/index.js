@@ -21,6 +21,14 @@ function getMetroHostname() {
   return new URL(`http://${Constants.expoConfig.hostUri}`).hostname;
 }
 
+// A multiline TextInput grows with its text on a phone, whereas a textarea has two fixed rows.
+if (isBrowser) {
+  globalThis.document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 const adapters = { ...loadPlatformAdapters(), notifications, SignInShortcuts: DemoSignIn };
 const config = {
   // End-to-end tests set RIMSMITH_API_URL, because their server listens on a free port.

@@ -11,11 +11,12 @@ export function useOfflinePrefetch() {
   const { isStaff, isManager, hasSection } = useAccess();
   const hasOrders = hasSection('orders');
   const hasClients = hasSection('clients');
+  const hasChats = hasSection('chats');
   // A change to any of these can empty the cache.
   const accessKey = JSON.stringify([user?.id, role, sections, branches.map(({ id }) => id)]);
 
   useEffect(() => {
     if (!isStaff) return undefined;
-    return startPrefetching({ branchId, isManager, hasOrders, hasClients });
-  }, [accessKey, branchId, isStaff, isManager, hasOrders, hasClients]);
+    return startPrefetching({ branchId, isManager, hasOrders, hasClients, hasChats });
+  }, [accessKey, branchId, isStaff, isManager, hasOrders, hasClients, hasChats]);
 }

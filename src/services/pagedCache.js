@@ -1,5 +1,14 @@
 import { queryClient } from './queryClient';
 
+export function getPagedQueryOptions({ fetchPage, ...queryOptions }) {
+  return {
+    ...queryOptions,
+    queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam ?? undefined, signal }),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  };
+}
+
 /** Maps the items of every cached paged list under `queryKey`. */
 export function updatePagedItems(queryKey, updateItem) {
   queryClient.setQueriesData({ queryKey }, (data) => {

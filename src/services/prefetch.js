@@ -2,6 +2,7 @@ import { matchQuery, onlineManager } from '@tanstack/react-query';
 
 import { fetchEmployees } from './api/employees';
 import { fetchServices } from './api/priceList';
+import { prefetchChatList } from './chats/chatCache';
 import { RECENT_CLIENTS_QUERY } from './clients/recentClients';
 import { subscribeToResume } from './connectivity';
 import { getOrderKey } from './orders/orderCache';
@@ -61,7 +62,7 @@ function subscribeToFetch({ queryKey }, listener) {
 
 /**
  * Keeps cached what a cold start offline needs, until the returned function is called.
- * @param {{branchId: string | null, isManager: boolean, hasOrders: boolean, hasClients: boolean}} scope
+ * @param {{branchId: string | null, isManager: boolean, hasOrders: boolean, hasClients: boolean, hasChats: boolean}} scope
  */
 export function startPrefetching(scope) {
   const { branchId } = scope;
@@ -69,6 +70,7 @@ export function startPrefetching(scope) {
   function prefetchQueries() {
     if (!onlineManager.isOnline()) return;
     listOfflineQueries(scope).forEach((options) => queryClient.prefetchQuery(options));
+    if (scope.hasChats) prefetchChatList();
   }
 
   const unsubscribeFunctions = [

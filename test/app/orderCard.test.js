@@ -68,7 +68,7 @@ function listPostBodies() {
 
 beforeEach(() => setLastPaymentMethod('cash'));
 
-test.each(['Payment', 'Assign', 'Edit', 'More actions'])(
+test.each(['Payment', 'Technician: Not assigned', 'Edit', 'More actions'])(
   'a technician has no %s button',
   async (name) => {
     await renderCard({}, { role: 'technician' });
@@ -90,7 +90,7 @@ test('Call opens the dialer with the client’s number', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderCard();
 
-  await pressButton('Call');
+  await pressButton('Call the client');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+442079460123');
 });

@@ -7,6 +7,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { SkeletonList } from '../../components/ui/SkeletonList';
 import { useMemberships } from '../../hooks/useMemberships';
 import { deleteAccount } from '../../services/api/account';
+import { deleteStoredChatData } from '../../services/chats/chatSession';
 import { deleteStoredQueues } from '../../services/offlineQueue';
 import { endSession } from '../../services/session';
 import { showToast } from '../../stores/toastStore';
@@ -15,6 +16,7 @@ async function deleteAccountAndEndSession() {
   const { userIds } = await deleteAccount();
   await endSession();
   await deleteStoredQueues(userIds);
+  await Promise.all(userIds.map(deleteStoredChatData));
   showToast('Account deleted');
 }
 

@@ -36,7 +36,8 @@ function usePreview(chat) {
 export function ChatRow({ chat }) {
   const colors = useThemeColors();
   const preview = usePreview(chat);
-  const { id, title, lastMessage, unreadCount } = chat;
+  const { id, lastMessage, unreadCount } = chat;
+  const title = [chat.title, chat.subtitle].filter(Boolean).join(' · ');
   const time = lastMessage && formatActivityTime(lastMessage);
   const labelParts = [title, unreadCount > 0 && `${unreadCount} unread`, preview.text, time];
 

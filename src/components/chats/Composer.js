@@ -20,7 +20,7 @@ function getLengthError(text) {
   // The server counts code points, whereas `length` counts an emoji twice.
   const excessCount = [...text].length - MAX_MESSAGE_LENGTH;
   if (excessCount <= 0) return null;
-  return `A message holds 4,000 characters. Remove ${formatCount(excessCount, 'character')}.`;
+  return `The limit is 4,000. Remove ${formatCount(excessCount, 'character')}.`;
 }
 
 export function Composer({ chatId, bottomInset }) {

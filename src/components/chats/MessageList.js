@@ -9,7 +9,12 @@ import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { MessageRow } from './MessageRow';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+// An animated scroll passes through positions away from the end, where following would stop.
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, readSequence }) {
   const colors = useThemeColors();
@@ -21,11 +26,16 @@ export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, re
   const sendingMessageId = lastMessage.status === 'sending' ? lastMessage.id : null;
 
   useEffect(() => {
-    if (sendingMessageId) listRef.current.scrollToEnd({ animated: true });
+    if (sendingMessageId) listRef.current.scrollToEnd({ animated: false });
   }, [sendingMessageId]);
 
   function loadOlderPage() {
     if (nextCursor && !olderMessages.isPending) olderMessages.mutate(nextCursor);
+  }
+
+  // The keyboard, a banner and a growing composer all shrink the list.
+  function keepEndVisible() {
+    if (seenSequence === null) listRef.current?.scrollToEnd({ animated: false });
   }
 
   function trackScrollPosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -36,7 +46,7 @@ export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, re
   }
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         testID="message-list"

@@ -42,7 +42,7 @@ function FailureActions({ message: { id, errorCode } }) {
       <Typography variant="caption" color="danger" align="right" accessibilityRole="alert">
         {getErrorMessage({ code: errorCode })}
       </Typography>
-      <Row justify="flex-end">
+      <Row gap="xl" justify="flex-end">
         <TextButton
           label="Delete"
           icon="trash-outline"

@@ -25,7 +25,8 @@ export function ThreadMessages({ chat, user }) {
   const rows = buildMessageRows(storedMessages, pendingMessages);
   const lastSequence = storedMessages.at(-1)?.sequence ?? 0;
   const lastReadSequence = chat.members.find(({ id }) => id === user.id)?.lastReadSequence ?? 0;
-  useReadReceipts(chat.id, { lastSequence, lastReadSequence });
+  const lastIncomingMessage = storedMessages.findLast(({ senderId }) => senderId !== user.id);
+  useReadReceipts(chat.id, { lastSequence: lastIncomingMessage?.sequence ?? 0, lastReadSequence });
 
   if (rows.length === 0) {
     const hint = user.role === 'client' ? CLIENT_HINT : STAFF_HINTS[chat.kind];
@@ -49,6 +50,7 @@ export function ThreadMessages({ chat, user }) {
         />
       ) : null}
       <MessageList
+        key={query.data?.generation}
         chatId={chat.id}
         rows={rows}
         nextCursor={query.data?.nextCursor}

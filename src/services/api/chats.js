@@ -1,11 +1,13 @@
 import { httpClient } from './httpClient';
 import { fetchAllItems } from './pagination';
 
+/** @returns {Promise<import('./schema').PageChatSummary>} */
 export async function fetchChats({ kind, cursor, signal }) {
   const response = await httpClient.get('/chats', { params: { kind, cursor }, signal });
   return response.data;
 }
 
+/** @returns {Promise<import('./schema').ChatResponse>} */
 export async function fetchChat(chatId, { signal }) {
   const response = await httpClient.get(`/chats/${chatId}`, { signal });
   return response.data;
@@ -17,7 +19,7 @@ export async function postChat(fields) {
   return response.data;
 }
 
-/** Returns a page of messages, newest first. */
+/** @returns {Promise<import('./schema').PageMessageResponse>} Newest first. */
 export async function fetchMessages(chatId, { cursor, signal }) {
   const response = await httpClient.get(`/chats/${chatId}/messages`, {
     params: { cursor },
@@ -32,6 +34,7 @@ export async function fetchChatUnreadCount({ signal }) {
   return response.data.count;
 }
 
+/** @returns {Promise<import('./schema').ChatContact[]>} */
 export function fetchChatContacts() {
   return fetchAllItems('/chat-contacts');
 }

@@ -1,5 +1,5 @@
 import { fetchChat, fetchChats, postChat } from '../api/chats';
-import { updatePagedItems } from '../pagedCache';
+import { getPagedQueryOptions, updatePagedItems } from '../pagedCache';
 import { queryClient } from '../queryClient';
 
 /** The prefix of the lists and the unread count, which every new message changes. */
@@ -16,6 +16,10 @@ export function getChatListOptions(kind) {
     queryKey: [...CHAT_LISTS_KEY, { kind }],
     fetchPage: (pageOptions) => fetchChats({ kind, ...pageOptions }),
   };
+}
+
+export function prefetchChatList() {
+  queryClient.prefetchInfiniteQuery(getPagedQueryOptions(getChatListOptions()));
 }
 
 export function getChatQueryOptions(chatId) {

@@ -4,8 +4,9 @@ import { queryClient } from '../queryClient';
 /**
  * `messages` is oldest first. None is missing between the first and `syncedSequence`, which is null
  * until a page has loaded. Later messages came by socket, and a disconnect can leave gaps in them.
+ * `generation` grows whenever a page replaces the messages instead of extending them.
  */
-const EMPTY_HISTORY = { messages: [], nextCursor: null, syncedSequence: null };
+const EMPTY_HISTORY = { messages: [], nextCursor: null, syncedSequence: null, generation: 0 };
 
 function getHistoryKey(chatId) {
   return ['chatMessages', chatId];
@@ -24,13 +25,14 @@ function mergeNewestPage(history, { items, nextCursor }) {
   const messages = mergeMessages(history.messages, items);
   const isContiguous =
     history.syncedSequence !== null && firstSequence <= history.syncedSequence + 1;
-  if (isContiguous) return { messages, nextCursor: history.nextCursor, syncedSequence };
+  if (isContiguous) return { ...history, messages, syncedSequence };
 
   // Messages before the gap are dropped, so that paging from `nextCursor` fills it.
   return {
     messages: messages.filter(({ sequence }) => sequence >= firstSequence),
     nextCursor,
     syncedSequence,
+    generation: history.generation + 1,
   };
 }
 
