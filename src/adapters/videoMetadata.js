@@ -1,5 +1,16 @@
 import { createVideoPlayer } from 'expo-video';
 
+function waitUntilReady(player) {
+  return new Promise((resolve, reject) => {
+    const subscription = player.addListener('statusChange', ({ status, error }) => {
+      if (status !== 'readyToPlay' && status !== 'error') return;
+      subscription.remove();
+      if (status === 'error') reject(new Error(error?.message));
+      else resolve();
+    });
+  });
+}
+
 export const videoMetadata = {
   /** @param {import('expo-image-picker').ImagePickerAsset} asset */
   getDurationMs: (asset) => asset.duration,
@@ -8,7 +19,8 @@ export const videoMetadata = {
   async createThumbnail(uri, maxWidth) {
     const player = createVideoPlayer(null);
     try {
-      await player.replaceAsync(uri);
+      // On iOS replaceAsync resolves before the player has the item that thumbnails are read from.
+      await Promise.all([waitUntilReady(player), player.replaceAsync(uri)]);
       const [thumbnail] = await player.generateThumbnailsAsync([0], { maxWidth });
       return thumbnail;
     } finally {

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     userSelect: 'none',
   },
-  timer: { fontVariant: ['tabular-nums'] },
+  timer: { marginRight: spacing.xs, fontVariant: ['tabular-nums'] },
   hint: { gap: 0, justifyContent: 'flex-end' },
   hintText: { flexShrink: 1 },
 });
