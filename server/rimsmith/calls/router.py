@@ -24,11 +24,11 @@ from rimsmith.realtime.dispatcher import FrameHandler
 router = APIRouter(tags=["calls"])
 
 CALL_FRAME_HANDLERS: dict[str, FrameHandler[Any]] = {
-    "call.invite": FrameHandler(CHAT_GRANT, CallInvite, lambda c, d, _: start_call(c, d)),
-    "call.accept": FrameHandler(CHAT_GRANT, CallReference, lambda c, d, _: accept_call(c, d)),
-    "call.signal": FrameHandler(CHAT_GRANT, SignalRequest, lambda c, d, _: relay_signal(c, d)),
+    "call.invite": FrameHandler(CHAT_GRANT, CallInvite, start_call),
+    "call.accept": FrameHandler(CHAT_GRANT, CallReference, accept_call),
+    "call.signal": FrameHandler(CHAT_GRANT, SignalRequest, relay_signal),
     # A user who loses the Chats section during a call must still be able to leave it.
-    "call.end": FrameHandler(Grant(ALL_ROLES), CallEnd, lambda c, d, _: end_call(c, d)),
+    "call.end": FrameHandler(Grant(ALL_ROLES), CallEnd, end_call),
 }
 
 

@@ -13,11 +13,11 @@ from rimsmith.realtime.publishing import publish_frame
 from rimsmith.realtime.schemas import build_frame
 
 
-async def handle_message_send(context: Context, data: MessageSend, _connection_id: str) -> None:
+async def handle_message_send(context: Context, data: MessageSend) -> None:
     await send_message(context, data)
 
 
-async def handle_typing(context: Context, data: ChatReference, _connection_id: str) -> None:
+async def handle_typing(context: Context, data: ChatReference) -> None:
     user = context.caller.user
     members = await list_members(context.session, await get_chat(context, data.chat_id))
     other_ids = [member.id for member in members if member.id != user.id]
@@ -25,7 +25,7 @@ async def handle_typing(context: Context, data: ChatReference, _connection_id: s
     publish_frame(context.runtime, context.session, other_ids, build_frame("typing", event))
 
 
-async def handle_read(context: Context, data: ReadRequest, _connection_id: str) -> None:
+async def handle_read(context: Context, data: ReadRequest) -> None:
     chat = await lock_chat(context, data.chat_id)
     sequence = min(data.sequence, chat.last_sequence)
     if not await advance_read_state(context, chat, sequence):

@@ -35,8 +35,8 @@ class FrameContext(Context):
 class FrameHandler(Generic[ModelT]):
     grant: Grant
     data_model: type[ModelT]
-    # Called as handle_data(context, data, connection_id), in a transaction of its own.
-    handle_data: Callable[[FrameContext, ModelT, str], Awaitable[None]]
+    # Called as handle_data(context, data), in a transaction of its own.
+    handle_data: Callable[[FrameContext, ModelT], Awaitable[None]]
 
 
 class FrameError(ErrorResponse):
@@ -73,7 +73,7 @@ class FrameDispatcher:
         async with open_context(runtime, connection) as context:
             if not handler.grant.matches_caller(context.caller):
                 raise ForbiddenError(f"role={context.caller.role} cannot send type={frame.type}")
-            await handler.handle_data(context, data, connection.id)
+            await handler.handle_data(context, data)
 
 
 @asynccontextmanager

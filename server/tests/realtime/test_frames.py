@@ -18,9 +18,11 @@ class Echo(ApiModel):
     text: str
 
 
-async def handle_echo(context, data, connection_id):
+async def handle_echo(context, data):
     frame = build_frame("echo", data)
-    publish_frame(context.runtime, context.session, [context.caller.user.id], frame, connection_id)
+    publish_frame(
+        context.runtime, context.session, [context.caller.user.id], frame, context.connection.id
+    )
     if data.text == "not_found":
         raise NotFoundError("text was not found")
     if data.text == "internal_error":
