@@ -15,8 +15,12 @@ async function openTeamChat(openApp, members, iceTransportPolicy = 'all') {
     memberIds: members.slice(1).map(({ user }) => user.id),
   });
   const preparePage = (page) => page.addInitScript(installWebRtcProbe, iceTransportPolicy);
+  // Without these grants Chromium announces its ICE candidates to the local network by mDNS.
+  const permissions = ['camera', 'microphone'];
   return Promise.all(
-    members.map((member) => openApp(member, { path: `/chats/${chat.id}`, preparePage })),
+    members.map((member) =>
+      openApp(member, { path: `/chats/${chat.id}`, preparePage, permissions }),
+    ),
   );
 }
 
@@ -57,6 +61,22 @@ test('a relay-only video call carries media through coturn', async ({ openApp, w
   await expectMediaState([caller, callee], {
     connections: [{ ...AUDIO_AND_VIDEO, isRelayed: true }],
   });
+});
+
+test('a call resumes after the socket reconnects', async ({ openApp, workshop }) => {
+  const members = [workshop.owner, await workshop.addManager('Marta Novak')];
+  const [caller, callee] = await openTeamChat(openApp, members);
+  await tapButton(caller, 'Audio call');
+  await tapButton(callee, 'Answer');
+  await expectMediaState([callee], { connections: [AUDIO] });
+
+  await callee.context().setOffline(true);
+  await expect(callee.getByText('Reconnecting…')).toBeVisible();
+  await callee.getByRole('switch', { name: 'Mute' }).click();
+  await callee.context().setOffline(false);
+
+  await expect(caller.getByText('Marta is muted')).toBeVisible();
+  await expect(callee.getByText('Reconnecting…')).toBeHidden();
 });
 
 test('a third member joins a team call and leaves it', async ({ openApp, workshop }) => {

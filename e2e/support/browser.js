@@ -39,6 +39,8 @@ function getLaunchOptions() {
       // A generated camera and microphone, granted without a prompt.
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
+      // The TURN server of the tests listens on 127.0.0.1.
+      '--allow-loopback-in-peer-connection',
     ],
   };
 }

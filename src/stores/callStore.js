@@ -6,6 +6,7 @@ import { create } from 'zustand';
  * @property {string} chatId
  * @property {string} title
  * @property {string} [subtitle]
+ * @property {string} [callerName]
  * @property {boolean} isVideo Whether the call began with video.
  * @property {'incoming' | 'preparing' | 'outgoing' | 'connecting' | 'connected' | 'reconnecting' | 'ended'} status
  * @property {{userId: string, name: string, isConnected: boolean, isMuted: boolean, videoStream: object | null}[]} peers

@@ -12,9 +12,10 @@ import { CallStatusText } from './CallStatusText';
 
 export function CallBar({ call }) {
   const { top } = useSafeAreaInsets();
+  const backgroundColor = call.status === 'ended' ? darkColors.fill : darkColors.successFill;
   // Each screen pads itself for the status bar. The negative margin moves that padding under the bar.
   return (
-    <View style={[styles.bar, { paddingTop: top, marginBottom: -top }]}>
+    <View style={[styles.bar, { backgroundColor, paddingTop: top, marginBottom: -top }]}>
       <StatusBar style="light" />
       <Touchable accessibilityLabel="Return to call" onPress={expandCall}>
         <Row>
@@ -31,5 +32,5 @@ export function CallBar({ call }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { zIndex: 1, paddingHorizontal: PAGE_MARGIN, backgroundColor: darkColors.successFill },
+  bar: { zIndex: 1, paddingHorizontal: PAGE_MARGIN },
 });

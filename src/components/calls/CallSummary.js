@@ -13,6 +13,7 @@ import { CallStatusText } from './CallStatusText';
 export function CallSummary({ call }) {
   const { height } = useWindowDimensions();
   const [peer] = call.peers;
+  const personName = call.status === 'incoming' ? call.callerName : peer?.name;
   const message = CALL_ENDINGS[call.endReason]?.message;
 
   return (
@@ -38,8 +39,8 @@ export function CallSummary({ call }) {
         </Typography>
       ) : null}
       {call.subtitle ? <DetailPill icon="disc-outline" text={call.subtitle} /> : null}
-      {peer && peer.name !== call.title ? (
-        <DetailPill icon="person-outline" text={peer.name} />
+      {personName && personName !== call.title ? (
+        <DetailPill icon="person-outline" text={personName} />
       ) : null}
       {peer?.isMuted ? (
         <DetailPill icon="mic-off-outline" text={`${getFirstName(peer.name)} is muted`} />

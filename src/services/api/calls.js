@@ -1,5 +1,6 @@
 import { httpClient } from './httpClient';
 
+/** @returns {Promise<import('./schema').CallResponse>} */
 export async function fetchCall(callId) {
   const response = await httpClient.get(`/calls/${callId}`);
   return response.data;

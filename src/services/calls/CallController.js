@@ -29,7 +29,7 @@ export class CallController {
   unsentEndFrame = null;
   timerId = null;
 
-  constructor({ id, chatId, title, subtitle, isVideo }, userId, { webRtc, callAudio }) {
+  constructor({ id, chatId, title, subtitle, callerName, isVideo }, userId, { webRtc, callAudio }) {
     Object.assign(this, { callId: id, chatId, isVideo, userId, webRtc, callAudio });
     this.localMedia = new LocalMedia(webRtc, () => this.handleLocalMediaChange());
     useCallStore.setState({
@@ -38,6 +38,7 @@ export class CallController {
         chatId,
         title,
         subtitle,
+        callerName,
         isVideo,
         status: 'preparing',
         isSpeakerOn: isVideo,
@@ -180,7 +181,7 @@ export class CallController {
       localMedia: this.localMedia,
       iceServers,
       onChange: () => this.publishConnectionState(),
-      onError: (error) => this.handleError(error),
+      onError: (error) => this.handlePeerError(error),
     });
     this.callAudio.startSession(this.isVideo);
     // The session's default route prefers a headset, so only the user's own choice overrides it.
@@ -195,6 +196,12 @@ export class CallController {
     }
     reportUnlessApiError(error);
     this.leaveCall('failed');
+  }
+
+  handlePeerError(error) {
+    // One failing peer must not end the call with the others.
+    if (this.status === 'connected') reportUnlessApiError(error);
+    else this.handleError(error);
   }
 
   handleLocalMediaChange() {
