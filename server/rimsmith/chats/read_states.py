@@ -1,11 +1,11 @@
-"""Read receipts and unread counts. A chat's read states change only while the chat is locked."""
+"""Read receipts and unread counts. Lock the chat before incrementing or advancing a state."""
 
 from collections.abc import Collection
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rimsmith.access.context import Context
+from rimsmith.access.context import Caller, Context
 from rimsmith.chats.membership import select_chats
 from rimsmith.chats.models import Chat, ReadState
 from rimsmith.push.service import PushTopic, withdraw_pushes
@@ -48,13 +48,29 @@ async def advance_read_state(context: Context, chat: Chat, sequence: int) -> boo
     return True
 
 
+def build_membership_condition(caller: Caller) -> ColumnElement[bool]:
+    chat_id = select_chats(caller).with_only_columns(Chat.id).where(Chat.id == ReadState.chat_id)
+    # MySQL would turn EXISTS into a join, and might then start from the company's chats.
+    return chat_id.scalar_subquery().is_not(None)
+
+
 async def count_unread_messages(context: Context) -> int:
-    own_chat_id = select_chats(context.caller).with_only_columns(Chat.id)
     statement = select(ReadState.unread_count).where(
         ReadState.user_id == context.caller.user.id,
         ReadState.unread_count > 0,
-        # MySQL would turn EXISTS into a join, and might then start from the company's chats.
-        own_chat_id.where(Chat.id == ReadState.chat_id).scalar_subquery().is_not(None),
+        build_membership_condition(context.caller),
     )
     unread_counts = await context.session.scalars(statement.limit(MAX_UNREAD_COUNT))
     return min(sum(unread_counts), MAX_UNREAD_COUNT)
+
+
+async def reset_former_unread_counts(session: AsyncSession, member: Caller) -> None:
+    """Reset the chats that member has left, which count_unread_messages would keep scanning."""
+    statement = update(ReadState).where(
+        ReadState.user_id == member.user.id,
+        ReadState.unread_count > 0,
+        ~build_membership_condition(member),
+    )
+    await session.execute(
+        statement.values(unread_count=0), execution_options={"synchronize_session": False}
+    )

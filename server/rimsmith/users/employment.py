@@ -6,9 +6,10 @@ from sqlalchemy import ColumnElement, and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from rimsmith.access.context import Context
+from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role
 from rimsmith.branches.service import check_branches
+from rimsmith.chats.read_states import reset_former_unread_counts
 from rimsmith.core.database import has_rows
 from rimsmith.core.errors import RuleViolationError
 from rimsmith.core.locks import acquire_lock
@@ -70,6 +71,7 @@ async def update_employee(context: Context, user_id: str, request: UserUpdate) -
     was_active = user.active
     user.apply_changes(request.get_changes("branch_ids"))
     await record_pay_terms(context.session, user, context.now, was_active=was_active)
+    await reset_former_unread_counts(context.session, Caller(user, context.caller.company, None))
     await publish_employee_change(context, user, *former_audiences)
     if not user.active:
         close_sockets(context.runtime, context.session, [user.id])

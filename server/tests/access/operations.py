@@ -38,9 +38,10 @@ def get_locations(operation):
     for media_type, content in operation.get("requestBody", {}).get("content", {}).items():
         # An optional body is anyOf(model, null).
         body_schema = content["schema"].get("anyOf", [content["schema"]])[0]
-        schema_name = body_schema["$ref"].rpartition("/")[2]
-        field_names = DOCUMENT["components"]["schemas"][schema_name]["properties"]
-        locations |= dict.fromkeys(field_names, media_type)
+        for model_schema in body_schema.get("oneOf", [body_schema]):
+            schema_name = model_schema["$ref"].rpartition("/")[2]
+            field_names = DOCUMENT["components"]["schemas"][schema_name]["properties"]
+            locations |= dict.fromkeys(field_names, media_type)
     return locations
 
 

@@ -24,6 +24,12 @@ class WorkshopApi(ApiClient):
     def fetch_client(self, client):
         return self.fetch_record(f"/clients/{client['id']}")
 
+    def fetch_chat(self, chat):
+        return self.fetch_record(f"/chats/{chat['id']}")
+
+    def fetch_unread_count(self):
+        return self.fetch_record("/chat-unread-count")["count"]
+
     def join_company(self, code, name="Tom"):
         return self.post("/companies/join", code=code, name=name)
 
