@@ -1,4 +1,4 @@
-"""Appointments from six days ago to eight days ahead, and the client login's upcoming visit."""
+"""Appointments from three days ago to six days ahead, and the client login's upcoming visit."""
 
 from datetime import date, time, timedelta
 from functools import partial
@@ -19,7 +19,7 @@ from rimsmith.appointments.service import (
 )
 from rimsmith.clients.service import lock_client
 
-DAY_OFFSETS = range(-6, 9)
+DAY_OFFSETS = range(-3, 7)
 BOOKED_HOURS_AGO = 8 * HOURS_PER_DAY
 CONVERTED_CLIENT_NAME = "Daniel Kim"
 OCCUPANCY_RATE = 0.6

@@ -23,7 +23,9 @@ from rimsmith.payments.models import PaymentMethod
 from rimsmith.payments.schemas import PaymentCreate
 from rimsmith.payments.service import create_payment
 
-RANDOM_ORDER_COUNT = 42
+# Each order runs about 80 queries, and every start of the in-memory server repeats them.
+RANDOM_ORDER_COUNT = 12
+REGULAR_CLIENT_COUNT = 9
 FINISHES = ("Gloss black", "Satin graphite", "Hyper silver", "Matte bronze", "Gunmetal")
 SERVICE_QUANTITIES = (
     {COATING: 4},
@@ -49,6 +51,7 @@ FIXED_PLANS = (
         duration_hours=27,
         finish="Gloss black",
         debt=260_00,
+        method=PaymentMethod.CASH,
     ),
     OrderPlan(
         "Harbour Executive Cars",
@@ -72,13 +75,13 @@ FIXED_PLANS = (
 
 
 def generate_plan(random: Random, order_index: int) -> OrderPlan:
-    client_name, _, _ = CLIENTS[order_index % len(CLIENTS)]
+    client_name, _, _ = CLIENTS[order_index % REGULAR_CLIENT_COUNT]
     branch_name, manager, technician = ASSIGNMENTS[order_index % len(ASSIGNMENTS)]
     quantities = random.choice(SERVICE_QUANTITIES)
     duration_hours = random.uniform(12, 30)
     # Squaring concentrates orders in recent days, which most screens show.
     age_fraction = (1 - order_index / RANDOM_ORDER_COUNT) ** 2
-    is_returning_client = order_index >= len(CLIENTS)
+    is_returning_client = order_index >= REGULAR_CLIENT_COUNT
     return OrderPlan(
         client_name,
         quantities,

@@ -3,10 +3,7 @@
 from functools import cache, partial
 from itertools import cycle
 
-from PIL import Image
-
 from dev.demo.open_orders import OPEN_ORDER_PLANS
-from dev.demo.order_steps import OrderPlan
 from dev.demo.state import DemoState
 from dev.demo.wheel_drawing import Finish, WheelDesign, draw_wheel
 from rimsmith.media.image_encoding import EncodedImage, encode_image
@@ -15,7 +12,7 @@ from rimsmith.photos.models import PhotoKind
 from rimsmith.photos.schemas import PhotoFields
 from rimsmith.photos.service import create_photo
 
-DESIGNS = (WheelDesign(5, 14, 8, 36), WheelDesign(7, 0, 11, 27), WheelDesign(10, 6, 1, 26))
+DESIGNS = (WheelDesign(5, 14, 8, 36), WheelDesign(7, 0, 11, 27))
 WORN_FINISHES = (
     Finish("#453f35", "#7f7765", "#a59d89", scuff_angles=(-48, -25, 75, 150, 228)),
     Finish("#403e3a", "#78756d", "#a09d94", scuff_angles=(20, 45, 190, 280)),
@@ -32,31 +29,36 @@ FINISHES = {
     "Satin graphite": Finish("#303846", "#6d7a8f", "#c2cddd"),
 }
 REFINISHED_STAGES = (Stage.PAINTING, Stage.QUALITY_CHECK, Stage.READY)
-PHOTO_SIZE = (1080, 1080)
+PLANS_BY_CLIENT = {plan.client_name: plan for plan in OPEN_ORDER_PLANS}
+DESIGNS_BY_CLIENT = dict(zip(PLANS_BY_CLIENT, cycle(DESIGNS)))
 
 
 async def seed_photos(state: DemoState) -> None:
     schedule_step = state.timeline.schedule_step
-    for plan, design in zip(OPEN_ORDER_PLANS, cycle(DESIGNS)):
+    for plan in OPEN_ORDER_PLANS:
         if plan.technician is None:
             continue
-        add_order_photos = partial(add_photos, state, plan, design, plan.technician.name)
+        add_order_photos = partial(add_photos, state, plan.client_name, plan.technician.name)
         schedule_step(plan.hours_ago * 0.98, partial(add_order_photos, PhotoKind.BEFORE))
         if plan.stage in REFINISHED_STAGES:
             schedule_step(plan.hours_ago * 0.1, partial(add_order_photos, PhotoKind.AFTER))
 
 
-async def add_photos(
-    state: DemoState, plan: OrderPlan, design: WheelDesign, member_name: str, kind: PhotoKind
-) -> None:
-    order = state.orders[plan.client_name]
-    new_finish = FINISHES[plan.finish or DEFAULT_FINISH_NAME]
-    finishes = WORN_FINISHES if kind == PhotoKind.BEFORE else (new_finish,)
-    for finish in finishes:
+async def add_photos(state: DemoState, client_name: str, member_name: str, kind: PhotoKind) -> None:
+    if kind == PhotoKind.BEFORE:
+        images = [render_photo(DESIGNS_BY_CLIENT[client_name], finish) for finish in WORN_FINISHES]
+    else:
+        images = [render_after_photo(client_name)]
+    for image in images:
         context = state.build_context(member_name)
-        await create_photo(context, order, PhotoFields(kind=kind), render_photo(design, finish))
+        await create_photo(context, state.orders[client_name], PhotoFields(kind=kind), image)
+
+
+def render_after_photo(client_name: str) -> EncodedImage:
+    finish_name = PLANS_BY_CLIENT[client_name].finish or DEFAULT_FINISH_NAME
+    return render_photo(DESIGNS_BY_CLIENT[client_name], FINISHES[finish_name])
 
 
 @cache
 def render_photo(design: WheelDesign, finish: Finish) -> EncodedImage:
-    return encode_image(draw_wheel(design, finish).resize(PHOTO_SIZE, Image.Resampling.BILINEAR))
+    return encode_image(draw_wheel(design, finish).reduce(2))

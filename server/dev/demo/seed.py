@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from dev.demo.appointments import seed_appointments
 from dev.demo.cash import seed_cash
+from dev.demo.chats import seed_chats
 from dev.demo.clients import seed_clients
 from dev.demo.company import seed_company, seed_staff
 from dev.demo.money import seed_money
@@ -38,6 +39,7 @@ SEEDERS = (
     seed_cash,
     seed_storage,
     seed_appointments,
+    seed_chats,
     seed_notifications,
 )
 
