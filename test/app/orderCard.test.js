@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import * as calls from '../../src/services/calls';
 import { setLastPaymentMethod } from '../../src/stores/paymentMethodStore';
+import { fakeSocket } from '../support/fakeSocket';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
@@ -94,6 +96,27 @@ test('Call opens the dialer with the client’s number', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('tel:+442079460123');
 });
+
+test.each([
+  ['manager', [[{ chatId: 'chat-1', title: 'Daniel Kim', isVideo: false }]], []],
+  ['technician', [], [['tel:+442079460123']]],
+])(
+  'Call by a %s is in-app only for a member of the client’s chat',
+  async (role, expectedCalls, expectedUrls) => {
+    const startCall = jest.spyOn(calls, 'startCall').mockReset().mockResolvedValue();
+    const openUrl = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue();
+    mockApi
+      .onPost('/chats')
+      .reply(200, { id: 'chat-1', title: 'Daniel Kim', memberIds: ['user-client'] });
+    await renderCard({ client: { ...CLIENT, userId: 'user-client' } }, { role });
+    await fakeSocket.open();
+
+    await pressButton('Call the client');
+
+    expect(startCall.mock.calls).toEqual(expectedCalls);
+    expect(openUrl.mock.calls).toEqual(expectedUrls);
+  },
+);
 
 test('a double tap offline queues one stage change', async () => {
   await renderCard();

@@ -9,16 +9,15 @@ import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { MessageRow } from './MessageRow';
 
-// An animated scroll passes through positions away from the end, where following would stop.
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+// FlashList's `autoscrollToBottomThreshold` stops following when several messages arrive at once.
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
+const END_THRESHOLD = 48;
 
 export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, readSequence }) {
   const colors = useThemeColors();
   const listRef = useRef(null);
+  const isFollowingRef = useRef(true);
+  const scrollOffsetRef = useRef(0);
   const olderMessages = useOlderMessages(chatId);
   // The `lastSequence` at which the user scrolled away from the end; null while at the end.
   const [seenSequence, setSeenSequence] = useState(null);
@@ -33,16 +32,18 @@ export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, re
     if (nextCursor && !olderMessages.isPending) olderMessages.mutate(nextCursor);
   }
 
-  // The keyboard, a banner and a growing composer all shrink the list.
   function keepEndVisible() {
-    if (seenSequence === null) listRef.current?.scrollToEnd({ animated: false });
+    if (isFollowingRef.current)
+      listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
   }
 
   function trackScrollPosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtEnd =
-      endDistance <= layoutMeasurement.height * SCROLL_ANCHORING.autoscrollToBottomThreshold;
-    setSeenSequence((sequence) => (isAtEnd ? null : (sequence ?? lastSequence)));
+    // New rows and the keyboard also move the end away, so only an upward scroll stops following.
+    if (endDistance <= END_THRESHOLD) isFollowingRef.current = true;
+    else if (contentOffset.y < scrollOffsetRef.current) isFollowingRef.current = false;
+    scrollOffsetRef.current = contentOffset.y;
+    setSeenSequence(isFollowingRef.current ? null : (seenSequence ?? lastSequence));
   }
 
   return (
@@ -59,6 +60,7 @@ export function MessageList({ chatId, rows, nextCursor, lastSequence, userId, re
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
+        onContentSizeChange={keepEndVisible}
         onScroll={trackScrollPosition}
         keyboardShouldPersistTaps="handled"
       />
