@@ -263,6 +263,16 @@ describe('connected call', () => {
     expect(fakeSocket.connections.at(-1).isClosed).toBe(false);
   });
 
+  test('answers a ping request in the background', async () => {
+    await connectCall();
+    await act(async () => focusManager.setFocused(false));
+    const sendSpy = jest.spyOn(fakeSocket.connections.at(-1), 'send');
+
+    await fakeSocket.emitFrame('ping.request', {});
+
+    expect(sendSpy.mock.calls).toEqual([['{"type":"ping","data":{}}']]);
+  });
+
   test('Mute disables the sent audio track', async () => {
     const { connection } = await connectCall();
 

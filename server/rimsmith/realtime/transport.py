@@ -7,16 +7,18 @@ from datetime import datetime, timedelta
 
 import anyio
 from fastapi import WebSocket, WebSocketDisconnect
+from starlette.types import Message
 
 from rimsmith.core.runtime import Runtime
 from rimsmith.realtime.connections import Connection
 from rimsmith.realtime.dispatcher import FrameDispatcher
-from rimsmith.realtime.schemas import CloseCode
+from rimsmith.realtime.schemas import CloseCode, Frame
 
 MAX_FRAME_BYTES = 64 * 1024
 MAX_FRAMES_PER_WINDOW = 200
 RATE_WINDOW = timedelta(seconds=10)
 # The app sends a ping every 20 seconds.
+PING_REQUEST_DELAY_SECONDS = 30
 IDLE_TIMEOUT_SECONDS = 60
 CLOSE_TIMEOUT_SECONDS = 5
 
@@ -54,7 +56,7 @@ class SocketTransport:
         while True:
             try:
                 with anyio.fail_after(IDLE_TIMEOUT_SECONDS):
-                    message = await self.websocket.receive()
+                    message = await self.receive_message()
             except TimeoutError:
                 return CloseCode.TIMEOUT
             if message["type"] == "websocket.disconnect":
@@ -68,6 +70,13 @@ class SocketTransport:
             # A close must not interrupt the handler's transaction.
             with anyio.CancelScope(shield=True):
                 await self.dispatcher.dispatch_frame(self.runtime, self.connection, payload)
+
+    async def receive_message(self) -> Message:
+        with anyio.move_on_after(PING_REQUEST_DELAY_SECONDS):
+            return await self.websocket.receive()
+        # Android pauses the app's ping timer in the background, but still delivers frames.
+        self.connection.enqueue_frame(Frame(type="ping.request"))
+        return await self.websocket.receive()
 
     def count_received_frame(self) -> int:
         """Record one frame, and return how many arrived within RATE_WINDOW."""

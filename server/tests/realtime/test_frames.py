@@ -116,6 +116,14 @@ def test_idle_timeout_closes_socket(open_socket, owner_api, monkeypatch):
     assert open_socket(owner_api).websocket.receive()["code"] == 4408
 
 
+def test_idle_socket_receives_ping_request_and_stays_open(open_socket, owner_api, monkeypatch):
+    monkeypatch.setattr(transport, "PING_REQUEST_DELAY_SECONDS", 0)
+    socket = open_socket(owner_api)
+
+    assert socket.websocket.receive_json() == {"type": "ping.request", "data": {}}
+    assert socket.read_close_code() is None
+
+
 def test_idle_socket_holds_no_database_connection(socket, http_client):
     socket.send_frame("echo", text="Hello")
     socket.read_frames()

@@ -75,6 +75,11 @@ export function startSocket(WebSocket) {
     if (isFocused) updateConnection();
   }
 
+  /** Android pauses timers in the background, so during a call the server triggers the pings. */
+  function handlePingRequest() {
+    if (isSocketNeeded()) socket.sendPing();
+  }
+
   function handleSessionChange(session, previousSession) {
     if (getMemberToken(session) === getMemberToken(previousSession)) return;
     socket.stop();
@@ -82,6 +87,7 @@ export function startSocket(WebSocket) {
   }
 
   const unsubscribeFunctions = [
+    subscribeToFrames('ping.request', handlePingRequest),
     focusManager.subscribe(handleFocusChange),
     onlineManager.subscribe(updateConnection),
     useCallStore.subscribe(updateBackgroundTimer),
