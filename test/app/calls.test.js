@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { openIncomingCall, startCall } from '../../src/services/calls';
+import { openNotification } from '../../src/services/notifications/openNotification';
 import { endSession } from '../../src/services/session';
 import { useCallStore } from '../../src/stores/callStore';
 import { fakeSocket } from '../support/fakeSocket';
@@ -271,6 +272,22 @@ describe('connected call', () => {
     await fakeSocket.emitFrame('ping.request', {});
 
     expect(sendSpy.mock.calls).toEqual([['{"type":"ping","data":{}}']]);
+  });
+
+  test('opening a notification minimises it', async () => {
+    await connectCall();
+
+    await act(async () => openNotification({ recordType: 'unknown' }));
+
+    expect(useCallStore.getState().call).toMatchObject({ status: 'connected', isMinimized: true });
+  });
+
+  test('shows the name of a peer once when it is also the subtitle', async () => {
+    await connectCall();
+
+    await emitCall('call.accept', { title: 'Northside Wheels', subtitle: 'Daniel Kim' });
+
+    expect(screen.getAllByText('Daniel Kim')).toHaveLength(1);
   });
 
   test('Mute disables the sent audio track', async () => {

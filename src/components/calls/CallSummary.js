@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CALL_ENDINGS } from '../../constants/callTexts';
+import { useAccess } from '../../hooks/useAccess';
 import { darkColors, radius, spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { Icon } from '../ui/Icon';
@@ -12,6 +13,9 @@ import { CallStatusText } from './CallStatusText';
 /** Who the call is with and its state, shown while there are no tiles. */
 export function CallSummary({ call }) {
   const { height } = useWindowDimensions();
+  const { isClient } = useAccess();
+  // A client's subtitle is the employee's name, whereas an employee's is the chat's title.
+  const subtitleIcon = isClient ? 'person-outline' : 'disc-outline';
   const [peer] = call.peers;
   const personName = call.status === 'incoming' ? call.callerName : peer?.name;
   const message = CALL_ENDINGS[call.endReason]?.message;
@@ -38,8 +42,8 @@ export function CallSummary({ call }) {
           {message}
         </Typography>
       ) : null}
-      {call.subtitle ? <DetailPill icon="disc-outline" text={call.subtitle} /> : null}
-      {personName && personName !== call.title ? (
+      {call.subtitle ? <DetailPill icon={subtitleIcon} text={call.subtitle} /> : null}
+      {personName && ![call.title, call.subtitle].includes(personName) ? (
         <DetailPill icon="person-outline" text={personName} />
       ) : null}
       {peer?.isMuted ? (

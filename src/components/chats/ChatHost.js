@@ -6,9 +6,9 @@ import {
   CHAT_OVERVIEW_KEY,
   restartQueries,
 } from '../../services/chats/chatCache';
+import { openNotification } from '../../services/notifications/openNotification';
 import { useChatStore } from '../../stores/chatStore';
 import { showToast } from '../../stores/toastStore';
-import { openChat } from './chatNavigation';
 import { describeContent } from './chatText';
 
 // Long enough for an open thread's read receipt to arrive, so that the tab badge does not flicker.
@@ -18,7 +18,10 @@ function announceMessage(message) {
   showToast(message.senderName, {
     tone: 'info',
     detail: describeContent(message),
-    action: { label: 'Open', onPress: () => openChat(message.chatId) },
+    action: {
+      label: 'Open',
+      onPress: () => openNotification({ recordType: 'chat', recordId: message.chatId }),
+    },
   });
 }
 

@@ -66,6 +66,12 @@ export function dismissEndedCall() {
   if (!isInCall()) useCallStore.setState({ call: null });
 }
 
+/** The call screen covers every route, so call this before navigating from a toast or a push. */
+export function hideCallScreen() {
+  if (isInCall()) minimizeCall();
+  else dismissEndedCall();
+}
+
 function applyServerCall(call) {
   if (findController(call.id)) controller.applyServerCall(call);
   else if (!isInCall() && isRingingFor(call, getUserId())) createController(call).startRinging();

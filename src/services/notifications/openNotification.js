@@ -4,7 +4,7 @@ import { useChatStore } from '../../stores/chatStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { hideActionToast, showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errors';
-import { openIncomingCall } from '../calls';
+import { hideCallScreen, openIncomingCall } from '../calls';
 import { reportUnlessApiError } from '../session';
 import { markNotificationRead } from './inbox';
 
@@ -40,7 +40,11 @@ async function openCall(callId) {
 export function openNotification({ id, isRead, recordType, recordId }) {
   // The notification's toast would cover the top of the record.
   hideActionToast();
-  if (recordType === 'call') openCall(recordId);
-  else openRecord(recordType, recordId);
+  if (recordType === 'call') {
+    openCall(recordId);
+  } else {
+    hideCallScreen();
+    openRecord(recordType, recordId);
+  }
   if (id && !isRead) markNotificationRead(id).catch(reportUnlessApiError);
 }
