@@ -4,7 +4,8 @@ const APPLICATION_ID = 'com.rimsmith.app';
 const BRAND_COLOR = '#F59E0B';
 const BRAND_BACKGROUND_COLOR = '#061426';
 
-const CAMERA_PERMISSION = 'Rimsmith uses the camera for photos of wheels and for video calls.';
+const CAMERA_PERMISSION =
+  'Rimsmith uses the camera for photos of wheels, QR codes and video calls.';
 const MICROPHONE_PERMISSION = 'Rimsmith uses the microphone for voice messages and calls.';
 const PHOTO_LIBRARY_PERMISSION = 'Rimsmith lets you add your photos to orders and chats.';
 

@@ -1,8 +1,13 @@
 import * as Clipboard from 'expo-clipboard';
 
-// Desktop browsers have no share sheet, so the text goes to the clipboard.
+// Desktop browsers have no share sheet, so text goes to the clipboard and a file is downloaded.
 export const share = {
   async shareText(text) {
     await Clipboard.setStringAsync(text);
+  },
+  async shareFile({ fileName, mimeType, bytes }) {
+    const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
   },
 };

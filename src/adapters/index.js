@@ -6,6 +6,8 @@ import { fileStore } from './fileStore';
 import { imageCache } from './imageCache';
 import { network } from './network';
 import { notifications } from './notifications';
+import { printer } from './printer';
+import { QrCamera } from './QrCamera';
 import { secureStore } from './secureStore';
 import { share } from './share';
 import { systemSettings } from './systemSettings';
@@ -16,6 +18,7 @@ import { StreamView, webRtc } from './webRtc';
 /** @type {import('../context/AdaptersContext').Adapters} */
 export const nativeAdapters = {
   DatePicker,
+  QrCamera,
   SheetTextInput: BottomSheetTextInput,
   StreamView,
   WebSocket,
@@ -24,6 +27,7 @@ export const nativeAdapters = {
   imageCache,
   network,
   notifications,
+  printer,
   secureStore,
   share,
   systemSettings,

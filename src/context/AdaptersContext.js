@@ -7,7 +7,9 @@ import { createContext, use } from 'react';
  * @property {{getItem: Function, setItem: Function, removeItem: Function}} secureStore
  * @property {{subscribe: (probeUrl: string, listener: (isOnline: boolean) => void) => Function}} network
  * @property {typeof import('../adapters/notifications').notifications} notifications
- * @property {{shareText: (text: string) => Promise<void>}} share
+ * @property {typeof import('../adapters/share').share} share
+ * @property {typeof import('../adapters/printer').printer} printer
+ * @property {typeof import('../adapters/QrCamera').QrCamera} QrCamera
  * @property {{saveFile: Function, getUri: Function, createFormPart: Function, deleteFile: Function}} fileStore Durable files, by name.
  * @property {{storeImage: (source: object, localUri: string) => Promise<unknown>, clearImages: Function}} imageCache
  * @property {{openSettings: () => Promise<void>}} systemSettings

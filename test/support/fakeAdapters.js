@@ -49,6 +49,7 @@ export function createFakeNotifications({ permission = 'undetermined', launchTap
 export function createFakeAdapters({ isOnline = true } = {}) {
   return {
     DatePicker: FakeDatePicker,
+    QrCamera: (props) => <View {...props} testID="qr-camera" />,
     SheetTextInput: TextInput,
     StreamView: FakeStreamView,
     WebSocket: FakeWebSocket,
@@ -67,7 +68,11 @@ export function createFakeAdapters({ isOnline = true } = {}) {
     },
     notifications: createFakeNotifications(),
     secureStore: createFakeSecureStore(),
-    share: { shareText: jest.fn().mockResolvedValue() },
+    printer: {
+      printDocument: jest.fn().mockResolvedValue(),
+      sharePdf: jest.fn().mockResolvedValue(),
+    },
+    share: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
     systemSettings: { openSettings: jest.fn().mockResolvedValue() },
     videoMetadata: {
       getDurationMs: (asset) => asset.duration,
