@@ -78,6 +78,11 @@ export function formatDate(isoString, now = new Date()) {
   return formatWallClock(isoString, { day: 'numeric', month: 'short', year });
 }
 
+/** Returns "12 Mar 2027". */
+export function formatFullDate(isoString) {
+  return formatWallClock(isoString, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
 /** Returns "12 Mar, 17:00". */
 export function formatDateTime(isoString, now = new Date()) {
   return `${formatDate(isoString, now)}, ${formatTime(isoString)}`;
