@@ -13,7 +13,8 @@ from dev.demo.price_list import (
     WELD,
 )
 from dev.demo.state import DemoState
-from rimsmith.orders.models import Stage
+from rimsmith.orders.models import DamageKind, Stage
+from rimsmith.orders.schemas import DamageRecord
 from rimsmith.payments.models import PaymentMethod
 
 OPEN_ORDER_PLANS = (
@@ -68,6 +69,10 @@ OPEN_ORDER_PLANS = (
         manager=MAX,
         due_in_days=2,
         finish="Gunmetal",
+        damage_records=(
+            DamageRecord(wheel_index=1, kinds=[DamageKind.CURB_RASH]),
+            DamageRecord(wheel_index=3, kinds=[DamageKind.CURB_RASH]),
+        ),
     ),
     OrderPlan(
         "Eva Rossi",
@@ -86,6 +91,12 @@ OPEN_ORDER_PLANS = (
         technician=IVAN,
         due_in_days=-1,
         note="Pressure test both wheels after welding.",
+        damage_records=(
+            DamageRecord(
+                wheel_index=0, kinds=[DamageKind.CRACK], note="20 mm, on the inner barrel."
+            ),
+            DamageRecord(wheel_index=1, kinds=[DamageKind.CRACK]),
+        ),
         deposit=190_00,
         method=PaymentMethod.CASH,
     ),
@@ -98,6 +109,14 @@ OPEN_ORDER_PLANS = (
         due_in_days=1,
         finish="Satin graphite",
         note="Front left is bent on the inner lip.",
+        damage_records=(
+            DamageRecord(
+                wheel_index=0,
+                kinds=[DamageKind.CURB_RASH, DamageKind.BEND],
+                note="Flat spot on the inner lip, about 3 mm.",
+            ),
+            DamageRecord(wheel_index=3, kinds=[DamageKind.CORROSION]),
+        ),
         discount=20_00,
         points_used=10,
         deposit=200_00,
@@ -140,6 +159,14 @@ OPEN_ORDER_PLANS = (
         due_in_days=5,
         finish="Satin black",
         note="Locking nut key is at the front desk.",
+        damage_records=(
+            DamageRecord(wheel_index=1, kinds=[DamageKind.CURB_RASH]),
+            DamageRecord(
+                wheel_index=2,
+                kinds=[DamageKind.CRACK, DamageKind.UNSAFE],
+                note="The crack runs through a spoke. This wheel needs replacing.",
+            ),
+        ),
     ),
     OrderPlan("Elif Demir", {CURB_REPAIR: 3}, Stage.RECEIVED, hours_ago=2, due_in_days=4),
     OrderPlan("Mateo García", {DIAMOND_CUT: 2}, Stage.RECEIVED, hours_ago=0.5, technician=None),

@@ -9,7 +9,7 @@ from dev.demo.members import ANNA, TOM, DemoMember
 from dev.demo.state import DemoState
 from rimsmith.orders.models import Stage
 from rimsmith.orders.rules import STAGE_SEQUENCE
-from rimsmith.orders.schemas import OrderCreate, OrderLineInput, StageChange
+from rimsmith.orders.schemas import DamageRecord, OrderCreate, OrderLineInput, StageChange
 from rimsmith.orders.service import create_order
 from rimsmith.orders.stages import change_stage
 from rimsmith.payments.models import PaymentMethod
@@ -34,6 +34,7 @@ class OrderPlan:
     due_in_days: int | None = None
     finish: str | None = None
     note: str | None = None
+    damage_records: tuple[DamageRecord, ...] = ()
     discount: int = 0
     points_used: int = 0
     deposit: int = 0
@@ -80,6 +81,7 @@ class OrderSteps:
             vehicle_id=state.vehicle_ids[plan.client_name],
             wheel_count=max(plan.quantities.values()),
             diameter=plan.diameter,
+            damage_records=list(plan.damage_records),
             lines=[
                 OrderLineInput(service_id=state.service_ids[name], qty=quantity)
                 for name, quantity in plan.quantities.items()

@@ -158,6 +158,12 @@ def upgrade() -> None:
         sa.Column("company_id", mysql.CHAR(36, collation="ascii_bin"), nullable=False),
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("price_bands", sa.JSON(), nullable=False),
+        sa.Column(
+            "pricing_unit",
+            sa.Enum("WHEEL", "ORDER", name="pricingunit", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("duration_min", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -605,6 +611,7 @@ def upgrade() -> None:
         sa.Column("diameter", sa.Integer(), nullable=False),
         sa.Column("finish", sa.String(length=120), nullable=True),
         sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.Column("damage_records", sa.JSON(), nullable=False),
         sa.Column(
             "stage",
             sa.Enum(

@@ -44,7 +44,12 @@ async def list_open_order_cards(context: Context, query: OrderPageQuery) -> Page
 
 def select_cards(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
     return select_summaries(orders).add_columns(
-        Order.discount, Order.points_used, Order.points_earned, Order.note, Client
+        Order.discount,
+        Order.points_used,
+        Order.points_earned,
+        Order.note,
+        Order.damage_records,
+        Client,
     )
 
 

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import JSON, BigInteger, Computed, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -22,6 +23,14 @@ class Stage(StrEnum):
 
 FINAL_STAGES = (Stage.ISSUED, Stage.CANCELLED)
 OPEN_STAGES = tuple(stage for stage in Stage if stage not in FINAL_STAGES)
+
+
+class DamageKind(StrEnum):
+    CURB_RASH = "curbRash"
+    BEND = "bend"
+    CRACK = "crack"
+    CORROSION = "corrosion"
+    UNSAFE = "unsafe"
 
 
 class OrderEventKind(StrEnum):
@@ -79,6 +88,8 @@ class Order(Entity):
     diameter: Mapped[int]
     finish: Mapped[str | None] = mapped_column(String(MAX_NAME_LENGTH))
     note: Mapped[str | None] = mapped_column(String(MAX_NOTE_LENGTH))
+    # Serialized schemas.DamageRecord values, sorted by wheel_index.
+    damage_records: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
     stage: Mapped[Stage] = mapped_column(default=Stage.RECEIVED)
 
     discount: Mapped[MinorUnits]

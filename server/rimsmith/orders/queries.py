@@ -12,6 +12,7 @@ from rimsmith.clients.search import build_contact_condition, build_plate_conditi
 from rimsmith.core.pagination import Page, fetch_page
 from rimsmith.core.time_zones import build_local_response
 from rimsmith.media.urls import build_media_url
+from rimsmith.orders.due_dates import build_due_condition
 from rimsmith.orders.models import FINAL_STAGES, OPEN_STAGES, Order
 from rimsmith.orders.schemas import (
     OrderCounts,
@@ -93,6 +94,8 @@ async def list_orders(context: Context, query: OrderQuery) -> Page[OrderSummary]
         orders = orders.where(Order.stage.in_(OPEN_STAGES if query.active else FINAL_STAGES))
     if query.unpaid:
         orders = orders.where(Order.is_unpaid == true())
+    if query.due:
+        orders = orders.where(await build_due_condition(context, query.due))
     if query.search:
         orders = orders.where(await build_search_condition(context, query.search))
     page = await fetch_page(context.session, select_summaries(orders), query, [Order.number])

@@ -1,7 +1,9 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field, computed_field
+from pydantic import AfterValidator, Field, StringConstraints, computed_field, field_validator
+from pydantic_core import PydanticCustomError
 
 from rimsmith.clients.schemas import ClientSummary
 from rimsmith.core.models import generate_id
@@ -17,13 +19,45 @@ from rimsmith.core.schemas import (
     ShortText,
     Timestamp,
 )
-from rimsmith.orders.models import OrderEventKind, Stage
+from rimsmith.orders.models import DamageKind, OrderEventKind, Stage
 from rimsmith.payments.models import PaymentMethod
 from rimsmith.payments.schemas import PaymentResponse
 from rimsmith.photos.schemas import CoverPhoto, PhotoResponse
 
-WheelCount = Annotated[int, Field(strict=True, ge=1, le=8)]
+MAX_WHEEL_COUNT = 8
+
+WheelCount = Annotated[int, Field(strict=True, ge=1, le=MAX_WHEEL_COUNT)]
 Diameter = Annotated[int, Field(strict=True, ge=8, le=32)]
+DamageNote = Annotated[str, StringConstraints(strip_whitespace=True, max_length=300)]
+
+
+class DamageRecord(ApiModel):
+    """One wheel's damage. Four wheels are indexed left to right, front pair first."""
+
+    wheel_index: int = Field(strict=True, ge=0, lt=MAX_WHEEL_COUNT)
+    kinds: list[DamageKind] = Field(min_length=1, max_length=len(DamageKind))
+    note: DamageNote | None = None
+
+    @field_validator("kinds")
+    @classmethod
+    def normalize_kinds(cls, kinds: list[DamageKind]) -> list[DamageKind]:
+        return [kind for kind in DamageKind if kind in kinds]
+
+    @field_validator("note")
+    @classmethod
+    def normalize_note(cls, note: str | None) -> str | None:
+        return note or None
+
+
+def normalize_damage_records(records: list[DamageRecord]) -> list[DamageRecord]:
+    if len({record.wheel_index for record in records}) < len(records):
+        raise PydanticCustomError("duplicate_wheel_index", "Each wheelIndex must be unique")
+    return sorted(records, key=lambda record: record.wheel_index)
+
+
+DamageRecords = Annotated[
+    list[DamageRecord], Field(max_length=MAX_WHEEL_COUNT), AfterValidator(normalize_damage_records)
+]
 
 
 class OrderLineInput(ApiModel):
@@ -44,6 +78,7 @@ class OrderCreate(CreateModel):
     technician_id: Id | None = None
     wheel_count: WheelCount
     diameter: Diameter
+    damage_records: DamageRecords = Field(default_factory=list)
     lines: OrderLineInputs
     discount: Amount = 0
     points_used: Amount = 0
@@ -63,6 +98,7 @@ class OrderUpdate(PatchModel):
     technician_id: Id | None = None
     wheel_count: WheelCount | None = None
     diameter: Diameter | None = None
+    damage_records: DamageRecords | None = None
     lines: OrderLineInputs | None = None
     discount: Amount | None = None
     points_used: Amount | None = None
@@ -92,10 +128,16 @@ class OrderPageQuery(PageQuery, OrderFilters):
     pass
 
 
+class DueFilter(StrEnum):
+    LATE = "late"
+    TODAY = "today"
+
+
 class OrderQuery(OrderPageQuery):
     stage: Stage | None = None
     active: bool | None = Field(default=None, description="True: open orders. False: final ones.")
     unpaid: bool = False
+    due: DueFilter | None = Field(default=None, description="Excludes ready and final orders.")
     search: ShortText | None = None
 
 
@@ -165,6 +207,7 @@ class OrderResponse(OrderSummary):
     points_used: int
     points_earned: int
     note: str | None
+    damage_records: list[DamageRecord]
     client: ClientSummary
     lines: list[OrderLineResponse]
     payments: list[PaymentResponse]

@@ -15,6 +15,7 @@ from rimsmith.core.database import find_by_id, get_by_id, insert_entity
 from rimsmith.core.locks import lock_rows
 from rimsmith.core.time_zones import resolve_local_time
 from rimsmith.notifications.triggers import notify_order_assigned
+from rimsmith.orders.damage import check_wheel_indexes
 from rimsmith.orders.errors import (
     OrderClosedError,
     TechnicianUnavailableError,
@@ -48,11 +49,13 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
     await check_vehicle(context, request.vehicle_id, client.id)
     await check_technician(context, request.technician_id, request.branch_id)
     created_at = context.resolve_action_time(request.at)
+    values = request.model_dump(exclude={"lines", "points_used", "due_at", "at"})
+    check_wheel_indexes(values["damage_records"], request.wheel_count)
     order = Order(
-        **request.model_dump(exclude={"lines", "points_used", "due_at", "at"}),
+        **values,
         due_at=request.due_at and resolve_local_time(request.due_at, branch.time_zone),
         company_id=client.company_id,
-        lines=await build_lines(context, request.lines, saved_lines=[]),
+        lines=await build_lines(context, request.lines, request.diameter, saved_lines=[]),
         number=await allocate_order_number(context),
         created_at=created_at,
         stage_changed_at=created_at,
@@ -89,6 +92,7 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
     points_used = changes.pop("points_used", order.points_used)
     former_audience = build_order_audience(order)
     order.apply_changes(changes)
+    check_wheel_indexes(order.damage_records, order.wheel_count)
     if PRICING_FIELDS.intersection(changed_fields):
         update_total(context, order, client, points_used)
         await publish_client_change(context, client.id)
@@ -115,9 +119,13 @@ async def collect_changes(context: Context, order: Order, request: OrderUpdate) 
     if request.due_at:
         branch = await get_branch(context, request.branch_id or order.branch_id)
         values["due_at"] = resolve_local_time(request.due_at, branch.time_zone)
+    if request.damage_records:
+        # get_changes omits an unset note, which would differ from the stored null.
+        values["damage_records"] = [record.model_dump() for record in request.damage_records]
     changes = {name: value for name, value in values.items() if value != getattr(order, name)}
     if request.lines:
-        lines = await build_lines(context, request.lines, order.lines)
+        diameter = request.diameter or order.diameter
+        lines = await build_lines(context, request.lines, diameter, order.lines)
         if get_line_values(lines) != get_line_values(order.lines):
             changes["lines"] = lines
     return changes

@@ -2,6 +2,8 @@ import { useMoney } from '../../hooks/useMoney';
 import { useSession } from '../../hooks/useSession';
 import { openDialer } from '../../services/contactLinks';
 import { hasUnpaidBalance } from '../../utils/orderRules';
+import { DamageSection } from '../damage/DamageSection';
+import { UnsafeWheelsBanner } from '../damage/UnsafeWheelsBanner';
 import { PaymentsSection } from '../orderCard/PaymentsSection';
 import { ServicesSection } from '../orderCard/ServicesSection';
 import { WheelsRow } from '../orderCard/SummarySection';
@@ -13,7 +15,7 @@ import { ScreenFooter } from '../ui/ScreenFooter';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { BranchCard } from './BranchCard';
-import { openClientPhoto } from './clientAppNavigation';
+import { openClientComparison, openClientPhoto } from './clientAppNavigation';
 import { OfflineBanner } from './OfflineBanner';
 import { OrderHero } from './OrderHero';
 import { StageTimeline } from './StageTimeline';
@@ -32,14 +34,20 @@ export function ClientOrder({ order, onRefresh }) {
       onRefresh={onRefresh}
     >
       <OfflineBanner />
+      <UnsafeWheelsBanner order={order} />
       <OrderHero order={order}>
         <WheelsRow order={order} />
       </OrderHero>
       <SectionHeader title="Progress" />
       <StageTimeline order={order} />
       {order.photos.length > 0 ? (
-        <PhotosSection order={order} onOpenPhoto={openClientPhoto} />
+        <PhotosSection
+          order={order}
+          onOpenPhoto={openClientPhoto}
+          onCompare={openClientComparison}
+        />
       ) : null}
+      <DamageSection order={order} />
       <ServicesSection order={order} />
       <PaymentsSection order={order} />
       {branch ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { DamageSection } from '../damage/DamageSection';
 import { formatOrderNumber } from '../orders/orderText';
 import { PendingPill } from '../orders/PendingPill';
 import { PhotosSection } from '../photos/PhotosSection';
@@ -34,6 +35,7 @@ export function OrderCard({ order, onRefresh }) {
         <SummarySection order={order} onOpenSheet={setSheetName} />
         <OrderActionTiles order={order} onOpenSheet={setSheetName} />
         <PhotosSection order={order} />
+        <DamageSection order={order} />
         <ServicesSection order={order} />
         <PaymentsSection order={order} />
         <NoteSection order={order} />
@@ -60,13 +62,20 @@ function OrderHeader({ order, onOpenSheet }) {
         </>
       }
       right={
-        canEdit ? (
+        <>
           <IconButton
-            icon="ellipsis-horizontal"
-            label="More actions"
-            onPress={() => onOpenSheet('menu')}
+            icon="print-outline"
+            label="Print or share"
+            onPress={() => onOpenSheet('documents')}
           />
-        ) : null
+          {canEdit ? (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="More actions"
+              onPress={() => onOpenSheet('menu')}
+            />
+          ) : null}
+        </>
       }
     />
   );

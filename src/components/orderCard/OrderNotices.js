@@ -1,5 +1,6 @@
 import { useMoney } from '../../hooks/useMoney';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
+import { UnsafeWheelsBanner } from '../damage/UnsafeWheelsBanner';
 import { openPayment } from '../money/moneyNavigation';
 import { describePayment } from '../payments/paymentText';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
@@ -16,6 +17,7 @@ export function OrderNotices({ order, onOpenSheet }) {
   return (
     <>
       <ConnectionBanner />
+      <UnsafeWheelsBanner order={order} />
       {flaggedPaymentsText ? (
         <Banner
           tone="danger"

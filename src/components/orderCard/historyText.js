@@ -11,6 +11,7 @@ const FIELD_LABELS = {
   vehicleId: 'vehicle',
   wheelCount: 'wheel count',
   diameter: 'diameter',
+  damageRecords: 'damage record',
   finish: 'finish',
   note: 'note',
 };

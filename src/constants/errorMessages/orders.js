@@ -7,5 +7,7 @@ export const ORDER_ERROR_MESSAGES = {
   invalid_transition: 'An order moves one stage at a time.',
   unpaid_balance: 'Unpaid balance',
   points_limit: 'That is more points than this order can use',
+  wheel_index_out_of_range: 'Damage is marked on a wheel that is no longer in this order',
+  duplicate_wheel_index: 'A wheel can have only one damage record',
   technician_unavailable: 'This employee no longer works at this branch',
 };
