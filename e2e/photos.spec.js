@@ -11,6 +11,12 @@ function expectStoredPhotos(workshop, order, expectedPhotos) {
     .toMatchObject({ photos: expectedPhotos });
 }
 
+async function chooseImage(page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(IMAGE_PATH);
+}
+
 test('acceptance 8: an offline photo waits to upload, then uploads on reconnect', async ({
   workshop,
   openApp,
@@ -20,9 +26,7 @@ test('acceptance 8: an offline photo waits to upload, then uploads on reconnect'
   await tapButton(page, 'Photo');
   await page.context().setOffline(true);
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(IMAGE_PATH);
+  await chooseImage(page);
   await tapButton(page, 'Done');
   await expect(page.getByText('Waiting to upload')).toBeVisible();
   await expectStoredPhotos(workshop, order, []);
@@ -57,4 +61,24 @@ test('two shots in a row reach the order, and the viewer deletes one', async ({
 
   await expect(page.getByText('1 of 1')).toBeVisible();
   await expectStoredPhotos(workshop, order, [{ kind: 'before' }]);
+});
+
+test('dragging the comparison moves its divider', async ({ workshop, openApp }) => {
+  const order = await workshop.addOrder();
+  const page = await openApp(workshop.owner, { path: `/orders/${order.id}` });
+  await tapButton(page, 'Photo');
+  await chooseImage(page);
+  await page.getByRole('tab', { name: 'After' }).click();
+  await chooseImage(page);
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Compare');
+  const slider = page.getByRole('slider', { name: 'Before and after' });
+
+  await slider.hover();
+  const { x, y, width, height } = await slider.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.8, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '80');
 });

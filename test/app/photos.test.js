@@ -201,3 +201,38 @@ test('signing out clears the image cache', async () => {
 
   expect(adapters.imageCache.clearImages).toHaveBeenCalledTimes(1);
 });
+
+describe('before and after', () => {
+  const photos = [PHOTO, { ...PHOTO, id: 'photo-2' }, { ...PHOTO, id: 'photo-3', kind: 'after' }];
+  const findSlider = () => screen.findByRole('adjustable', { name: 'Before and after' });
+
+  test('an order without an after photo has no Compare button', async () => {
+    await renderOrder({ photos: [PHOTO] });
+    await screen.findByRole('button', { name: 'Before photo 1' });
+
+    expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
+  });
+
+  test.each([
+    ['owner', '/orders/order-1'],
+    ['client', '/my/orders/order-1'],
+  ])('the %s can select another photo to compare', async (role, url) => {
+    await renderOrder({ photos, createdAt: AT }, { role, url });
+    await pressButtons('Compare');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Before photo 2' }));
+
+    expect(screen.getByRole('radio', { name: 'Before photo 2' })).toBeChecked();
+  });
+
+  test.each([
+    ['increment', 60],
+    ['decrement', 40],
+  ])('the %s accessibility action moves the divider to %i', async (actionName, now) => {
+    await renderOrder({ photos }, { url: '/orders/order-1/compare' });
+
+    fireEvent(await findSlider(), 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(await findSlider()).toHaveAccessibilityValue({ now });
+  });
+});

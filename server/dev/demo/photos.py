@@ -12,6 +12,7 @@ from rimsmith.photos.models import PhotoKind
 from rimsmith.photos.schemas import PhotoFields
 from rimsmith.photos.service import create_photo
 
+PHOTO_WIDTH = 1260
 DESIGNS = (WheelDesign(5, 14, 8, 36), WheelDesign(7, 0, 11, 27))
 WORN_FINISHES = (
     Finish("#453f35", "#7f7765", "#a59d89", scuff_angles=(-48, -25, 75, 150, 228)),
@@ -61,4 +62,8 @@ def render_after_photo(client_name: str) -> EncodedImage:
 
 @cache
 def render_photo(design: WheelDesign, finish: Finish) -> EncodedImage:
-    return encode_image(draw_wheel(design, finish).reduce(2))
+    wheel = draw_wheel(design, finish).reduce(2)
+    # The first pixel column holds only the background gradient, which fills the landscape frame.
+    photo = wheel.crop((0, 0, 1, wheel.height)).resize((PHOTO_WIDTH, wheel.height))
+    photo.paste(wheel, ((PHOTO_WIDTH - wheel.width) // 2, 0))
+    return encode_image(photo)

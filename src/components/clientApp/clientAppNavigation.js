@@ -7,3 +7,7 @@ export function openClientOrder(orderId) {
 export function openClientPhoto(order, photo) {
   router.navigate(`/my/orders/${order.id}/photos?photoId=${photo.id}`);
 }
+
+export function openClientComparison(order) {
+  router.navigate(`/my/orders/${order.id}/compare`);
+}

@@ -6,7 +6,12 @@ import { PermissionDeniedView } from '../media/PermissionDeniedView';
 import { EmptyView } from '../ui/EmptyView';
 
 /** Replaces the preview when the permission is denied or the camera fails to start. */
-export function CameraFallback({ isDenied, onRetry }) {
+export function CameraFallback({
+  isDenied,
+  deniedMessage = 'Allow the camera to photograph wheels, or add photos from your library below.',
+  failureMessage = 'Another app may be using it. You can still add photos from your library below.',
+  onRetry,
+}) {
   const colors = useThemeColors();
 
   return (
@@ -15,13 +20,13 @@ export function CameraFallback({ isDenied, onRetry }) {
         <PermissionDeniedView
           icon="camera-outline"
           title="Camera access is off"
-          message="Allow the camera to photograph wheels, or add photos from your library below."
+          message={deniedMessage}
         />
       ) : (
         <EmptyView
           icon="camera-outline"
           title="The camera didn’t start"
-          message="Another app may be using it. You can still add photos from your library below."
+          message={failureMessage}
           actionLabel="Retry"
           onAction={onRetry}
         />

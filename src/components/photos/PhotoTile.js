@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PHOTO_KIND_LABELS } from '../../constants/photoKinds';
 import { useThemeColors } from '../../hooks/useThemeColors';
@@ -8,7 +8,7 @@ import { MediaImage } from '../media/MediaImage';
 import { UploadOverlay } from '../media/UploadOverlay';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
+import { PhotoKindTag } from './PhotoKindTag';
 
 export function PhotoTile({ photo, number, onPress }) {
   const colors = useThemeColors();
@@ -25,11 +25,7 @@ export function PhotoTile({ photo, number, onPress }) {
       <Icon name="image-outline" size={28} color="mutedText" />
       <MediaImage media={photo} />
       {status ? <UploadOverlay status={status} style={styles.overlay} /> : null}
-      <View style={[styles.kind, { backgroundColor: colors.mediaScrim }]}>
-        <Typography variant="micro" color="onNavy" maxFontSizeMultiplier={1.3}>
-          {kindLabel}
-        </Typography>
-      </View>
+      <PhotoKindTag kind={photo.kind} />
     </Touchable>
   );
 }
@@ -43,12 +39,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   overlay: { paddingBottom: spacing.xxl },
-  kind: {
-    position: 'absolute',
-    left: spacing.xs,
-    bottom: spacing.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-  },
 });

@@ -7,16 +7,21 @@ import { Column } from '../ui/Column';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { openCamera, openPhoto } from './photoNavigation';
+import { openCamera, openComparison, openPhoto } from './photoNavigation';
+import { findPhotoPair } from './photoPair';
 import { PhotoTile } from './PhotoTile';
 
-export function PhotosSection({ order, onOpenPhoto = openPhoto }) {
+export function PhotosSection({ order, onOpenPhoto = openPhoto, onCompare = openComparison }) {
   const photos = useOrderPhotos(order);
   if (photos.length === 0) return isOrderOpen(order) ? <NoPhotosCard order={order} /> : null;
 
   return (
     <Column gap="md">
-      <SectionHeader title="Photos" />
+      <SectionHeader
+        title="Photos"
+        actionLabel={findPhotoPair(photos) ? 'Compare' : null}
+        onAction={() => onCompare(order)}
+      />
       <FlatList
         horizontal
         data={photos}

@@ -7,3 +7,7 @@ export function openCamera(order) {
 export function openPhoto(order, photo) {
   router.push(`/orders/${order.id}/photos?photoId=${photo.id}`);
 }
+
+export function openComparison(order) {
+  router.navigate(`/orders/${order.id}/compare`);
+}
