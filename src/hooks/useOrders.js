@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { fetchOrderCounts, fetchOrders } from '../services/api/orders';
 import { findCachedOrders } from '../services/orders/cachedOrders';
@@ -9,9 +10,12 @@ import {
   overlayOrderList,
 } from '../services/orders/orderOverlay';
 import { getOrderQueryOptions } from '../services/orders/orderQueries';
+import { queryClient } from '../services/queryClient';
+import { countDueOrders, DUE_STATUSES } from '../utils/dueDates';
 import { isConnectionError } from '../utils/errors';
 import { useHome } from './useHome';
 import { useIsOnline } from './useIsOnline';
+import { useNow } from './useNow';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
 
@@ -21,10 +25,11 @@ function isSearchChange(previousFilters, filters) {
   return previousFilters.branchId === filters.branchId && previousFilters.search !== filters.search;
 }
 
-/** `filters` takes branchId, clientId, technicianId, stage, active, unpaid and search. */
+/** `filters` takes branchId, clientId, technicianId, stage, active, unpaid, due and search. */
 export function useOrders(filters) {
   const entries = useActiveEntries();
   const isOnline = useIsOnline();
+  const now = useNow();
   const query = usePagedQuery({
     queryKey: getOrderListKey(filters),
     fetchPage: ({ cursor, signal }) => fetchOrders({ ...filters, cursor }, signal),
@@ -35,11 +40,20 @@ export function useOrders(filters) {
         : undefined,
   });
   const isServerReachable = isOnline && !isConnectionError(query.error);
-  const rows = isServerReachable ? query.items : findCachedOrders(filters);
-  return { ...query, items: overlayOrderList(rows, entries, filters) };
+  const rows = isServerReachable ? query.items : findCachedOrders(filters, now);
+  return { ...query, items: overlayOrderList(rows, entries, filters, now) };
 }
 
-/** While the server's counts may be outdated, returns only `active`, counted from Home's rows. */
+function invalidateDueLists() {
+  for (const due of DUE_STATUSES) {
+    queryClient.invalidateQueries({ queryKey: getOrderListKey({ due }) }, { cancelRefetch: false });
+  }
+}
+
+/**
+ * `late` and `today` change with the clock, so they are counted from Home's rows. While the
+ * server's counts may be outdated, so is `active`, and the other counts are omitted.
+ */
 export function useOrderCounts(filters) {
   const isOnline = useIsOnline();
   const hasQueuedChanges = useActiveEntries().some(({ type }) =>
@@ -50,10 +64,15 @@ export function useOrderCounts(filters) {
     queryKey: ['orders', 'counts', filters],
     queryFn: () => fetchOrderCounts(filters),
   });
-  if (isOnline && !hasQueuedChanges) return query;
-
+  const now = useNow();
   const activeOrders = openOrders?.filter((order) => matchesOrderFilters(order, filters));
-  return { ...query, data: activeOrders && { active: activeOrders.length } };
+  const dueCounts = activeOrders && countDueOrders(activeOrders, now);
+
+  // The server sends no event when a due time passes.
+  useEffect(() => invalidateDueLists(), [dueCounts?.late, dueCounts?.today]);
+
+  if (isOnline && !hasQueuedChanges) return { ...query, data: { ...query.data, ...dueCounts } };
+  return { ...query, data: activeOrders && { active: activeOrders.length, ...dueCounts } };
 }
 
 export function useOrder(orderId) {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createHome } from '../support/home';
 import { createBranch, createProfile } from '../support/profiles';
-import { mockApi, renderApp } from '../support/renderApp';
+import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const ORDER = {
   id: 'order-1',
@@ -154,4 +154,38 @@ describe('More and settings', () => {
       expect(adapters.share.shareText).toHaveBeenCalledWith(expect.stringContaining('K7M2Q9XA')),
     );
   });
+});
+
+describe('due dates', () => {
+  const createOrderDueIn = (delayMs) => ({
+    ...ORDER,
+    stage: 'painting',
+    dueAt: new Date(Date.now() + delayMs).toISOString(),
+  });
+
+  test('Home shows how many days an order is late', async () => {
+    mockHome([createOrderDueIn(-48 * 3_600_000)]);
+    await renderApp();
+
+    expect(await screen.findByText('2 days late')).toBeOnTheScreen();
+  });
+
+  test.each([true, false])(
+    'an order enters the Late list when dueAt passes, with isOnline=%s',
+    async (isOnline) => {
+      const order = createOrderDueIn(3_600_000);
+      const listLateOrders = () => (Date.now() > Date.parse(order.dueAt) ? [order] : []);
+      mockHome([order]);
+      mockApi.onGet('/orders').reply(() => [200, { items: listLateOrders(), nextCursor: null }]);
+      await renderApp({ url: '/orders?view=late' });
+      await screen.findByText('Late 0');
+      await setOnline(isOnline);
+
+      jest.setSystemTime(Date.parse(order.dueAt) + 1);
+      await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+      expect(await screen.findByText('#7 Marta Novak')).toBeOnTheScreen();
+      expect(screen.getByText('Late 1')).toBeOnTheScreen();
+    },
+  );
 });

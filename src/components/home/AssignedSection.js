@@ -1,4 +1,5 @@
 import { useSession } from '../../hooks/useSession';
+import { compareDueDates } from '../../utils/dueDates';
 import { openOrderList } from '../orders/orderNavigation';
 import { OrderRow } from '../orders/OrderRow';
 import { Column } from '../ui/Column';
@@ -6,16 +7,12 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 const MAX_ROW_COUNT = 10;
 
-function getDueTime({ dueAt }) {
-  return dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER;
-}
-
 /** The user's own unfinished orders, earliest due date first. */
 export function AssignedSection({ openOrders }) {
   const { user } = useSession();
   const assignedOrders = openOrders
     .filter(({ stage, technicianId }) => stage !== 'ready' && technicianId === user?.id)
-    .sort((left, right) => getDueTime(left) - getDueTime(right));
+    .sort(compareDueDates);
   if (assignedOrders.length === 0) return null;
 
   return (

@@ -1,6 +1,7 @@
 import { NoOrdersView } from '../orders/NoOrdersView';
 import { EmptyView } from '../ui/EmptyView';
 import { AssignedSection } from './AssignedSection';
+import { DueSection } from './DueSection';
 import { ReadySection } from './ReadySection';
 import { StageSection } from './StageSection';
 
@@ -19,6 +20,7 @@ export function OrderSections({ orders }) {
   return (
     <>
       <StageSection openOrders={orders.openOrders} />
+      <DueSection openOrders={orders.openOrders} />
       <AssignedSection openOrders={orders.openOrders} />
       <ReadySection openOrders={orders.openOrders} />
     </>

@@ -1,13 +1,13 @@
 import { useMoney } from '../../hooks/useMoney';
 import { hasUnpaidBalance } from '../../utils/orderRules';
-import { openOrder, openOrderList } from '../orders/orderNavigation';
-import { describeWheels, formatOrderNumber } from '../orders/orderText';
-import { OrderThumbnail } from '../orders/OrderThumbnail';
+import { openOrderList } from '../orders/orderNavigation';
+import { describeWheels } from '../orders/orderText';
 import { Column } from '../ui/Column';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusPill } from '../ui/StatusPill';
+import { HomeOrderRow } from './HomeOrderRow';
 
 const MAX_ROW_COUNT = 5;
 
@@ -39,21 +39,14 @@ export function ReadySection({ openOrders }) {
 
 function ReadyRow({ order }) {
   const { formatAmount } = useMoney();
-  const details = [
-    formatOrderNumber(order),
-    order.vehicleMake ?? describeWheels(order),
-    order.isPending && 'waiting to send',
-  ];
   const paymentStatus = hasUnpaidBalance(order)
     ? { tone: 'danger', label: `${formatAmount(order.balance)} due` }
     : { tone: 'success', label: 'Paid' };
   return (
-    <ListRow
-      title={order.clientName}
-      subtitle={details.filter(Boolean).join(' · ')}
-      leading={<OrderThumbnail order={order} size={44} />}
+    <HomeOrderRow
+      order={order}
+      detail={order.vehicleMake ?? describeWheels(order)}
       trailing={<StatusPill {...paymentStatus} />}
-      onPress={() => openOrder(order)}
     />
   );
 }

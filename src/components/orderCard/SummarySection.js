@@ -1,7 +1,10 @@
+import { useNow } from '../../hooks/useNow';
 import { useOrderPermissions } from '../../hooks/useOrderPermissions';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { getDueStatus } from '../../utils/dueDates';
+import { DuePill } from '../orders/DuePill';
 import { OrderProgress } from '../orders/OrderProgress';
-import { describeDueDate, describeWheels } from '../orders/orderText';
+import { describeWheels } from '../orders/orderText';
 import { StagePill } from '../orders/StagePill';
 import { Card } from '../ui/Card';
 import { PlateTag } from '../ui/PlateTag';
@@ -12,20 +15,16 @@ import { Typography } from '../ui/Typography';
 // In these stages the work has ended, so the time of the stage replaces the due date.
 const STAGE_TIME_LABELS = { ready: 'Ready since', issued: 'Issued', cancelled: 'Cancelled' };
 
-function describeTiming({ stage, stageChangedAt, dueAt }) {
+function describeTiming({ stage, stageChangedAt, dueAt }, now) {
   const stageTimeLabel = STAGE_TIME_LABELS[stage];
-  if (stageTimeLabel)
-    return { text: `${stageTimeLabel} ${formatRelativeDateTime(stageChangedAt)}` };
-  if (!dueAt) return { text: 'No due date' };
-
-  const dueDate = describeDueDate(dueAt);
-  return dueDate.isLate ? dueDate : { text: `Due ${formatRelativeDateTime(dueAt)}` };
+  if (stageTimeLabel) return `${stageTimeLabel} ${formatRelativeDateTime(stageChangedAt, now)}`;
+  return dueAt ? `Due ${formatRelativeDateTime(dueAt, now)}` : 'No due date';
 }
 
 export function SummarySection({ order, onOpenSheet }) {
   const { canEdit } = useOrderPermissions(order);
   const technicianName = order.technicianName ?? 'Not assigned';
-  const timing = describeTiming(order);
+  const now = useNow();
 
   return (
     <Card gap="md" testID="order-summary">
@@ -52,12 +51,13 @@ export function SummarySection({ order, onOpenSheet }) {
             {technicianName}
           </Typography>
         )}
-        <Typography
-          variant={timing.isLate ? 'captionStrong' : 'caption'}
-          color={timing.isLate ? 'danger' : 'mutedText'}
-        >
-          {timing.text}
-        </Typography>
+        {getDueStatus(order, now) ? (
+          <DuePill order={order} now={now} />
+        ) : (
+          <Typography variant="caption" color="mutedText">
+            {describeTiming(order, now)}
+          </Typography>
+        )}
       </Row>
     </Card>
   );

@@ -5,6 +5,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useSession } from '../../hooks/useSession';
 import { TOUCH_TARGET } from '../../theme';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
+import { ScanButton } from '../scanner/ScanButton';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
@@ -23,7 +24,7 @@ export function OrderListHeader({ orderFilters, counts }) {
 
   return (
     <Column gap="sm">
-      <TabHeader title="Orders" eyebrow={<BranchSwitcher />} />
+      <TabHeader title="Orders" eyebrow={<BranchSwitcher />} right={<ScanButton />} />
       <ConnectionBanner showsQueue message="Showing saved orders" />
       <OrderSearchField
         search={search}

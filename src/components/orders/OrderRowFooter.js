@@ -3,43 +3,42 @@ import { StyleSheet } from 'react-native';
 import { useAccess } from '../../hooks/useAccess';
 import { useCurrentBranch } from '../../hooks/useCurrentBranch';
 import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
 import { formatRelativeDay } from '../../utils/dates';
+import { getDueStatus } from '../../utils/dueDates';
 import { getFirstName } from '../../utils/names';
 import { hasUnpaidBalance } from '../../utils/orderRules';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
-import { describeDueDate } from './orderText';
+import { DuePill } from './DuePill';
 
 const STAGE_DATE_PREFIXES = { ready: 'ready since', issued: 'issued', cancelled: 'cancelled' };
 
-function describeTiming({ stage, stageChangedAt, dueAt, createdAt }) {
+function describeTiming({ stage, stageChangedAt, dueAt, createdAt }, now) {
   const prefix = STAGE_DATE_PREFIXES[stage];
-  if (prefix) return { text: `${prefix} ${formatRelativeDay(stageChangedAt)}`, isLate: false };
-  if (dueAt) return describeDueDate(dueAt);
-  return { text: `taken in ${formatRelativeDay(createdAt)}`, isLate: false };
+  if (prefix) return `${prefix} ${formatRelativeDay(stageChangedAt, now)}`;
+  if (dueAt) return `due ${formatRelativeDay(dueAt, now)}`;
+  return `taken in ${formatRelativeDay(createdAt, now)}`;
 }
 
 export function OrderRowFooter({ order }) {
   const { branches, isAllBranches } = useCurrentBranch();
   const { isClient } = useAccess();
+  const now = useNow();
   const showsBranch = isAllBranches || isClient;
   const branchName = showsBranch && branches.find(({ id }) => id === order.branchId)?.name;
   const assignee = order.technicianName ? getFirstName(order.technicianName) : 'Not assigned';
-  const timing = describeTiming(order);
+  const hasDuePill = !isClient && getDueStatus(order, now) !== null;
+  const details = [branchName, !isClient && assignee, !hasDuePill && describeTiming(order, now)];
 
   return (
     <Row>
-      <Typography flex variant="caption" color="mutedText">
-        {[branchName, !isClient && assignee].filter(Boolean).join(' · ')}
-        {' · '}
-        {timing.isLate ? (
-          <Typography variant="captionStrong" color="danger">
-            {timing.text}
-          </Typography>
-        ) : (
-          timing.text
-        )}
-      </Typography>
+      <Row flex wrap>
+        {hasDuePill ? <DuePill order={order} now={now} /> : null}
+        <Typography variant="caption" color="mutedText" style={styles.details}>
+          {details.filter(Boolean).join(' · ')}
+        </Typography>
+      </Row>
       {order.stage === 'cancelled' ? null : <PaymentStatus order={order} />}
     </Row>
   );
@@ -62,5 +61,6 @@ export function PaymentStatus({ order }) {
 }
 
 const styles = StyleSheet.create({
+  details: { flexShrink: 1 },
   payment: { maxWidth: '60%' },
 });

@@ -15,12 +15,12 @@ function mergeQueryRows(rows, { queryKey: [resource, scope], state: { data } }) 
 }
 
 /** Applies `filters` to the most recently fetched copy of each order in Home or any list. */
-export function findCachedOrders(filters) {
+export function findCachedOrders(filters, now = new Date()) {
   const rows = queryClient
     .getQueryCache()
     .getAll()
     .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
     .reduce(mergeQueryRows, []);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return [...rowsById.values()].filter((row) => matchesOrderFilters(row, filters));
+  return [...rowsById.values()].filter((row) => matchesOrderFilters(row, filters, now));
 }

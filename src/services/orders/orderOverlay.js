@@ -1,6 +1,7 @@
 // Shows queued writes on top of server data. The server may already have applied an entry whose
 // reply was lost, so each function leaves an order that includes its entry unchanged.
 
+import { getDueStatus } from '../../utils/dueDates';
 import { calculateBalance, hasUnpaidBalance, isOrderOpen } from '../../utils/orderRules';
 import { matchesSearch } from '../../utils/search';
 import { applyPhotoDeletion, applyPhotoUpload } from '../photos/photoOverlay';
@@ -8,6 +9,7 @@ import { applyPhotoDeletion, applyPhotoUpload } from '../photos/photoOverlay';
 /** Drops the fields that only the order card has. */
 export function toOrderSummary({
   client,
+  damageRecords,
   history,
   lines,
   note,
@@ -72,14 +74,15 @@ export function overlayOrder(order, entries) {
   return { ...orderEntries.reduce(applyOrderEntry, order), isPending: true };
 }
 
-export function matchesOrderFilters(order, filters) {
-  const { active, unpaid, search, ...fieldFilters } = filters;
+export function matchesOrderFilters(order, filters, now = new Date()) {
+  const { active, unpaid, due, search, ...fieldFilters } = filters;
   const hasFieldValues = Object.entries(fieldFilters).every(
     ([field, value]) => !value || order[field] === value,
   );
   if (!hasFieldValues) return false;
   if (typeof active === 'boolean' && isOrderOpen(order) !== active) return false;
   if (unpaid && !hasUnpaidBalance(order)) return false;
+  if (due && getDueStatus(order, now) !== due) return false;
 
   const { number, clientName, clientPhone, vehiclePlate } = order;
   return !search || matchesSearch(search, [number, clientName, clientPhone, vehiclePlate]);
@@ -91,7 +94,7 @@ function compareNewestFirst(left, right) {
 }
 
 /** Returns list rows with queued writes applied, which can add a row to the list or remove it. */
-export function overlayOrderList(rows, entries, filters) {
+export function overlayOrderList(rows, entries, filters, now = new Date()) {
   const serverIds = new Set(rows.map((row) => row.id));
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   for (const { order } of entries) {
@@ -102,6 +105,8 @@ export function overlayOrderList(rows, entries, filters) {
   const serverRowFilters = { ...filters, search: '' };
   return [...rowsById.values()]
     .map((row) => overlayOrder(row, entries))
-    .filter((row) => matchesOrderFilters(row, serverIds.has(row.id) ? serverRowFilters : filters))
+    .filter((row) =>
+      matchesOrderFilters(row, serverIds.has(row.id) ? serverRowFilters : filters, now),
+    )
     .sort(compareNewestFirst);
 }
