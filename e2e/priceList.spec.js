@@ -30,6 +30,32 @@ test('an edited price shows in the list', async ({ workshop, openApp }) => {
   await expect(getButton(page, /Polishing/)).toContainText('€65');
 });
 
+test('an order uses the price that the owner set for its diameter', async ({
+  workshop,
+  openApp,
+}) => {
+  await workshop.addService({ name: 'Polishing', price: 12_000 });
+  const client = await workshop.addClient();
+  const settingsPage = await openApp(workshop.owner, PRICE_LIST);
+
+  await tapButton(settingsPage, /Polishing/);
+  await tapButton(settingsPage, 'Add a price for larger wheels');
+  await getField(settingsPage, 'From 18″').fill('140');
+  await tapButton(settingsPage, 'Add a price for larger wheels');
+  await tapButton(settingsPage, 'Decrease size 21″');
+  await getField(settingsPage, 'From 20″').fill('180');
+  await tapButton(settingsPage, 'Save service');
+  await expect(getButton(settingsPage, /Polishing/)).toContainText('from €120');
+
+  const page = await openApp(workshop.owner, { path: `/orders/new?clientId=${client.id}` });
+  await tapButton(page, 'Add Polishing');
+  await expect(page.getByText('€140 each for 18″')).toBeVisible();
+  await tapButton(page, '20 inches');
+  await tapButton(page, 'Save order');
+
+  await expect(page.getByTestId('footer-amount')).toHaveText('Balance€720');
+});
+
 for (const { action, toast, expectedActive } of [
   { action: 'Archive', toast: 'Service archived', expectedActive: false },
   { action: 'Restore', toast: 'Service restored', expectedActive: true },

@@ -20,6 +20,15 @@ export function convertPointsToAmount(points, currencyDigits) {
   return points * 10 ** currencyDigits;
 }
 
+/** Returns the price of the last band that `diameter` reaches; `priceBands` is ascending. */
+export function getListPrice({ price, priceBands = [] }, diameter) {
+  return priceBands.findLast(({ minDiameter }) => minDiameter <= diameter)?.price ?? price;
+}
+
+export function isPricedPerOrder(service) {
+  return service.pricingUnit === 'order';
+}
+
 export function calculateSubtotal(lines) {
   return lines.reduce((sum, line) => sum + line.qty * line.price, 0);
 }

@@ -72,6 +72,13 @@ describe('Book a visit', () => {
     ]);
   });
 
+  test('shows the lowest price of a service priced by diameter', async () => {
+    const priceBands = [{ minDiameter: 21, price: 12_000 }];
+    await renderBooking({ services: [{ ...SERVICES[0], priceBands }] });
+
+    expect(await screen.findByTestId('footer-amount')).toHaveTextContent('Per wheel, from€90');
+  });
+
   test('disables a full day', async () => {
     await renderBooking();
 

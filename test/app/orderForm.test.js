@@ -35,14 +35,25 @@ const ORDER = {
   dueAt: null,
   lines: [{ serviceId: 'service-1', name: 'Coating', qty: 4, price: 14_000 }],
 };
+const SERVICES = [
+  {
+    id: 'service-1',
+    name: 'Coating',
+    price: 12_000,
+    priceBands: [
+      { minDiameter: 18, price: 14_000 },
+      { minDiameter: 21, price: 18_000 },
+    ],
+    active: true,
+  },
+  { id: 'service-2', name: 'Delivery', price: 3000, pricingUnit: 'order', active: true },
+];
 
 function renderForm(url, order = ORDER) {
   const toPage = (items) => ({ items, nextCursor: null });
   mockApi.onGet('/clients').reply(200, toPage([CLIENT, OTHER_CLIENT]));
   mockApi.onGet('/clients/client-1').reply(200, CLIENT);
-  mockApi
-    .onGet('/services')
-    .reply(200, toPage([{ id: 'service-1', name: 'Coating', price: 14_000, active: true }]));
+  mockApi.onGet('/services').reply(200, toPage(SERVICES));
   mockApi.onAny('/orders/order-1').reply(200, order);
   const renderNothing = () => null;
   return renderApp({
@@ -85,6 +96,56 @@ test('a manually changed quantity ignores the wheel count', async () => {
   await pressButton('Increase wheels');
 
   expect(screen.getByLabelText('Coating: 3')).toBeOnTheScreen();
+});
+
+test('a service priced per order is charged once', async () => {
+  await renderForm('/orders/new?clientId=client-1');
+
+  await pressButton('Add Delivery');
+  await pressButton('Increase wheels');
+
+  expect(screen.getByTestId('footer-amount')).toHaveTextContent('Total€30');
+});
+
+test('a saved line priced per order ignores the wheel count', async () => {
+  const lines = [{ serviceId: 'service-2', name: 'Delivery', qty: 1, price: 3000 }];
+  await renderForm('/orders/order-1/edit', { ...ORDER, wheelCount: 1, lines });
+  await screen.findByText('€30 per order');
+
+  await pressButton('Increase wheels');
+
+  expect(screen.getByLabelText('Delivery: 1')).toBeOnTheScreen();
+});
+
+test('a new line’s price follows the diameter offline', async () => {
+  await renderOrderWithLine();
+  await setOnline(false);
+
+  await pressButton('21 inches');
+
+  expect(screen.getByText('€180 each for 21″')).toBeOnTheScreen();
+});
+
+test('a typed price ignores the diameter', async () => {
+  await renderOrderWithLine();
+  await pressButton(/€140 each for 19″/);
+  fireEvent.changeText(await screen.findByLabelText('Price each'), '100');
+  await pressButton('Apply');
+
+  await pressButton('21 inches');
+
+  expect(screen.getByTestId('footer-amount')).toHaveTextContent('Total€400');
+});
+
+test('a saved line’s price changes only when the suggestion is accepted', async () => {
+  await renderForm('/orders/order-1/edit');
+  await screen.findByText('€140 each for 19″');
+
+  await pressButton('21 inches');
+  expect(screen.getByTestId('footer-amount')).toHaveTextContent('Total€560');
+
+  await pressButton('Use €180 for 21″');
+  expect(screen.getByTestId('footer-amount')).toHaveTextContent('Total€720');
 });
 
 test('changing the client keeps the lines and drops the vehicle', async () => {

@@ -1,6 +1,7 @@
 import {
   calculatePointsLimit,
   calculateTotal,
+  getListPrice,
   getNextStage,
   hasUnpaidBalance,
 } from '../../src/utils/orderRules';
@@ -20,4 +21,8 @@ test.each(cases.nextStages)('getNextStage: $stage leads to $expected', ({ stage,
 
 test.each(cases.unpaidChecks)('hasUnpaidBalance: $name', ({ total, paid, expected }) => {
   expect(hasUnpaidBalance({ stage: 'ready', total, paid })).toBe(expected);
+});
+
+test.each(cases.listPrices)('getListPrice: $name', ({ diameter, expected, ...service }) => {
+  expect(getListPrice(service, diameter)).toBe(expected);
 });

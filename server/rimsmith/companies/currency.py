@@ -46,6 +46,9 @@ async def change_currency(context: Context, currency: str) -> None:
     company.storage_fee_per_month = rescale_amount(company.storage_fee_per_month)
     for service in await session.scalars(select_services(context.caller)):
         service.price = rescale_amount(service.price)
+        service.price_bands = [
+            {**band, "price": rescale_amount(band["price"])} for band in service.price_bands
+        ]
     for employee in await session.scalars(select_employees(context.caller)):
         employee.base_salary = rescale_amount(employee.base_salary)
     for adjustment in await session.scalars(select_adjustments(context.caller)):

@@ -5,13 +5,13 @@ from rimsmith.clients.models import Client
 from rimsmith.loyalty.service import record_spent_points
 from rimsmith.orders.errors import PointsLimitError
 from rimsmith.orders.models import Order, OrderLine
-from rimsmith.orders.rules import calculate_points_limit, calculate_total
+from rimsmith.orders.rules import calculate_points_limit, calculate_total, get_list_price
 from rimsmith.orders.schemas import OrderLineInput
 from rimsmith.price_list.service import get_services_by_id
 
 
 async def build_lines(
-    context: Context, line_inputs: list[OrderLineInput], saved_lines: list[OrderLine]
+    context: Context, line_inputs: list[OrderLineInput], diameter: int, saved_lines: list[OrderLine]
 ) -> list[OrderLine]:
     """Build lines; a service that is in saved_lines keeps its saved name and default price.
 
@@ -21,15 +21,17 @@ async def build_lines(
     saved_lines_by_service = {line.service_id: line for line in saved_lines}
     lines = []
     for line_index, line_input in enumerate(line_inputs):
-        service_id = line_input.service_id
-        source = saved_lines_by_service.get(service_id) or services[service_id]
+        service = services[line_input.service_id]
+        saved_line = saved_lines_by_service.get(service.id)
+        list_price = get_list_price(service.price, service.price_bands, diameter)
+        default_price = saved_line.price if saved_line else list_price
         lines.append(
             OrderLine(
                 line_index=line_index,
-                service_id=service_id,
-                name=source.name,
+                service_id=service.id,
+                name=(saved_line or service).name,
                 qty=line_input.qty,
-                price=source.price if line_input.price is None else line_input.price,
+                price=default_price if line_input.price is None else line_input.price,
             )
         )
     return lines

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from rimsmith.core.money import calculate_points, convert_points_to_amount
 from rimsmith.orders.models import OPEN_STAGES, Stage
+from rimsmith.price_list.models import StoredPriceBand
 
 STAGE_SEQUENCE = (*OPEN_STAGES, Stage.ISSUED)
 
@@ -12,6 +13,12 @@ def get_next_stage(stage: Stage) -> Stage | None:
     if stage not in OPEN_STAGES:
         return None
     return STAGE_SEQUENCE[STAGE_SEQUENCE.index(stage) + 1]
+
+
+def get_list_price(base_price: int, price_bands: list[StoredPriceBand], diameter: int) -> int:
+    """Return the price of the last band that diameter reaches; price_bands is ascending."""
+    band_prices = [band["price"] for band in price_bands if band["min_diameter"] <= diameter]
+    return band_prices[-1] if band_prices else base_price
 
 
 def calculate_total(subtotal: int, discount: int, points_used: int, currency_digits: int) -> int:

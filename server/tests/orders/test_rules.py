@@ -7,6 +7,7 @@ import pytest
 
 from dev.settings import SERVER_DIRECTORY
 from rimsmith.orders import rules
+from rimsmith.price_list.schemas import PriceBand
 
 CASES_PATH = SERVER_DIRECTORY.parent / "test" / "cases" / "orderRules.json"
 CASES = json.loads(CASES_PATH.read_text(), parse_float=Decimal)
@@ -48,3 +49,10 @@ def test_next_stage(case):
 @pytest.mark.parametrize("case", CASES["unpaidChecks"], ids=get_case_name)
 def test_unpaid_check(case):
     assert rules.has_unpaid_balance(case["total"], case["paid"]) is case["expected"]
+
+
+@pytest.mark.parametrize("case", CASES["listPrices"], ids=get_case_name)
+def test_list_price(case):
+    bands = [PriceBand.model_validate(band).model_dump() for band in case["priceBands"]]
+
+    assert rules.get_list_price(case["price"], bands, case["diameter"]) == case["expected"]

@@ -8,6 +8,8 @@ import { createAppointment } from '../../services/appointmentWrites';
 import { showToast } from '../../stores/toastStore';
 import { PAGE_MARGIN, spacing } from '../../theme';
 import { getErrorMessage, getFieldErrorMessage } from '../../utils/errors';
+import { isPricedPerOrder } from '../../utils/orderRules';
+import { getLowestPrice, hasDiameterPrices } from '../priceList/servicePriceText';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
 import { ScreenFooter } from '../ui/ScreenFooter';
@@ -17,7 +19,12 @@ function getSlotKey({ branchId, serviceIds, start }) {
   return [branchId, ...serviceIds, start].join();
 }
 
-export function BookingFooter({ request, date, price }) {
+function getPriceLabel(service) {
+  const unitText = isPricedPerOrder(service) ? 'Per order' : 'Per wheel';
+  return hasDiameterPrices(service) ? `${unitText}, from` : unitText;
+}
+
+export function BookingFooter({ request, date, service }) {
   const isOnline = useIsOnline();
   const { formatAmount } = useMoney();
   const [failure, setFailure] = useState(null);
@@ -47,7 +54,7 @@ export function BookingFooter({ request, date, price }) {
       {isFailureVisible ? (
         <Banner tone="danger" title={failure.message} style={styles.error} />
       ) : null}
-      <ScreenFooter label="Per wheel" amount={formatAmount(price)}>
+      <ScreenFooter label={getPriceLabel(service)} amount={formatAmount(getLowestPrice(service))}>
         <ActionButton
           label={start ? `Book ${formatShortStart(start)}` : 'Choose a time'}
           disabled={!start || !isOnline}

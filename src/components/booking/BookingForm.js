@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useCurrentBranch } from '../../hooks/useCurrentBranch';
 import { useMoney } from '../../hooks/useMoney';
 import { formatDuration } from '../../utils/dates';
+import { formatStartingPrice } from '../priceList/servicePriceText';
 import { ListCard } from '../ui/ListCard';
 import { QueryView } from '../ui/QueryView';
 import { BookingFooter } from './BookingFooter';
@@ -27,7 +28,7 @@ export function BookingForm({ appointmentId, services }) {
   return (
     <BookingFrame
       onRefresh={selection.refetch}
-      footer={<BookingFooter request={request} date={selection.date} price={service.price} />}
+      footer={<BookingFooter request={request} date={selection.date} service={service} />}
     >
       <ListCard>
         <ChoiceRow
@@ -46,10 +47,10 @@ export function BookingForm({ appointmentId, services }) {
           title="Service"
           value={service.id}
           onChange={setServiceId}
-          options={services.map(({ id, name, durationMin, price }) => ({
-            value: id,
-            label: name,
-            subtitle: `${formatDuration(durationMin)} · ${formatAmount(price)}`,
+          options={services.map((option) => ({
+            value: option.id,
+            label: option.name,
+            subtitle: `${formatDuration(option.durationMin)} · ${formatStartingPrice(option, formatAmount)}`,
           }))}
         />
       </ListCard>

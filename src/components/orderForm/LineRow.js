@@ -8,18 +8,26 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMoney } from '../../hooks/useMoney';
 import { spacing } from '../../theme';
 import { createAmountSchema } from '../../utils/fieldSchemas';
+import { getListPrice } from '../../utils/orderRules';
 import { FormAmountField } from '../forms/FormAmountField';
+import { formatListPrice } from '../priceList/servicePriceText';
 import { ActionButton } from '../ui/ActionButton';
+import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
+import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+import { getSuggestedPrice } from './linePricing';
 import { MAX_QUANTITY } from './orderSchema';
 
-export function LineRow({ line, onChange, onRemove }) {
+/** `service` is undefined until the price list has loaded. */
+export function LineRow({ line, service, diameter, onChange, onRemove }) {
   const { formatAmount } = useMoney();
   const [isEditing, setIsEditing] = useState(false);
+  const hasListPrice = service && getListPrice(service, diameter) === line.price;
+  const suggestedPrice = getSuggestedPrice(line, service, diameter);
 
   function changeQuantity(qty) {
     if (qty === 0) onRemove();
@@ -28,24 +36,36 @@ export function LineRow({ line, onChange, onRemove }) {
 
   function changePrice({ price }) {
     setIsEditing(false);
-    onChange({ price });
+    if (price !== line.price) onChange({ price, fixedPriceDiameter: diameter });
   }
 
   return (
-    <Row>
-      <Touchable
-        accessibilityHint="Changes the price or removes the service"
-        style={styles.summary}
-        onPress={() => setIsEditing(true)}
-      >
-        <Typography variant="bodyStrong" numberOfLines={2}>
-          {line.name}
-        </Typography>
-        <Typography variant="caption" color="mutedText">
-          {formatAmount(line.price)} each
-        </Typography>
-      </Touchable>
-      <Stepper label={line.name} max={MAX_QUANTITY} value={line.qty} onChange={changeQuantity} />
+    <Column>
+      <Row>
+        <Touchable
+          accessibilityHint="Changes the price or removes the service"
+          style={styles.summary}
+          onPress={() => setIsEditing(true)}
+        >
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {line.name}
+          </Typography>
+          <Typography variant="caption" color="mutedText">
+            {hasListPrice
+              ? formatListPrice(service, diameter, formatAmount)
+              : `${formatAmount(line.price)} each`}
+          </Typography>
+        </Touchable>
+        <Stepper label={line.name} max={MAX_QUANTITY} value={line.qty} onChange={changeQuantity} />
+      </Row>
+      {suggestedPrice === null ? null : (
+        <TextButton
+          icon="pricetag-outline"
+          label={`Use ${formatAmount(suggestedPrice)} for ${diameter}″`}
+          style={styles.suggestion}
+          onPress={() => changePrice({ price: suggestedPrice })}
+        />
+      )}
       <Sheet visible={isEditing} onClose={() => setIsEditing(false)} title={line.name}>
         <LinePriceForm price={line.price} onSubmit={changePrice} />
         <ActionButton
@@ -55,7 +75,7 @@ export function LineRow({ line, onChange, onRemove }) {
           onPress={onRemove}
         />
       </Sheet>
-    </Row>
+    </Column>
   );
 }
 
@@ -84,4 +104,5 @@ function LinePriceForm({ price, onSubmit }) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  suggestion: { alignSelf: 'flex-start', marginTop: -spacing.md },
 });

@@ -1,5 +1,6 @@
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMoney } from '../../hooks/useMoney';
+import { DamageField } from '../damage/DamageField';
 import { DiscardChangesSheet } from '../forms/DiscardChangesSheet';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { ActionButton } from '../ui/ActionButton';
@@ -80,6 +81,7 @@ export function OrderForm({
           hint="The client doesn’t see this"
         />
       </ListCard>
+      <DamageField control={control} />
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );

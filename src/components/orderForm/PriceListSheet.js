@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useMoney } from '../../hooks/useMoney';
 import { matchesSearch } from '../../utils/search';
+import { formatListPrice } from '../priceList/servicePriceText';
 import { ActionButton } from '../ui/ActionButton';
 import { CheckRow } from '../ui/CheckRow';
 import { Divider } from '../ui/Divider';
@@ -19,7 +20,7 @@ export function PriceListSheet({ visible, onClose, ...listProps }) {
   );
 }
 
-function ServiceChecklist({ services, selectedIds, onAdd, onRemove }) {
+function ServiceChecklist({ services, diameter, selectedIds, onAdd, onRemove }) {
   const { formatAmount } = useMoney();
   const [searchText, setSearchText] = useState('');
 
@@ -42,7 +43,7 @@ function ServiceChecklist({ services, selectedIds, onAdd, onRemove }) {
         renderItem={({ item }) => (
           <CheckRow
             title={item.name}
-            subtitle={`${formatAmount(item.price)} each`}
+            subtitle={formatListPrice(item, diameter, formatAmount)}
             checked={selectedIds.includes(item.id)}
             onChange={(isChecked) => (isChecked ? onAdd(item) : onRemove(item.id))}
           />

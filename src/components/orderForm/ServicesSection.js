@@ -11,8 +11,8 @@ import { QueryView } from '../ui/QueryView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 import { EmptyPriceListCard } from './EmptyPriceListCard';
+import { createLine, findLineService } from './linePricing';
 import { LineRow } from './LineRow';
-import { createLine } from './orderValues';
 import { PriceListSheet } from './PriceListSheet';
 
 export function ServicesSection({ control }) {
@@ -21,7 +21,7 @@ export function ServicesSection({ control }) {
     name: 'lines',
     rules: { deps: ['discount', 'pointsUsed'] },
   });
-  const wheelCount = useWatch({ control, name: 'wheelCount' });
+  const [wheelCount, diameter] = useWatch({ control, name: ['wheelCount', 'diameter'] });
   const priceListQuery = usePriceList();
   const [isPriceListVisible, setIsPriceListVisible] = useState(false);
 
@@ -31,7 +31,7 @@ export function ServicesSection({ control }) {
   const hasServices = services.length > 0;
 
   function addLine(service) {
-    field.onChange([...lines, createLine(service, wheelCount)]);
+    field.onChange([...lines, createLine(service, { wheelCount, diameter })]);
   }
 
   function updateLine(serviceId, changes) {
@@ -57,6 +57,8 @@ export function ServicesSection({ control }) {
             <LineRow
               key={line.serviceId}
               line={line}
+              service={findLineService(line, priceListQuery.data)}
+              diameter={diameter}
               onChange={(changes) => updateLine(line.serviceId, changes)}
               onRemove={() => removeLine(line.serviceId)}
             />
@@ -80,6 +82,7 @@ export function ServicesSection({ control }) {
         visible={isPriceListVisible}
         onClose={() => setIsPriceListVisible(false)}
         services={services}
+        diameter={diameter}
         selectedIds={selectedIds}
         onAdd={addLine}
         onRemove={removeLine}

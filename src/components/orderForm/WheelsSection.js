@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 
+import { usePriceList } from '../../hooks/usePriceList';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stepper } from '../ui/Stepper';
+import { applyDiameter, applyWheelCount } from './linePricing';
 import { MAX_DIAMETER, MAX_WHEEL_COUNT, MIN_DIAMETER } from './orderSchema';
-import { applyWheelCount } from './orderValues';
 
 const DIAMETERS = Array.from(
   { length: MAX_DIAMETER - MIN_DIAMETER + 1 },
@@ -16,14 +17,28 @@ const DIAMETERS = Array.from(
 const SELECTED_CHIP_OFFSET = 150;
 
 export function WheelsSection({ control }) {
-  const { field: wheelCount } = useController({ control, name: 'wheelCount' });
+  const { field: wheelCount } = useController({
+    control,
+    name: 'wheelCount',
+    rules: { deps: ['damageRecords'] },
+  });
   const { field: diameter } = useController({ control, name: 'diameter' });
-  const { field: lines } = useController({ control, name: 'lines' });
+  const { field: lines } = useController({
+    control,
+    name: 'lines',
+    rules: { deps: ['discount', 'pointsUsed'] },
+  });
+  const { data: services } = usePriceList();
   const chipRowRef = useRef(null);
 
   function changeWheelCount(count) {
     wheelCount.onChange(count);
-    lines.onChange(applyWheelCount(lines.value, count));
+    lines.onChange(applyWheelCount(lines.value, services, count));
+  }
+
+  function changeDiameter(inches) {
+    diameter.onChange(inches);
+    lines.onChange(applyDiameter(lines.value, services, inches));
   }
 
   function handleChipLayout(inches, { x }) {
@@ -52,7 +67,7 @@ export function WheelsSection({ control }) {
             label={`${inches}″`}
             accessibilityLabel={`${inches} inches`}
             selected={inches === diameter.value}
-            onPress={() => diameter.onChange(inches)}
+            onPress={() => changeDiameter(inches)}
             onLayout={(event) => handleChipLayout(inches, event.nativeEvent.layout)}
           />
         ))}

@@ -8,6 +8,7 @@ import {
 } from '../../utils/fieldSchemas';
 import { calculatePointsLimit, calculateSubtotal } from '../../utils/orderRules';
 import { formatCount } from '../../utils/plural';
+import { damageRecordsSchema, validateDamageRecords } from '../damage/damageRecords';
 import { hasChangedValues } from './orderValues';
 
 export const MAX_WHEEL_COUNT = 8;
@@ -30,6 +31,7 @@ const orderFieldsSchema = z.object({
   technician: relatedRecordSchema,
   wheelCount: z.int().min(1).max(MAX_WHEEL_COUNT),
   diameter: z.int().min(MIN_DIAMETER).max(MAX_DIAMETER),
+  damageRecords: damageRecordsSchema,
   lines: z
     .array(lineSchema)
     .min(1, 'Add at least one service')
@@ -66,6 +68,7 @@ function validateDeductions({ subtotal, discount, pointsUsed }, pricingRules, co
 /** Unchanged pricing is not validated: the company's points limit may have been lowered since. */
 export function createOrderSchema(pricingRules, initialValues) {
   return orderFieldsSchema.superRefine((values, context) => {
+    validateDamageRecords(values, context);
     const { lines, discount, pointsUsed } = values;
     if (!hasChangedValues(initialValues, { lines, discount, pointsUsed })) return;
     validateDeductions({ ...values, subtotal: calculateSubtotal(lines) }, pricingRules, context);

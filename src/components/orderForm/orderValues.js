@@ -1,3 +1,6 @@
+import { getDamageRecords } from '../damage/damageRecords';
+import { createLine } from './linePricing';
+
 const DEFAULT_WHEEL_COUNT = 4;
 const DEFAULT_DIAMETER = 18;
 
@@ -19,6 +22,7 @@ export function createInitialValues(client, branchId) {
     ...getClientValues(client),
     branchId,
     technician: null,
+    damageRecords: [],
     lines: [],
     discount: 0,
     finish: '',
@@ -38,7 +42,12 @@ export function toFormValues(order) {
     technician: technicianId ? { id: technicianId, name: order.technicianName } : null,
     wheelCount,
     diameter,
-    lines: order.lines.map((line) => ({ ...line, followsWheelCount: line.qty === wheelCount })),
+    damageRecords: getDamageRecords(order),
+    lines: order.lines.map((line) => ({
+      ...line,
+      followsWheelCount: line.qty === wheelCount,
+      fixedPriceDiameter: diameter,
+    })),
     discount,
     pointsUsed,
     finish: order.finish ?? '',
@@ -47,21 +56,13 @@ export function toFormValues(order) {
   };
 }
 
-export function createLine({ id, name, price }, wheelCount) {
-  return { serviceId: id, name, price, qty: wheelCount, followsWheelCount: true };
-}
-
 /** Returns the values that `appointment` prefills. Services archived since booking are omitted. */
 export function getAppointmentValues({ branchId, serviceIds, note }, client, services) {
-  const { wheelCount } = getClientValues(client);
+  const clientValues = getClientValues(client);
   const lines = services
     .filter(({ id, active }) => active && serviceIds.includes(id))
-    .map((service) => createLine(service, wheelCount));
+    .map((service) => createLine(service, clientValues));
   return { branchId, lines, note: note ?? '' };
-}
-
-export function applyWheelCount(lines, wheelCount) {
-  return lines.map((line) => (line.followsWheelCount ? { ...line, qty: wheelCount } : line));
 }
 
 /** Returns a primitive that is equal for two values that the server would store identically. */
@@ -70,6 +71,7 @@ function toComparableValue(name, value) {
   if (name === 'vehicle' || name === 'technician') return value.id;
   if (name === 'dueAt') return Date.parse(value);
   if (name === 'lines') return JSON.stringify(value, ['serviceId', 'qty', 'price']);
+  if (name === 'damageRecords') return JSON.stringify(value, ['wheelIndex', 'kinds', 'note']);
   return value;
 }
 

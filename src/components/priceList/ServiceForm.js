@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMoney } from '../../hooks/useMoney';
@@ -12,9 +12,21 @@ import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
 import { ActionButton } from '../ui/ActionButton';
 import { Row } from '../ui/Row';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { PriceBandFields } from './PriceBandFields';
 import { createServiceSchema } from './serviceSchemas';
 
-const BLANK_VALUES = { name: '', price: '', durationMin: '60' };
+const BLANK_VALUES = {
+  name: '',
+  price: '',
+  priceBands: [],
+  pricingUnit: 'wheel',
+  durationMin: '60',
+};
+const PRICING_UNITS = [
+  { value: 'wheel', label: 'Per wheel' },
+  { value: 'order', label: 'Per order' },
+];
 
 /** Edits `service`, or creates one without it. */
 export function ServiceForm({ service, onSaved }) {
@@ -26,11 +38,19 @@ export function ServiceForm({ service, onSaved }) {
       ? {
           name: service.name,
           price: formatAmountInput(service.price),
+          priceBands: service.priceBands.map((band) => ({
+            ...band,
+            price: formatAmountInput(band.price),
+          })),
+          pricingUnit: service.pricingUnit,
           durationMin: String(service.durationMin),
         }
       : BLANK_VALUES,
   });
   const { control } = form;
+  const { field: pricingUnit } = useController({ control, name: 'pricingUnit' });
+  const [firstBand] = useWatch({ control, name: 'priceBands' });
+  const priceLabel = firstBand ? `Up to ${firstBand.minDiameter - 1}″` : 'Price';
   const isArchived = service?.active === false;
 
   async function saveService(values, successMessage) {
@@ -51,8 +71,19 @@ export function ServiceForm({ service, onSaved }) {
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoFocus={!service} />
+      <SegmentedControl
+        options={PRICING_UNITS}
+        value={pricingUnit.value}
+        onChange={pricingUnit.onChange}
+      />
       <Row gap="md" align="flex-start">
-        <FormAmountField flex control={control} name="price" label="Price" currency={currency} />
+        <FormAmountField
+          flex
+          control={control}
+          name="price"
+          label={priceLabel}
+          currency={currency}
+        />
         <FormTextField
           flex
           control={control}
@@ -63,6 +94,7 @@ export function ServiceForm({ service, onSaved }) {
           selectTextOnFocus
         />
       </Row>
+      <PriceBandFields control={control} currency={currency} />
       <FormError control={control} />
       <ActionButton label="Save service" onPress={submitForm} />
       {service ? (

@@ -19,9 +19,12 @@ const durationSchema = z
   );
 
 export function createServiceSchema(currencyDigits) {
+  const priceSchema = createAmountSchema(currencyDigits);
   return z.object({
     name: nameSchema,
-    price: createAmountSchema(currencyDigits),
+    price: priceSchema,
+    priceBands: z.array(z.object({ minDiameter: z.int(), price: priceSchema })),
+    pricingUnit: z.enum(['wheel', 'order']),
     durationMin: durationSchema,
   });
 }

@@ -10,4 +10,5 @@ export const ORDER_ERROR_MESSAGES = {
   wheel_index_out_of_range: 'Damage is marked on a wheel that is no longer in this order',
   duplicate_wheel_index: 'A wheel can have only one damage record',
   technician_unavailable: 'This employee no longer works at this branch',
+  duplicate_diameter: 'Each wheel size can have only one price',
 };
