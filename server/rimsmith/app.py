@@ -1,5 +1,6 @@
 """Assembles the application from the domain routers."""
 
+from asyncio import Semaphore
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -23,6 +24,8 @@ from rimsmith.companies.router import router as companies_router
 from rimsmith.core.body_limit import BodyLimitMiddleware
 from rimsmith.core.error_handlers import ErrorResponse, register_error_handlers
 from rimsmith.core.runtime import Runtime
+from rimsmith.exports.responses import MAX_CONCURRENT_EXPORTS
+from rimsmith.exports.router import router as exports_router
 from rimsmith.health.router import router as health_router
 from rimsmith.home.router import router as home_router
 from rimsmith.invites.router import router as invites_router
@@ -59,6 +62,7 @@ AUTHENTICATED_ROUTERS = (
     chats_router,
     clients_router,
     companies_router,
+    exports_router,
     home_router,
     invites_router,
     loyalty_router,
@@ -115,6 +119,7 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.runtime = runtime
     app.state.connection_registry = ConnectionRegistry()
     app.state.frame_dispatcher = FRAME_DISPATCHER
+    app.state.export_semaphore = Semaphore(MAX_CONCURRENT_EXPORTS)
     install_token_filter()
     return app
 

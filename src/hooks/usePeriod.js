@@ -5,9 +5,12 @@ import { PERIOD_PRESETS } from '../utils/periods';
 import { useCurrentBranch } from './useCurrentBranch';
 
 /** Returns the props of `PeriodChips`. `preset` is null for a custom period. */
-export function usePeriod(initialPreset = 'week') {
+export function usePeriod(initialPreset = 'week', initialPeriod = null) {
   const { branch, branches, isAllBranches } = useCurrentBranch();
-  const [{ preset, customPeriod }, setSelection] = useState({ preset: initialPreset });
+  const [{ preset, customPeriod }, setSelection] = useState({
+    preset: initialPreset,
+    customPeriod: initialPreset ? null : initialPeriod,
+  });
   // The latest local date includes every branch's newest payments.
   const today = (isAllBranches ? branches : [branch])
     .map((selectedBranch) => getBranchToday(selectedBranch))

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays, getDaysInMonth, parseISO } from 'date-fns';
 
 import { addDaysToIsoDate, formatDate } from './dates';
 
@@ -11,6 +11,15 @@ export const PERIOD_PRESETS = {
   week: { label: 'Last 7 days', getStartDate: (today) => addDaysToIsoDate(today, -6) },
   month: { label: 'This month', getStartDate: (today) => `${today.slice(0, 7)}-01` },
 };
+
+/** Returns the period of a "YYYY-MM" month. */
+export function getMonthPeriod(month) {
+  return { from: `${month}-01`, to: `${month}-${getDaysInMonth(parseISO(month))}` };
+}
+
+export function expandToMonths({ from, to }) {
+  return { from: getMonthPeriod(from.slice(0, 7)).from, to: getMonthPeriod(to.slice(0, 7)).to };
+}
 
 /** Returns "2 Jan – 8 Jan", or the date of a one-day period. */
 export function formatPeriod({ from, to }) {

@@ -15,6 +15,7 @@ from rimsmith.payments.scope import select_payments
 from rimsmith.users.models import User
 
 EQUALITY_FILTERS = {"branch_id", "client_id", "order_id", "method", "has_conflict"}
+SORT_COLUMNS = (Payment.local_date, Payment.at, Payment.id)
 
 
 def select_details(payments: Select[Payment]) -> Select[*tuple[Any, ...]]:
@@ -41,13 +42,17 @@ async def get_payment(context: Context, payment_id: str) -> PaymentDetails:
     return build_local_response(PaymentDetails, row)
 
 
-async def list_payments(context: Context, query: PaymentQuery) -> Page[PaymentDetails]:
+def select_filtered_payments(context: Context, query: PaymentQuery) -> Select[Payment]:
     filters = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True)
     payments = select_payments(context.caller).filter_by(**filters)
     if query.from_date:
         payments = payments.where(Payment.local_date >= query.from_date)
     if query.to_date:
         payments = payments.where(Payment.local_date <= query.to_date)
-    sort_columns = (Payment.local_date, Payment.at, Payment.id)
-    page = await fetch_page(context.session, select_details(payments), query, sort_columns)
+    return payments
+
+
+async def list_payments(context: Context, query: PaymentQuery) -> Page[PaymentDetails]:
+    payments = select_filtered_payments(context, query)
+    page = await fetch_page(context.session, select_details(payments), query, SORT_COLUMNS)
     return page.map_local_rows(PaymentDetails)

@@ -5,6 +5,7 @@ import { usePeriod } from '../../hooks/usePeriod';
 import { refetchMoney } from '../../services/moneyCache';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
 import { CashOverview } from '../cash/CashOverview';
+import { ExportButton } from '../exports/ExportButton';
 import { PaymentList } from '../payments/PaymentList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -25,7 +26,7 @@ export function MoneyOverview({ requestedTab, onChangeTab }) {
   const { isManager } = useAccess();
   const { branchId } = useCurrentBranch();
   const periodProps = usePeriod();
-  const { period, today } = periodProps;
+  const { preset, period, today } = periodProps;
   const filters = { ...period, branchId };
   const summaryQuery = useMoneySummary(filters);
   const tabs = TABS.filter(({ managersOnly }) => isManager || !managersOnly);
@@ -44,7 +45,15 @@ export function MoneyOverview({ requestedTab, onChangeTab }) {
   return (
     <Screen
       scroll={tab === 'cash'}
-      header={<ScreenHeader title="Money" subtitle={<BranchSwitcher />} />}
+      header={
+        <ScreenHeader
+          title="Money"
+          subtitle={<BranchSwitcher />}
+          right={
+            <ExportButton initialKind="payments" initialPreset={preset} initialPeriod={period} />
+          }
+        />
+      }
       onRefresh={refetchMoney}
     >
       {tab === 'cash' ? (

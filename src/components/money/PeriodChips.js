@@ -7,7 +7,7 @@ import { Sheet } from '../ui/Sheet';
 import { CustomPeriodForm } from './CustomPeriodForm';
 
 /** Takes the result of `usePeriod` as its props. */
-export function PeriodChips({ preset, period, today, onSelectPreset, onSelectPeriod }) {
+export function PeriodChips({ preset, period, today, disabled, onSelectPreset, onSelectPeriod }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectPeriod(customPeriod) {
@@ -23,10 +23,16 @@ export function PeriodChips({ preset, period, today, onSelectPreset, onSelectPer
             key={name}
             label={label}
             selected={name === preset}
+            disabled={disabled}
             onPress={() => onSelectPreset(name)}
           />
         ))}
-        <Chip label="Custom" selected={!preset} onPress={() => setIsSheetVisible(true)} />
+        <Chip
+          label="Custom"
+          selected={!preset}
+          disabled={disabled}
+          onPress={() => setIsSheetVisible(true)}
+        />
       </ChipRow>
       <Sheet visible={isSheetVisible} title="Period" onClose={() => setIsSheetVisible(false)}>
         <CustomPeriodForm initialPeriod={period} today={today} onSubmit={selectPeriod} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { BranchSwitcher } from '../../../components/branches/BranchSwitcher';
+import { ExportButton } from '../../../components/exports/ExportButton';
 import { MonthStepper } from '../../../components/salaries/MonthStepper';
 import { SalaryConnectionBanner } from '../../../components/salaries/SalaryConnectionBanner';
 import { SalaryList } from '../../../components/salaries/SalaryList';
@@ -13,6 +14,7 @@ import { useAccess } from '../../../hooks/useAccess';
 import { useCurrentBranch } from '../../../hooks/useCurrentBranch';
 import { useSalaryPeriods } from '../../../hooks/useSalaries';
 import { getBranchToday } from '../../../utils/dates';
+import { getMonthPeriod } from '../../../utils/periods';
 
 export default function SalariesScreen() {
   return (
@@ -31,7 +33,19 @@ function MonthlySalaries() {
 
   return (
     <Screen
-      header={<ScreenHeader title="Salaries" subtitle={isManager ? <BranchSwitcher /> : null} />}
+      header={
+        <ScreenHeader
+          title="Salaries"
+          subtitle={isManager ? <BranchSwitcher /> : null}
+          right={
+            <ExportButton
+              initialKind="salaries"
+              initialPreset={month === currentMonth ? 'month' : null}
+              initialPeriod={getMonthPeriod(month)}
+            />
+          }
+        />
+      }
       onRefresh={query.refetch}
     >
       <SalaryConnectionBanner />
