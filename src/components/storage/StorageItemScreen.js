@@ -3,10 +3,13 @@ import { useState } from 'react';
 
 import { useAccess } from '../../hooks/useAccess';
 import { useStorageItem } from '../../hooks/useStorage';
+import { createStorageLabel } from '../documents/labels';
+import { DocumentRow } from '../documents/DocumentRow';
 import { MoneyConnectionBanner } from '../money/MoneyConnectionBanner';
 import { PendingFiguresNotice } from '../sync/PendingFiguresNotice';
 import { ActionButton } from '../ui/ActionButton';
 import { IconButton } from '../ui/IconButton';
+import { ListCard } from '../ui/ListCard';
 import { MoneyCard } from '../ui/MoneyCard';
 import { Screen } from '../ui/Screen';
 import { ScreenFooter } from '../ui/ScreenFooter';
@@ -21,6 +24,7 @@ import { OnlineAction } from './OnlineAction';
 import { ReleaseSheet } from './ReleaseSheet';
 import { StorageLinks } from './StorageLinks';
 import { describeContents } from './storageText';
+import { UnavailableSetView } from './UnavailableSetView';
 
 const STATUS_PILLS = {
   stored: { label: 'Stored', tone: 'info' },
@@ -30,6 +34,13 @@ const STATUS_PILLS = {
 export function StorageItemScreen({ itemId, offersIssue }) {
   const query = useStorageItem(itemId);
   const item = query.data;
+  if (query.error?.status === 404) {
+    return (
+      <Screen header={<ScreenHeader title="Storage set" />}>
+        <UnavailableSetView message="It belongs to another branch or workshop." />
+      </Screen>
+    );
+  }
   if (!item) return <LoadingScreen title="Storage set" query={query} />;
 
   return (
@@ -80,6 +91,16 @@ function StorageItemDetails({ item, onRefresh }) {
         onChangeLocation={canEdit ? () => setSheetName('location') : undefined}
       />
       <FeeBreakdown item={item} totalLabel={isStored ? 'Fee so far' : 'Storage fee'} />
+      {isStored ? (
+        <ListCard>
+          <DocumentRow
+            title="Label"
+            subtitle="Its QR code opens this set"
+            record={item}
+            createDocument={createStorageLabel}
+          />
+        </ListCard>
+      ) : null}
       <LocationSheet {...getSheetProps('location')} />
       <ReleaseSheet {...getSheetProps('release')} onReleased={offerPayment} />
       <FeePaymentSheet {...getSheetProps('payment')} />

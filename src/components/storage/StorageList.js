@@ -6,6 +6,7 @@ import { useCurrentBranch } from '../../hooks/useCurrentBranch';
 import { useStorageSearch, useStorageSummary } from '../../hooks/useStorage';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
 import { MoneyConnectionBanner } from '../money/MoneyConnectionBanner';
+import { ScanButton } from '../scanner/ScanButton';
 import { EmptyView } from '../ui/EmptyView';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
@@ -48,7 +49,7 @@ export function StorageList() {
   return (
     <Screen
       scroll={false}
-      header={<ScreenHeader title="Storage" subtitle={<BranchSwitcher />} />}
+      header={<ScreenHeader title="Storage" subtitle={<BranchSwitcher />} right={<ScanButton />} />}
       footer={isManager ? <CheckInFooter /> : null}
     >
       <MoneyConnectionBanner />

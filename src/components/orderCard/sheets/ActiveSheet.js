@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { AssignSheet } from './AssignSheet';
 import { CancelSheet } from './CancelSheet';
+import { DocumentsSheet } from './DocumentsSheet';
 import { IssueSheet } from './IssueSheet';
 import { MenuSheet } from './MenuSheet';
 import { PaymentSheet, PickupPaymentSheet } from './PaymentSheet';
@@ -12,6 +13,7 @@ const SHEETS = {
   assign: AssignSheet,
   cancel: CancelSheet,
   depositRefund: DepositRefundSheet,
+  documents: DocumentsSheet,
   issue: IssueSheet,
   menu: MenuSheet,
   payment: PaymentSheet,

@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { BookButton } from '../../../../components/clientApp/BookButton';
@@ -7,11 +8,13 @@ import { AccessGuard } from '../../../../components/shell/AccessGuard';
 import { FeeBreakdown } from '../../../../components/storage/FeeBreakdown';
 import { StorageRow } from '../../../../components/storage/StorageRow';
 import { describeContents } from '../../../../components/storage/storageText';
+import { UnavailableSetView } from '../../../../components/storage/UnavailableSetView';
 import { EmptyView } from '../../../../components/ui/EmptyView';
 import { PagedList } from '../../../../components/ui/PagedList';
+import { QueryView } from '../../../../components/ui/QueryView';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { useSession } from '../../../../hooks/useSession';
-import { useStorageItems } from '../../../../hooks/useStorage';
+import { useStorageItem, useStorageItems } from '../../../../hooks/useStorage';
 
 export default function OwnStorageScreen() {
   return (
@@ -22,6 +25,7 @@ export default function OwnStorageScreen() {
 }
 
 function OwnStorage() {
+  const { itemId } = useLocalSearchParams();
   const query = useStorageItems({});
   const [selectedId, setSelectedId] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -60,7 +64,25 @@ function OwnStorage() {
           onClose={() => setIsSheetVisible(false)}
         />
       ) : null}
+      {itemId ? <LinkedFeeSheet itemId={itemId} /> : null}
     </ClientTabScreen>
+  );
+}
+
+/** Shows the set of a scanned label, which may be outside the loaded pages. */
+function LinkedFeeSheet({ itemId }) {
+  const query = useStorageItem(itemId);
+  const closeSheet = () => router.setParams({ itemId: undefined });
+  if (query.data) return <FeeSheet visible item={query.data} onClose={closeSheet} />;
+
+  return (
+    <Sheet visible={query.isError} onClose={closeSheet}>
+      {query.error?.status === 404 ? (
+        <UnavailableSetView message="This label isn’t for one of your sets at this workshop." />
+      ) : (
+        <QueryView query={query} />
+      )}
+    </Sheet>
   );
 }
 

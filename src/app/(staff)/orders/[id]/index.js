@@ -6,7 +6,7 @@ export default function OrderScreen() {
   return (
     <OrderRoute
       skeleton={<OrderCardSkeleton />}
-      unavailableMessage="It may have moved to another technician or branch."
+      unavailableMessage="It belongs to another technician, branch or workshop."
     >
       {(order, refetch) => <OrderCard order={order} onRefresh={refetch} />}
     </OrderRoute>
