@@ -166,3 +166,26 @@ test('an offline client whose phone already exists becomes that client', async (
     { clientId: id, vehiclePlate: 'KL 482 RT', paid: 20_000 },
   ]);
 });
+
+test('damage marked offline shows on the order card and reaches the server', async ({
+  workshop,
+  openApp,
+}) => {
+  await workshop.addOrder({ stage: 'issued' });
+  const page = await openAppOffline(openApp, workshop.owner);
+
+  await tapButton(page, 'New order');
+  await tapButton(page, /Clara Jensen/);
+  await tapButton(page, 'Add Kerb damage repair');
+  await tapButton(page, 'Rear left: no damage marked');
+  await page.getByRole('checkbox', { name: 'Unsafe to repair' }).click();
+  await getField(page, 'Damage note').fill('Cracked spoke');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Save order');
+  await expect(page.getByText('Unsafe to repair: Rear left')).toBeVisible();
+  const orderPath = new URL(page.url()).pathname;
+  await reconnectAndWaitForSync(page);
+
+  const { damageRecords } = await workshop.owner.api.get(orderPath);
+  expect(damageRecords).toEqual([{ wheelIndex: 2, kinds: ['unsafe'], note: 'Cracked spoke' }]);
+});

@@ -37,6 +37,10 @@ OPEN_ORDER_PLANS = (
         technician=IVAN,
         due_in_days=0,
         finish="Matte bronze",
+        damage_records=(
+            DamageRecord(wheel_index=1, kinds=[DamageKind.CURB_RASH], note="Along the outer lip."),
+            DamageRecord(wheel_index=2, kinds=[DamageKind.CORROSION]),
+        ),
         deposit=380_00,
     ),
     OrderPlan(

@@ -1,7 +1,6 @@
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { wheelColors } from '../../theme';
 
 const TIRE_POSITIONS = [
   { x: 3, y: 30 },
@@ -34,7 +33,7 @@ export function CarDrawing({ tireColors }) {
         <Path d={PANEL_LINES_PATH} fill="none" strokeWidth={0.8} strokeLinecap="round" />
         <Rect x={33} y={96} width={30} height={20} rx={4} strokeWidth={0.8} />
       </G>
-      <G fill={wheelColors.brakeDisc}>
+      <G fill={colors.navy} fillOpacity={0.8}>
         <Path d={WINDSCREENS_PATH} />
         <Path d={SIDE_WINDOWS_PATH} />
       </G>

@@ -53,6 +53,6 @@ export function WheelSetDiagram({ wheelCount, records, onSelectWheel }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%' },
+  cell: { width: 78 },
   side: { flex: 1, maxWidth: 104 },
 });
