@@ -10,4 +10,6 @@ export const share = {
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
   },
+  // A download leaves no copy in the app's storage.
+  async deleteSharedFiles() {},
 };

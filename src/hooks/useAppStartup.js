@@ -13,13 +13,17 @@ import { startSocket } from '../services/socket/socket';
 import { useSessionStore } from '../stores/sessionStore';
 import { FONT_ASSETS } from '../theme/fonts';
 
-function clearImagesAfterSignOut(session, previousSession) {
-  if (previousSession.token && !session.token) clearImageCache();
+function clearCachesOnSignOut(share) {
+  return useSessionStore.subscribe((session, previousSession) => {
+    if (session.token || !previousSession.token) return;
+    clearImageCache();
+    share.deleteSharedFiles().catch(reportError);
+  });
 }
 
 /** Starts the services, and returns true once the fonts and the stored session are loaded. */
 export function useAppStartup(
-  { WebSocket, callAudio, webRtc, fileStore, imageCache, network, secureStore },
+  { WebSocket, callAudio, webRtc, fileStore, imageCache, network, secureStore, share },
   { apiUrl },
 ) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -33,7 +37,7 @@ export function useAppStartup(
     restoreSession(secureStore);
   }, [apiUrl, fileStore, imageCache, network, secureStore]);
 
-  useEffect(() => useSessionStore.subscribe(clearImagesAfterSignOut), []);
+  useEffect(() => clearCachesOnSignOut(share), [share]);
   useEffect(() => startLiveUpdates(), []);
   // Subscribes to the session before the socket does, so that a sign-out can still send `call.end`.
   useEffect(() => startCallService({ webRtc, callAudio }), [webRtc, callAudio]);

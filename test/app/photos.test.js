@@ -202,6 +202,14 @@ test('signing out clears the image cache', async () => {
   expect(adapters.imageCache.clearImages).toHaveBeenCalledTimes(1);
 });
 
+test('signing out deletes the shared files', async () => {
+  const { adapters } = await renderOrder();
+
+  await act(endSession);
+
+  expect(adapters.share.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
 describe('before and after', () => {
   const photos = [PHOTO, { ...PHOTO, id: 'photo-2' }, { ...PHOTO, id: 'photo-3', kind: 'after' }];
   const findSlider = () => screen.findByRole('adjustable', { name: 'Before and after' });

@@ -72,7 +72,11 @@ export function createFakeAdapters({ isOnline = true } = {}) {
       printDocument: jest.fn().mockResolvedValue(),
       sharePdf: jest.fn().mockResolvedValue(),
     },
-    share: { shareText: jest.fn().mockResolvedValue(), shareFile: jest.fn().mockResolvedValue() },
+    share: {
+      shareText: jest.fn().mockResolvedValue(),
+      shareFile: jest.fn().mockResolvedValue(),
+      deleteSharedFiles: jest.fn().mockResolvedValue(),
+    },
     systemSettings: { openSettings: jest.fn().mockResolvedValue() },
     videoMetadata: {
       getDurationMs: (asset) => asset.duration,
