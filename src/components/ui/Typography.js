@@ -32,7 +32,7 @@ export function Typography({
       style={[
         typography[variant],
         { color: colors[color] ?? color, textAlign: align },
-        flex && { flex: 1 },
+        flex && { flex: 1, minWidth: 0 },
         style,
       ]}
       {...textProps}
