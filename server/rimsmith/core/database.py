@@ -14,6 +14,10 @@ from rimsmith.core.runtime import RuntimeDependency
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
+# A hash join with a tiny table, such as branches, loses the order of the driving index. MySQL then
+# joins and sorts a company's whole history for one page. Every join here has an index.
+DISABLE_HASH_JOINS = "SET optimizer_switch = 'block_nested_loop=off'"
+
 
 def create_database_engine(database_url: str | URL) -> AsyncEngine:
     # Under REPEATABLE READ, a read that follows a lock would still see the older snapshot.
@@ -24,7 +28,11 @@ def create_database_engine(database_url: str | URL) -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": 5,
+            "init_command": DISABLE_HASH_JOINS,
+        },
     )
 
 
