@@ -37,6 +37,8 @@ class WorkbookWriter:
         }
         self.workbook = Workbook(write_only=True)
         self.sheet = self.workbook.create_sheet(table.title)
+        # append serializes a row at once, so all data rows share these formatted cells.
+        self.data_cells = self.build_cells()
         self.row_count = 0
         self.totals = {
             index: 0
@@ -58,7 +60,7 @@ class WorkbookWriter:
 
     def write_rows(self, rows: Iterable[TableRow]) -> None:
         for row in rows:
-            self.sheet.append(self.build_cells(row))
+            self.sheet.append(self.fill_cells(self.data_cells, row))
             self.row_count += 1
             for index in self.totals:
                 self.totals[index] += row[index] or 0
@@ -69,7 +71,8 @@ class WorkbookWriter:
         self.sheet.auto_filter.ref = f"A1:{last_column}{self.row_count + 1}"
         # The empty row keeps the totals out of sorting and filtering.
         self.sheet.append([])
-        cells = self.build_cells([self.totals.get(index) for index in range(len(self.columns))])
+        totals = [self.totals.get(index) for index in range(len(self.columns))]
+        cells = self.fill_cells(self.build_cells(), totals)
         self.append_bold_row([self.build_cell(ColumnType.TEXT, "Total"), *cells[1:]])
 
     def save_workbook(self, output_file: IO[bytes]) -> None:
@@ -80,15 +83,22 @@ class WorkbookWriter:
             cell.font = BOLD_FONT
         self.sheet.append(cells)
 
-    def build_cells(self, row: TableRow) -> list[Cell | None]:
+    def build_cells(self) -> list[Cell]:
+        return [self.build_cell(column.type) for column in self.columns]
+
+    def build_cell(self, column_type: ColumnType, label: str | None = None) -> Cell:
+        cell = WriteOnlyCell(self.sheet, label)
+        cell.number_format = self.number_formats[column_type]
+        return cell
+
+    def fill_cells(self, cells: list[Cell], row: TableRow) -> list[Cell | None]:
         return [
-            None if value is None else self.build_cell(column.type, value)
-            for column, value in zip(self.columns, row, strict=True)
+            None if value is None else self.fill_cell(cell, column.type, value)
+            for cell, column, value in zip(cells, self.columns, row, strict=True)
         ]
 
-    def build_cell(self, column_type: ColumnType, value: object) -> Cell:
-        cell = WriteOnlyCell(self.sheet, self.convert_value(column_type, value))
-        cell.number_format = self.number_formats[column_type]
+    def fill_cell(self, cell: Cell, column_type: ColumnType, value: object) -> Cell:
+        cell.value = self.convert_value(column_type, value)
         if column_type == ColumnType.TEXT:
             # openpyxl infers a formula from "=1+1" and an error from "#N/A".
             cell.data_type = "s"
