@@ -2,8 +2,9 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Select, or_, select, union
+from sqlalchemy import bindparam, null, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rimsmith.access.roles import MANAGER_ROLES, STAFF_ROLES, Role, Section
@@ -31,34 +32,65 @@ ALL_EMPLOYEES = Audience(staff_roles=STAFF_ROLES)
 ALL_MEMBERS = Audience(staff_roles=STAFF_ROLES, includes_all_clients=True)
 
 
+class Candidate(NamedTuple):
+    """An active member. An employee of several branches is one candidate for each."""
+
+    user_id: str
+    role: Role
+    branch_id: str | None
+    client_id: str | None
+
+
+# Every write runs one of these statements, so they are built once.
+MEMBERS = select(User.id, User.role).where(User.company_id == bindparam("company_id"), User.active)
+EMPLOYEES = (
+    MEMBERS.add_columns(UserBranch.branch_id, null())
+    .outerjoin(UserBranch, UserBranch.user_id == User.id)
+    .where(User.role.in_(STAFF_ROLES))
+)
+CLIENTS = (
+    MEMBERS.add_columns(null(), Client.id)
+    .join(Client, Client.user_id == User.id)
+    .where(User.role == Role.CLIENT)
+)
+# An OR in place of the UNION would scan every client.
+EMPLOYEES_AND_LISTED_CLIENTS = union_all(
+    EMPLOYEES, CLIENTS.where(Client.id.in_(bindparam("client_ids")))
+)
+EMPLOYEES_AND_ALL_CLIENTS = union_all(EMPLOYEES, CLIENTS)
+
+
 async def list_audience_user_ids(
     session: AsyncSession, company: Company, *audiences: Audience
-) -> list[str]:
+) -> set[str]:
     """Return the id of each user who is in any of audiences, in one query."""
-    statements = [
-        statement for audience in audiences for statement in select_user_ids(company, audience)
-    ]
-    return list(await session.scalars(union(*statements)))
+    return match_candidates(company, await load_candidates(session, company, audiences), audiences)
 
 
-def select_user_ids(company: Company, audience: Audience) -> list[Select[str]]:
-    """Employees and clients are selected separately, because an OR would scan every client."""
-    permitted_roles = list_permitted_roles(company, audience.sections)
-    members = select(User.id).where(User.company_id == company.id, User.active)
-    employees = members.where(
-        User.role.in_([role for role in STAFF_ROLES if role in permitted_roles]),
-        build_employee_condition(audience),
-    )
-    if Role.CLIENT not in permitted_roles:
-        return [employees]
+async def load_candidates(
+    session: AsyncSession, company: Company, audiences: Collection[Audience]
+) -> list[Candidate]:
+    """Return all employees, and the clients that audiences can include."""
+    includes_all_clients = any(audience.includes_all_clients for audience in audiences)
+    statement = EMPLOYEES_AND_ALL_CLIENTS if includes_all_clients else EMPLOYEES_AND_LISTED_CLIENTS
+    client_ids = {audience.client_id for audience in audiences if audience.client_id}
+    parameters = {"company_id": company.id, "client_ids": list(client_ids)}
+    return [Candidate(*row) for row in await session.execute(statement, parameters)]
 
-    clients = members.where(User.role == Role.CLIENT)
-    if audience.includes_all_clients:
-        return [employees, clients]
-    if audience.client_id:
-        linked_clients = clients.join(Client, Client.user_id == User.id)
-        return [employees, linked_clients.where(Client.id == audience.client_id)]
-    return [employees]
+
+def match_candidates(
+    company: Company, candidates: Collection[Candidate], audiences: Collection[Audience]
+) -> set[str]:
+    """Return the user_id of each of candidates who is in any of audiences."""
+    user_ids: set[str] = set()
+    for audience in audiences:
+        permitted_roles = list_permitted_roles(company, audience.sections)
+        user_ids.update(
+            candidate.user_id
+            for candidate in candidates
+            if candidate.role in permitted_roles and is_included(audience, candidate)
+        )
+    return user_ids
 
 
 def list_permitted_roles(company: Company, sections: Collection[Section]) -> list[Role]:
@@ -67,10 +99,12 @@ def list_permitted_roles(company: Company, sections: Collection[Section]) -> lis
     return [role for role in Role if set(sections).intersection(company.get_sections(role))]
 
 
-def build_employee_condition(audience: Audience) -> ColumnElement[bool]:
-    employee_ids = [employee_id for employee_id in audience.employee_ids if employee_id]
-    is_included = or_(User.role.in_(audience.staff_roles), User.id.in_(employee_ids))
-    if audience.branch_id is None:
-        return is_included
-    has_branch = User.branch_links.any(UserBranch.branch_id == audience.branch_id)
-    return is_included & or_(User.role == Role.OWNER, has_branch)
+def is_included(audience: Audience, candidate: Candidate) -> bool:
+    if candidate.role == Role.CLIENT:
+        return audience.includes_all_clients or candidate.client_id == audience.client_id
+    if (
+        candidate.role not in audience.staff_roles
+        and candidate.user_id not in audience.employee_ids
+    ):
+        return False
+    return candidate.role == Role.OWNER or audience.branch_id in (None, candidate.branch_id)

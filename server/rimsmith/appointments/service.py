@@ -51,7 +51,7 @@ async def create_appointment(context: Context, request: AppointmentCreate) -> Ap
         return stored_appointment
 
     appointment = await insert_appointment(context, client, request)
-    await publish_appointment(context, appointment)
+    publish_appointment(context, appointment)
     await notify_booking_created(context, appointment)
     return appointment
 
@@ -115,7 +115,7 @@ async def update_appointment(
     if "note" in request.model_fields_set:
         appointment.note = request.note
 
-    await publish_appointment(context, appointment)
+    publish_appointment(context, appointment)
     if appointment.status == AppointmentStatus.CANCELLED and appointment.status != previous_status:
         await notify_booking_cancelled(context, appointment)
     if appointment.status != AppointmentStatus.BOOKED:
@@ -180,14 +180,14 @@ async def convert_appointment(context: Context, appointment_id: str, order: Orde
         return
     appointment.status = AppointmentStatus.CONVERTED
     appointment.order_id = order.id
-    await publish_appointment(context, appointment)
+    publish_appointment(context, appointment)
 
 
-async def publish_appointment(context: Context, appointment: Appointment) -> None:
+def publish_appointment(context: Context, appointment: Appointment) -> None:
     audience = Audience(
         sections=[Section.SCHEDULE],
         staff_roles=STAFF_ROLES,
         branch_id=appointment.branch_id,
         client_id=appointment.client_id,
     )
-    await publish_change(context, Resource.APPOINTMENTS, audience)
+    publish_change(context, Resource.APPOINTMENTS, audience)

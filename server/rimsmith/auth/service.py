@@ -12,6 +12,7 @@ from rimsmith.auth.models import AuthSession
 from rimsmith.auth.schemas import get_sign_in_method
 from rimsmith.auth.tokens import BEARER_TOKEN
 from rimsmith.core.database import insert_entity
+from rimsmith.core.locks import create_lock
 from rimsmith.core.runtime import Runtime
 from rimsmith.realtime.publishing import close_sockets
 from rimsmith.users.memberships import list_memberships
@@ -30,6 +31,7 @@ async def start_session(
     if account is None:
         contact = {get_sign_in_method(identifier).value: identifier}
         account = await insert_entity(session, Account(**contact, created_at=now))
+        create_lock(session, account.id)
 
     auth_session = AuthSession(
         account_id=account.id, created_at=now, expires_at=now + BEARER_TOKEN.lifetime

@@ -36,5 +36,5 @@ async def update_branch(context: Context, branch_id: str, request: BranchUpdate)
             f"the change invalidates {len(affected_bookings)} bookings of branch_id={branch.id}",
             details={"appointments": affected_bookings},
         )
-    await publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
+    publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
     return branch

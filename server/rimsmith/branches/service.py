@@ -71,7 +71,7 @@ async def create_branch(context: Context, request: BranchCreate) -> Branch:
         return stored_branch
     create_lock(context.session, request.id)
     branch = Branch(**request.model_dump(), company_id=company_id, created_at=context.now)
-    await publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
+    publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
     await insert_entity(context.session, branch)
     create_branch_chat(context.session, branch)
     return branch

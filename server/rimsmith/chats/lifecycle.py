@@ -49,9 +49,9 @@ async def reassign_order_chat(context: Context, order: Order) -> None:
     former_members = await list_members(session, chat)
     chat.branch_id, chat.technician_id = order.branch_id, order.technician_id
     members = await list_members(session, chat)
-    await publish_chat_change(context, {user.id for user in (*former_members, *members)})
+    publish_chat_change(context, {user.id for user in (*former_members, *members)})
 
 
-async def publish_chat_change(context: Context, employee_ids: set[str]) -> None:
+def publish_chat_change(context: Context, employee_ids: set[str]) -> None:
     audience = Audience(staff_roles=[], employee_ids=employee_ids)
-    await publish_change(context, Resource.CHATS, audience)
+    publish_change(context, Resource.CHATS, audience)

@@ -88,7 +88,7 @@ async def create_custom_chat(
     context.session.add_all(
         CustomChatMember(chat_id=chat.id, user_id=user_id) for user_id in member_ids
     )
-    await publish_chat_change(context, member_ids)
+    publish_chat_change(context, member_ids)
     return chat
 
 

@@ -78,7 +78,7 @@ async def create_client(context: Context, request: ClientCreate) -> Client:
         return stored_client
 
     await check_contacts(context, request.id, request.model_dump())
-    await publish_client_change(context, request.id)
+    publish_client_change(context, request.id)
     return await insert_client(context.session, company_id, request, context.now)
 
 

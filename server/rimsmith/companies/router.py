@@ -29,7 +29,7 @@ async def update_company(context: SettingsEditor, request: CompanyUpdate) -> Com
 
 @router.post("/company/code")
 async def replace_company_code(context: SettingsEditor) -> CompanyResponse:
-    return CompanyResponse.model_validate(await service.replace_company_code(context))
+    return CompanyResponse.model_validate(service.replace_company_code(context))
 
 
 @router.get("/company/currency-lock")

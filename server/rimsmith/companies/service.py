@@ -48,7 +48,7 @@ async def update_company(context: Context, request: CompanyUpdate) -> Company:
     if request.section_access:
         update_section_access(company, request.section_access)
     company.apply_changes(request.get_changes("currency", "section_access"))
-    await publish_change(context, Resource.PROFILE, ALL_MEMBERS)
+    publish_change(context, Resource.PROFILE, ALL_MEMBERS)
     return company
 
 
@@ -60,8 +60,8 @@ def update_section_access(company: Company, changes: dict[Role, list[Section]]) 
     company.section_access = section_access
 
 
-async def replace_company_code(context: Context) -> Company:
+def replace_company_code(context: Context) -> Company:
     company = context.caller.company
     company.code = generate_join_code()
-    await publish_change(context, Resource.PROFILE, ALL_EMPLOYEES)
+    publish_change(context, Resource.PROFILE, ALL_EMPLOYEES)
     return company

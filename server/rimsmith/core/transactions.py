@@ -12,8 +12,14 @@ logger = logging.getLogger(__name__)
 
 Callback = Callable[[], Awaitable[object]]
 
+PRE_COMMIT_CALLBACKS = "pre_commit_callbacks"
 COMMIT_CALLBACKS = "commit_callbacks"
 ROLLBACK_CALLBACKS = "rollback_callbacks"
+
+
+def run_before_commit(session: AsyncSession, callback: Callback) -> None:
+    """Await callback() as the last step of the transaction. A failure rolls it back."""
+    session.info[PRE_COMMIT_CALLBACKS].append(callback)
 
 
 def run_after_commit(session: AsyncSession, callback: Callback) -> None:
@@ -30,12 +36,16 @@ def run_after_rollback(session: AsyncSession, callback: Callback) -> None:
 async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits on success and rolls back on failure."""
     session = AsyncSession(
-        engine, expire_on_commit=False, info={COMMIT_CALLBACKS: [], ROLLBACK_CALLBACKS: []}
+        engine,
+        expire_on_commit=False,
+        info={PRE_COMMIT_CALLBACKS: [], COMMIT_CALLBACKS: [], ROLLBACK_CALLBACKS: []},
     )
     pending_callbacks: list[Callback] = session.info[ROLLBACK_CALLBACKS]
 
     async def commit_session() -> None:
         nonlocal pending_callbacks
+        for callback in session.info[PRE_COMMIT_CALLBACKS]:
+            await callback()
         await session.flush()
         # A COMMIT that raises may still have been applied, so it triggers neither list.
         pending_callbacks = []

@@ -64,7 +64,7 @@ async def create_invite(context: Context, request: InviteCreate) -> Invite:
     else:
         await check_branches(context, request.branch_ids)
         invite.branch_ids = list(dict.fromkeys(request.branch_ids))
-    await publish_invite_change(context)
+    publish_invite_change(context)
     return await insert_entity(context.session, invite)
 
 
@@ -82,4 +82,4 @@ async def revoke_invite(context: Context, invite_id: str) -> None:
     if invite.accepted_by:
         raise InviteAcceptedError(f"invite_id={invite.id} was used by user_id={invite.accepted_by}")
     invite.expires_at = min(invite.expires_at, context.now)
-    await publish_invite_change(context)
+    publish_invite_change(context)

@@ -131,7 +131,7 @@ async def notify_audience(
 ) -> None:
     """Notify everyone in audience except the caller, who caused the event."""
     user_ids = await list_audience_user_ids(context.session, context.caller.company, audience)
-    await create_notifications(context, sorted(set(user_ids) - {context.caller.user.id}), content)
+    await create_notifications(context, sorted(user_ids - {context.caller.user.id}), content)
 
 
 async def describe_appointment(context: Context, appointment: Appointment) -> str:

@@ -12,7 +12,7 @@ from rimsmith.chats.lifecycle import create_order_chat, reassign_order_chat
 from rimsmith.clients.schemas import OrderDefaults
 from rimsmith.clients.service import lock_client
 from rimsmith.core.database import find_by_id, get_by_id, insert_entity
-from rimsmith.core.locks import lock_rows
+from rimsmith.core.locks import create_lock, lock_rows
 from rimsmith.core.time_zones import resolve_local_time
 from rimsmith.notifications.triggers import notify_order_assigned
 from rimsmith.orders.damage import check_wheel_indexes
@@ -62,6 +62,7 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
     )
     await insert_entity(context.session, order)
     create_order_chat(context.session, order)
+    create_lock(context.session, order.id)
     if request.appointment_id:
         await convert_appointment(context, request.appointment_id, order)
     update_total(context, order, client, request.points_used)
@@ -71,8 +72,8 @@ async def create_order(context: Context, request: OrderCreate) -> Order:
     client.order_defaults = OrderDefaults.model_validate(order).model_dump()
     client.last_activity_at = context.now
     await notify_order_assigned(context, order)
-    await publish_order_change(context, order)
-    await publish_client_change(context, client.id)
+    publish_order_change(context, order)
+    publish_client_change(context, client.id)
     return order
 
 
@@ -95,7 +96,7 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
     check_wheel_indexes(order.damage_records, order.wheel_count)
     if PRICING_FIELDS.intersection(changed_fields):
         update_total(context, order, client, points_used)
-        await publish_client_change(context, client.id)
+        publish_client_change(context, client.id)
 
     order.version += 1
     event = OrderEvent(
@@ -109,7 +110,7 @@ async def update_order(context: Context, order_id: str, request: OrderUpdate) ->
         await reassign_order_chat(context, order)
     if "technician_id" in changes:
         await notify_order_assigned(context, order)
-    await publish_order_change(context, order, former_audience)
+    publish_order_change(context, order, former_audience)
 
 
 async def collect_changes(context: Context, order: Order, request: OrderUpdate) -> dict[str, Any]:

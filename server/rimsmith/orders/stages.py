@@ -45,9 +45,9 @@ async def change_stage(context: Context, order_id: str, request: StageChange) ->
         await cancel_order(context, order, client)
     elif order.stage == Stage.READY:
         await notify_order_ready(context, order)
-    await publish_order_change(context, order)
+    publish_order_change(context, order)
     if not order.is_open:
-        await publish_client_change(context, client.id)
+        publish_client_change(context, client.id)
 
 
 def check_transition(caller: Caller, from_stage: Stage, to_stage: Stage) -> None:

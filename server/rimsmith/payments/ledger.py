@@ -114,7 +114,7 @@ async def withdraw_payment(context: Context, payment: Payment) -> None:
         else:
             storage_item = await session.get_one(StorageItem, allocation.target_id)
             storage_item.paid -= allocation.amount
-            await publish_storage_change(context, storage_item)
+            publish_storage_change(context, storage_item)
         await session.delete(allocation)
 
     # The payment's own order lists the full amount as received, wherever the money is allocated.
@@ -123,7 +123,7 @@ async def withdraw_payment(context: Context, payment: Payment) -> None:
     for order, amount in voided_amounts.items():
         event = OrderEvent(kind=OrderEventKind.PAYMENT_VOIDED, amount=amount, method=payment.method)
         record_event(context, order, event)
-    await publish_debt_changes(context, voided_amounts)
+    publish_debt_changes(context, voided_amounts)
 
 
 async def settle_debts(context: Context, client: Client, cause: BalanceEntry) -> None:
@@ -133,7 +133,7 @@ async def settle_debts(context: Context, client: Client, cause: BalanceEntry) ->
     paid_amounts = {debt: debt.paid for debt in debts}
     for debt in debts:
         settle_debt(context, client, prepayments, debt)
-    await publish_debt_changes(context, [debt for debt in debts if debt.paid != paid_amounts[debt]])
+    publish_debt_changes(context, [debt for debt in debts if debt.paid != paid_amounts[debt]])
 
     unallocated_amount = sum(payment.unallocated for payment in prepayments)
     balance = sum(debt.balance for debt in debts) - unallocated_amount
@@ -145,7 +145,7 @@ async def settle_debts(context: Context, client: Client, cause: BalanceEntry) ->
     cause.at = context.now
     context.session.add(cause)
     client.balance = balance
-    await publish_client_change(context, client.id)
+    publish_client_change(context, client.id)
 
 
 def settle_debt(

@@ -35,4 +35,4 @@ async def apply_prepayment(context: Context, order_id: str, request: PrepaymentU
     record_event(context, order, event)
     cause = BalanceEntry(kind=BalanceEntryKind.PREPAYMENT_USED, order_id=order.id)
     await ledger.settle_debts(context, client, cause)
-    await publish_order_change(context, order)
+    publish_order_change(context, order)

@@ -54,7 +54,7 @@ async def create_photo(
         taken_by=context.caller.user.id,
         taken_at=context.resolve_action_time(request.at),
     )
-    await publish_order_change(context, order)
+    publish_order_change(context, order)
     return await insert_entity(context.session, photo)
 
 
@@ -65,4 +65,4 @@ async def delete_photo(context: Context, photo_id: str) -> None:
         raise ForbiddenError(f"role={caller.role} can delete only the caller's own photos")
     photo.deleted_at = photo.deleted_at or context.now
     delete_files_after_commit(context, photo.file_key, photo.thumbnail_key)
-    await publish_order_change(context, await get_order(context, photo.order_id))
+    publish_order_change(context, await get_order(context, photo.order_id))

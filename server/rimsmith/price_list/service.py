@@ -45,12 +45,12 @@ async def create_service(context: Context, request: ServiceCreate) -> Service:
     if stored_service:
         return stored_service
     service = Service(**request.model_dump(), company_id=company_id)
-    await publish_price_list_change(context)
+    publish_price_list_change(context)
     return await insert_entity(context.session, service)
 
 
 async def update_service(context: Context, service_id: str, request: ServiceUpdate) -> Service:
     service = await get_service(context, service_id)
     service.apply_changes(request.get_changes())
-    await publish_price_list_change(context)
+    publish_price_list_change(context)
     return service

@@ -38,26 +38,26 @@ def build_team_audiences(employee: User) -> list[Audience]:
     return limit_to_colleagues(Audience(staff_roles=STAFF_ROLES), employee)
 
 
-async def publish_order_change(context: Context, order: Order, *former_audiences: Audience) -> None:
-    await publish_change(context, Resource.ORDERS, build_order_audience(order), *former_audiences)
+def publish_order_change(context: Context, order: Order, *former_audiences: Audience) -> None:
+    publish_change(context, Resource.ORDERS, build_order_audience(order), *former_audiences)
 
 
-async def publish_storage_change(context: Context, item: StorageItem) -> None:
+def publish_storage_change(context: Context, item: StorageItem) -> None:
     audience = Audience(
         sections=[Section.STORAGE],
         staff_roles=STAFF_ROLES,
         branch_id=item.branch_id,
         client_id=item.client_id,
     )
-    await publish_change(context, Resource.STORAGE, audience)
+    publish_change(context, Resource.STORAGE, audience)
 
 
-async def publish_debt_changes(context: Context, debts: Collection[Order | StorageItem]) -> None:
+def publish_debt_changes(context: Context, debts: Collection[Order | StorageItem]) -> None:
     for debt in debts:
         if isinstance(debt, Order):
-            await publish_order_change(context, debt)
+            publish_order_change(context, debt)
         else:
-            await publish_storage_change(context, debt)
+            publish_storage_change(context, debt)
 
 
 async def publish_payment_change(context: Context, payment: Payment) -> None:
@@ -65,9 +65,9 @@ async def publish_payment_change(context: Context, payment: Payment) -> None:
         sections=[Section.MONEY], branch_id=payment.branch_id, employee_ids=[payment.received_by]
     )
     payer = Audience(staff_roles=[], client_id=payment.client_id)
-    await publish_change(context, Resource.PAYMENTS, staff, payer)
+    publish_change(context, Resource.PAYMENTS, staff, payer)
     if payment.order_id:
-        await publish_order_change(context, await context.session.get_one(Order, payment.order_id))
+        publish_order_change(context, await context.session.get_one(Order, payment.order_id))
     if payment.method == PaymentMethod.CASH:
         await publish_cash_change(context, payment.received_by)
 
@@ -76,7 +76,7 @@ async def publish_cash_change(context: Context, employee_id: str) -> None:
     employee = await context.session.get_one(User, employee_id)
     holder = Audience(staff_roles=[], employee_ids=[employee_id])
     managers = limit_to_colleagues(Audience(sections=[Section.MONEY]), employee)
-    await publish_change(context, Resource.CASH, holder, *managers)
+    publish_change(context, Resource.CASH, holder, *managers)
 
 
 async def publish_salary_change(context: Context, employee_id: str) -> None:
@@ -86,11 +86,11 @@ async def publish_salary_change(context: Context, employee_id: str) -> None:
         staff_roles=[Role.OWNER] if employee.role == Role.OWNER else MANAGER_ROLES,
         employee_ids=[employee_id],
     )
-    await publish_change(context, Resource.SALARIES, *limit_to_colleagues(audience, employee))
+    publish_change(context, Resource.SALARIES, *limit_to_colleagues(audience, employee))
 
 
-async def publish_client_change(context: Context, client_id: str, *audiences: Audience) -> None:
-    await publish_change(
+def publish_client_change(context: Context, client_id: str, *audiences: Audience) -> None:
+    publish_change(
         context,
         Resource.CLIENTS,
         Audience(sections=[*FORM_SECTIONS, Section.MONEY]),
@@ -103,29 +103,27 @@ async def publish_client_change(context: Context, client_id: str, *audiences: Au
 async def publish_client_edit(context: Context, client_id: str) -> None:
     """Also tell the technicians whose open orders show the client's name or vehicle."""
     statement = select(Order.technician_id).where(
-        Order.client_id == client_id, Order.stage.in_(OPEN_STAGES)
+        Order.company_id == context.caller.company.id,
+        Order.client_id == client_id,
+        Order.stage.in_(OPEN_STAGES),
     )
     technician_ids = set(await context.session.scalars(statement))
     technicians = Audience(sections=[Section.ORDERS], staff_roles=[], employee_ids=technician_ids)
-    await publish_client_change(context, client_id, technicians)
+    publish_client_change(context, client_id, technicians)
 
 
-async def publish_price_list_change(context: Context) -> None:
+def publish_price_list_change(context: Context) -> None:
     audience = Audience(sections=FORM_SECTIONS, staff_roles=STAFF_ROLES, includes_all_clients=True)
-    await publish_change(context, Resource.PRICE_LIST, audience)
+    publish_change(context, Resource.PRICE_LIST, audience)
 
 
-async def publish_invite_change(context: Context) -> None:
-    await publish_change(context, Resource.INVITES, Audience(staff_roles=[Role.OWNER]))
+def publish_invite_change(context: Context) -> None:
+    publish_change(context, Resource.INVITES, Audience(staff_roles=[Role.OWNER]))
 
 
-async def publish_employee_change(
-    context: Context, employee: User, *former_audiences: Audience
-) -> None:
-    await publish_change(context, Resource.TEAM, *build_team_audiences(employee), *former_audiences)
-    await publish_change(
-        context, Resource.PROFILE, Audience(staff_roles=[], employee_ids=[employee.id])
-    )
+def publish_employee_change(context: Context, employee: User, *former_audiences: Audience) -> None:
+    publish_change(context, Resource.TEAM, *build_team_audiences(employee), *former_audiences)
+    publish_change(context, Resource.PROFILE, Audience(staff_roles=[], employee_ids=[employee.id]))
 
 
 async def publish_member_change(account_context: AccountContext, user: User) -> None:
@@ -135,8 +133,8 @@ async def publish_member_change(account_context: AccountContext, user: User) -> 
     caller = await load_caller(account_context.session, user.id)
     context = account_context.build_member_context(caller)
     if user.role != Role.CLIENT:
-        await publish_employee_change(context, user)
+        publish_employee_change(context, user)
     elif caller.client_id:
-        await publish_client_change(context, caller.client_id)
+        publish_client_change(context, caller.client_id)
         client = Audience(staff_roles=[], client_id=caller.client_id)
-        await publish_change(context, Resource.PROFILE, client)
+        publish_change(context, Resource.PROFILE, client)

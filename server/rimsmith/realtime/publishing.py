@@ -2,13 +2,14 @@
 
 from collections.abc import Iterable
 from functools import partial
+from itertools import chain
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rimsmith.access.audiences import Audience, list_audience_user_ids
+from rimsmith.access.audiences import Audience, load_candidates, match_candidates
 from rimsmith.access.context import Context
 from rimsmith.core.runtime import Runtime
-from rimsmith.core.transactions import run_after_commit
+from rimsmith.core.transactions import run_after_commit, run_before_commit
 from rimsmith.realtime.schemas import (
     BusCommand,
     CloseCommand,
@@ -19,12 +20,32 @@ from rimsmith.realtime.schemas import (
     build_frame,
 )
 
+PENDING_CHANGES = "pending_changes"
 
-async def publish_change(context: Context, resource: Resource, *audiences: Audience) -> None:
-    """Make the apps of the users in audiences refetch resource."""
-    user_ids = await list_audience_user_ids(context.session, context.caller.company, *audiences)
-    frame = build_frame("resource.changed", ResourceChange(resource=resource))
-    publish_frame(context.runtime, context.session, user_ids, frame)
+AudiencesByResource = dict[Resource, list[Audience]]
+
+
+def publish_change(context: Context, resource: Resource, *audiences: Audience) -> None:
+    """Make the apps of the users in audiences refetch resource.
+
+    All changes of a transaction share one query, and a user gets one frame for each resource.
+    """
+    session = context.session
+    key = (PENDING_CHANGES, context.caller.company.id)
+    if key not in session.info:
+        session.info[key] = {}
+        run_before_commit(session, partial(publish_pending_changes, context, session.info[key]))
+    changes: AudiencesByResource = session.info[key]
+    changes.setdefault(resource, []).extend(audiences)
+
+
+async def publish_pending_changes(context: Context, changes: AudiencesByResource) -> None:
+    company = context.caller.company
+    candidates = await load_candidates(context.session, company, list(chain(*changes.values())))
+    for resource, audiences in changes.items():
+        user_ids = match_candidates(company, candidates, audiences)
+        frame = build_frame("resource.changed", ResourceChange(resource=resource))
+        publish_frame(context.runtime, context.session, user_ids, frame)
 
 
 def publish_frame(

@@ -65,7 +65,7 @@ async def create_storage_item(context: Context, request: StorageItemCreate) -> S
         monthly_fee=caller.company.storage_fee_per_month,
         status_changed_at=context.now,
     )
-    await publish_storage_change(context, item)
+    publish_storage_change(context, item)
     return await insert_entity(session, item)
 
 
@@ -78,7 +78,7 @@ async def update_storage_item(
     if request.checked_in:
         validate_check_in_date(request.checked_in, await get_branch_date(context, item.branch_id))
     item.apply_changes(request.get_changes())
-    await publish_storage_change(context, item)
+    publish_storage_change(context, item)
 
 
 async def release_storage_item(
@@ -103,4 +103,4 @@ async def release_storage_item(
     item.charged_fee = fee
     cause = BalanceEntry(kind=BalanceEntryKind.STORAGE_FEE, storage_item_id=item.id)
     await settle_debts(context, client, cause)
-    await publish_storage_change(context, item)
+    publish_storage_change(context, item)

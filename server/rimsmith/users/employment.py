@@ -72,7 +72,7 @@ async def update_employee(context: Context, user_id: str, request: UserUpdate) -
     user.apply_changes(request.get_changes("branch_ids"))
     await record_pay_terms(context.session, user, context.now, was_active=was_active)
     await reset_former_unread_counts(context.session, Caller(user, context.caller.company, None))
-    await publish_employee_change(context, user, *former_audiences)
+    publish_employee_change(context, user, *former_audiences)
     if not user.active:
         close_sockets(context.runtime, context.session, [user.id])
     return user

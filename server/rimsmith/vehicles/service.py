@@ -39,7 +39,7 @@ async def create_vehicle(context: Context, request: VehicleCreate) -> Vehicle:
     if stored_vehicle:
         return stored_vehicle
     vehicle = Vehicle(**request.model_dump(), company_id=client.company_id, created_at=context.now)
-    await publish_client_change(context, client.id)
+    publish_client_change(context, client.id)
     return await insert_entity(context.session, vehicle)
 
 
