@@ -10,7 +10,7 @@ from sqlalchemy import Connection
 import rimsmith.app  # noqa: F401  (importing the application registers every model)
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.models import ID_TYPE, Base, UtcDateTime
-from rimsmith.settings import DatabaseSettings
+from rimsmith.settings import DatabaseSettings, load_settings
 
 
 def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str | Literal[False]:
@@ -32,7 +32,10 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or load_settings(DatabaseSettings).database_url
+    )
     engine = create_database_engine(database_url)
     try:
         async with engine.connect() as connection:

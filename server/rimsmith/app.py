@@ -23,6 +23,7 @@ from rimsmith.clients.router import router as clients_router
 from rimsmith.companies.router import router as companies_router
 from rimsmith.core.body_limit import BodyLimitMiddleware
 from rimsmith.core.error_handlers import ErrorResponse, register_error_handlers
+from rimsmith.core.request_log import RequestLogMiddleware
 from rimsmith.core.runtime import Runtime
 from rimsmith.exports.responses import MAX_CONCURRENT_EXPORTS
 from rimsmith.exports.router import router as exports_router
@@ -104,6 +105,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
 
     authenticated_router = APIRouter(dependencies=[Depends(get_identity)])

@@ -1,14 +1,43 @@
 """Production settings, read from environment variables."""
 
-from typing import Annotated, Self
+import sys
+from typing import Annotated, TypeVar
 
-from pydantic import DirectoryPath, Field, HttpUrl, model_validator
+from pydantic import AfterValidator, Field, ValidationError, ValidationInfo
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from rimsmith.adapters.mail_sender import SmtpSecurity
 from rimsmith.calls.turn import TurnServer
+from rimsmith.core.setting_types import (
+    DatabaseUrl,
+    IceUrls,
+    RedisUrl,
+    StrongSecret,
+    WebhookUrl,
+    WritableDirectory,
+)
 
-ICE_URL_PATTERN = r"\s*(stuns?|turns?):[^\s,/]+\s*"
+# uvicorn's supervisor restarts a worker that exits with any other code.
+STARTUP_FAILURE_EXIT_CODE = 3
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def require_with(*field_names: str) -> AfterValidator:
+    """Require a value exactly when one of field_names, which are declared earlier, has one."""
+    variable_names = " or ".join(map(str.upper, field_names))
+
+    def validate_presence(value: object, info: ValidationInfo) -> object:
+        # A field that is set but invalid is absent from info.data.
+        is_required = any(info.data.get(name, True) for name in field_names)
+        if is_required and not value:
+            raise ValueError(f"is required when {variable_names} is set")
+        if value and not is_required:
+            raise ValueError(f"has no effect without {variable_names}")
+        return value
+
+    return AfterValidator(validate_presence)
 
 
 class DatabaseSettings(BaseSettings):
@@ -16,20 +45,12 @@ class DatabaseSettings(BaseSettings):
         alias_generator=str.upper, env_ignore_empty=True, hide_input_in_errors=True
     )
 
-    database_url: Annotated[str, Field(pattern=r"^mysql\+aiomysql://.+/.+", repr=False)]
+    database_url: Annotated[DatabaseUrl, Field(repr=False)]
 
 
 class TurnSettings(BaseSettings):
-    turn_urls: Annotated[str | None, Field(pattern=f"^{ICE_URL_PATTERN}(,{ICE_URL_PATTERN})*$")] = (
-        None
-    )
-    turn_secret: Annotated[str | None, Field(min_length=32, repr=False)] = None
-
-    @model_validator(mode="after")
-    def check_turn_server(self) -> Self:
-        if bool(self.turn_urls) != bool(self.turn_secret):
-            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
-        return self
+    turn_urls: IceUrls | None = None
+    turn_secret: Annotated[StrongSecret | None, require_with("turn_urls"), Field(repr=False)] = None
 
     def create_turn_server(self) -> TurnServer | None:
         if not self.turn_urls or not self.turn_secret:
@@ -39,22 +60,34 @@ class TurnSettings(BaseSettings):
 
 # pydantic merges model_config from left to right, so DatabaseSettings must come last.
 class Settings(TurnSettings, DatabaseSettings):
-    jwt_secret: Annotated[str, Field(min_length=32, repr=False)]
-    media_directory: DirectoryPath
+    jwt_secret: Annotated[StrongSecret, Field(repr=False)]
+    media_directory: WritableDirectory
+    redis_url: Annotated[RedisUrl | None, Field(repr=False)] = None
 
     smtp_host: str | None = None
-    smtp_port: int = 587
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
     smtp_security: SmtpSecurity = "starttls"
     smtp_username: str | None = None
-    smtp_password: Annotated[str, Field(repr=False)] = ""
-    smtp_from: str = ""
+    smtp_password: Annotated[str, require_with("smtp_username"), Field(repr=False)] = ""
+    smtp_from: Annotated[str, require_with("smtp_host")] = ""
 
-    sms_webhook_url: HttpUrl | None = None
-    push_webhook_url: HttpUrl | None = None
-    webhook_token: Annotated[str | None, Field(repr=False)] = None
+    sms_webhook_url: Annotated[WebhookUrl | None, Field(repr=False)] = None
+    push_webhook_url: Annotated[WebhookUrl | None, Field(repr=False)] = None
+    webhook_token: Annotated[
+        StrongSecret | None, require_with("sms_webhook_url", "push_webhook_url"), Field(repr=False)
+    ] = None
 
-    @model_validator(mode="after")
-    def check_senders(self) -> Self:
-        if self.smtp_host and not self.smtp_from:
-            raise ValueError("SMTP_FROM is required when SMTP_HOST is set")
-        return self
+
+def format_issue(issue: ErrorDetails) -> str:
+    reason = "is required" if issue["type"] == "missing" else issue["msg"]
+    return f"{str(issue['loc'][0]).upper()}: {reason.removeprefix('Value error, ')}"
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Return the settings, or exit with one line on stderr per invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        for issue in error.errors():
+            print(format_issue(issue), file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_EXIT_CODE)

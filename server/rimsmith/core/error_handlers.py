@@ -17,6 +17,7 @@ from rimsmith.core.errors import (
     TooLargeError,
     UnavailableError,
 )
+from rimsmith.core.request_log import REQUEST_ID_HEADER, current_request_id
 from rimsmith.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -51,6 +52,8 @@ def get_field_path(issue: dict[str, Any]) -> str:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        if error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+            logger.warning("Request failed with code=%s: %s", error.code, error.__cause__ or error)
         return render_error(error)
 
     @app.exception_handler(RequestValidationError)
@@ -83,4 +86,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return render_response(500, ErrorResponse(code="internal_error", message="internal error"))
+        body = ErrorResponse(code="internal_error", message="internal error")
+        response = render_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+        # Starlette sends this response from outside RequestLogMiddleware.
+        response.headers[REQUEST_ID_HEADER] = current_request_id.get()
+        return response

@@ -4,7 +4,7 @@ from pydantic import ValidationError
 from rimsmith.calls.turn import TurnServer
 from rimsmith.settings import TurnSettings
 
-SECRET = "s" * 32
+SECRET = "4f1c9a7be2d85306a1f7c3e9b0d26458"
 TURN_SERVER = TurnServer(["turn:turn.example.com", "turns:turn.example.com:5349"], SECRET)
 
 
@@ -12,7 +12,7 @@ def test_credential_is_hmac_of_expiry_and_user_id(clock):
     ice_server = TURN_SERVER.issue_credentials("user-1", clock.get_time())
 
     assert ice_server.username == "1803913200:user-1"
-    assert ice_server.credential == "YY0c4hL2vtBdI7weckCoLvulOag="
+    assert ice_server.credential == "/os5Q1CY1dSPN2rURCdVBlwPQ4Y="
 
 
 def test_member_gets_own_credentials(client_api, override_runtime):

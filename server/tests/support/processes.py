@@ -28,11 +28,11 @@ def wait_for_port(process, port):
 
 
 @contextmanager
-def run_server_process(command, ports):
+def run_server_process(command, ports, **popen_options):
     """Run command until the block ends. Skips the test if the program is not on PATH."""
     if shutil.which(command[0]) is None:
         pytest.skip(f"{command[0]} is not on PATH")
-    with subprocess.Popen(command) as process:
+    with subprocess.Popen(command, **popen_options) as process:
         try:
             for port in ports:
                 wait_for_port(process, port)
