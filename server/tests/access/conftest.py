@@ -6,7 +6,14 @@ company; `foreign_*` belongs to another company. Fixtures in tests/fixtures can 
 
 import pytest
 
+from tests.access.catalog import ALL_SECTIONS, CONFIGURABLE_ROLES
 from tests.support.api import read_body
+
+
+@pytest.fixture
+def grant_all_sections(set_sections):
+    for role in CONFIGURABLE_ROLES:
+        set_sections(role, ALL_SECTIONS)
 
 
 @pytest.fixture

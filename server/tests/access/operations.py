@@ -34,15 +34,26 @@ def build_request(operation_id, values):
 
 def get_locations(operation):
     """Map each parameter to "path" or "query", and each body field to its media type."""
-    locations = {parameter["name"]: parameter["in"] for parameter in operation["parameters"]}
+    return {name: location for name, location, _ in list_fields(operation)}
+
+
+def list_fields(operation):
+    """Return (name, location, schema) for each parameter and top-level body field."""
+    fields = [(item["name"], item["in"], item["schema"]) for item in operation["parameters"]]
     for media_type, content in operation.get("requestBody", {}).get("content", {}).items():
-        # An optional body is anyOf(model, null).
-        body_schema = content["schema"].get("anyOf", [content["schema"]])[0]
-        for model_schema in body_schema.get("oneOf", [body_schema]):
-            schema_name = model_schema["$ref"].rpartition("/")[2]
-            field_names = DOCUMENT["components"]["schemas"][schema_name]["properties"]
-            locations |= dict.fromkeys(field_names, media_type)
-    return locations
+        for model in list_alternatives(content["schema"]):
+            fields += [(name, media_type, schema) for name, schema in model["properties"].items()]
+    return fields
+
+
+def list_alternatives(schema):
+    """Return the schemas other than null that schema allows, with references resolved."""
+    if "$ref" in schema:
+        schema = DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+    members = schema.get("anyOf") or schema.get("oneOf")
+    if members:
+        return [alternative for member in members for alternative in list_alternatives(member)]
+    return [] if schema.get("type") == "null" else [schema]
 
 
 def build_form_parts(fields):

@@ -19,6 +19,16 @@ async def get_rollback_session(runtime: RuntimeDependency):
         await savepoint.rollback()
 
 
+def send_with_rollback(api, headers=None, **request_arguments):
+    overrides = api.http_client.app.dependency_overrides
+    with patch.dict(overrides, {get_session: get_rollback_session}):
+        return api.http_client.request(**request_arguments, headers=api.headers | (headers or {}))
+
+
+def call_with_fixtures(get_fixture, function):
+    return function(*map(get_fixture, signature(function).parameters))
+
+
 @dataclass(frozen=True)
 class Probe:
     apis_by_caller: dict
@@ -26,10 +36,7 @@ class Probe:
     marker: str | None
 
     def fetch_outcome(self, caller):
-        api = self.apis_by_caller[caller]
-        overrides = api.http_client.app.dependency_overrides
-        with patch.dict(overrides, {get_session: get_rollback_session}):
-            response = api.http_client.request(**self.request_arguments, headers=api.headers)
+        response = send_with_rollback(self.apis_by_caller[caller], **self.request_arguments)
         if self.marker is None or not response.is_success:
             return response.status_code
         return VISIBLE if self.marker in response.text else HIDDEN
@@ -37,16 +44,12 @@ class Probe:
 
 def build_probe(get_fixture, expectation, variant=None):
     """Create the records that the request names, and return its Probe."""
-
-    def call_with_fixtures(function):
-        return function(*map(get_fixture, signature(function).parameters))
-
-    values = call_with_fixtures(expectation.parameters)
+    values = call_with_fixtures(get_fixture, expectation.parameters)
     if variant:
-        values = values | call_with_fixtures(variant.parameters)
+        values = values | call_with_fixtures(get_fixture, variant.parameters)
     get_marker = (variant or expectation).marker
     return Probe(
         {caller: get_fixture(name) for caller, name in CALLER_FIXTURES.items()},
         build_request(expectation.operation_id, values),
-        call_with_fixtures(get_marker) if get_marker else None,
+        call_with_fixtures(get_fixture, get_marker) if get_marker else None,
     )

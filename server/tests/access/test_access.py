@@ -1,22 +1,12 @@
 """Checks every operation in openapi.json against its Expectation in domains/."""
 
-from importlib import import_module
-from pathlib import Path
-
 import pytest
 
-from rimsmith.access.roles import GRANTABLE_SECTIONS
+from tests.access.catalog import ALL_SECTIONS, CONFIGURABLE_ROLES, EXPECTATIONS_BY_DOMAIN
 from tests.access.expectation import CALLER_FIXTURES, index_by_caller, is_allowed
 from tests.access.operations import OPERATIONS
 from tests.access.probe import build_probe
 
-CONFIGURABLE_ROLES = ("manager", "technician", "client")
-ALL_SECTIONS = tuple(section.value for section in GRANTABLE_SECTIONS)
-
-EXPECTATIONS_BY_DOMAIN = {
-    path.stem: import_module(f"tests.access.domains.{path.stem}").EXPECTATIONS
-    for path in sorted((Path(__file__).parent / "domains").glob("*.py"))
-}
 EXPECTATIONS = [item for items in EXPECTATIONS_BY_DOMAIN.values() for item in items]
 
 
@@ -43,12 +33,10 @@ def test_every_expectation_names_all_callers_and_allows_one():
         assert any(map(is_allowed, outcomes.values())), expectation.operation_id
 
 
+@pytest.mark.usefixtures("grant_all_sections")
 @pytest.mark.parametrize("domain", EXPECTATIONS_BY_DOMAIN)
 def test_callers_get_expected_outcomes(request, subtests, set_sections, domain):
     """A domain's subtests share callers and records, because each request is rolled back."""
-    for role in CONFIGURABLE_ROLES:
-        set_sections(role, ALL_SECTIONS)
-
     for expectation in EXPECTATIONS_BY_DOMAIN[domain]:
         with subtests.test(expectation.operation_id):
             probe = build_probe(request.getfixturevalue, expectation)
