@@ -665,12 +665,18 @@ def upgrade() -> None:
         op.f("ix_orders_branch_id_number"), "orders", ["branch_id", "number"], unique=False
     )
     op.create_index(
+        op.f("ix_orders_client_id_is_unpaid_number"),
+        "orders",
+        ["client_id", "is_unpaid", "number"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_orders_client_id_number"), "orders", ["client_id", "number"], unique=False
     )
     op.create_index(
-        op.f("ix_orders_company_id_is_unpaid_number"),
+        op.f("ix_orders_company_id_is_unpaid_number_branch_id_technician_id"),
         "orders",
-        ["company_id", "is_unpaid", "number"],
+        ["company_id", "is_unpaid", "number", "branch_id", "technician_id"],
         unique=False,
     )
     op.create_index(
@@ -982,6 +988,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_payments_client_id_local_date_at"),
+        "payments",
+        ["client_id", "local_date", "at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_payments_client_id_unallocated"),
         "payments",
         ["client_id", "unallocated"],
@@ -1001,6 +1013,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
     op.create_index(op.f("ix_payments_received_by"), "payments", ["received_by"], unique=False)
+    op.create_index(
+        "ix_payments_summary",
+        "payments",
+        ["company_id", "voided_at", "local_date", "method", "kind", "branch_id", "amount"],
+        unique=False,
+    )
     op.create_index(op.f("ix_payments_voided_by"), "payments", ["voided_by"], unique=False)
     op.create_table(
         "photos",
@@ -1077,12 +1095,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_storage_items_client_id"), "storage_items", ["client_id"], unique=False
+        op.f("ix_storage_items_client_id_paid_charged_fee"),
+        "storage_items",
+        ["client_id", "paid", "charged_fee"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_storage_items_client_id_status_changed_at"),
+        "storage_items",
+        ["client_id", "status_changed_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_storage_items_company_id_location_key_status"),
         "storage_items",
         ["company_id", "location_key", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_storage_items_company_id_status_changed_at"),
+        "storage_items",
+        ["company_id", "status_changed_at"],
         unique=False,
     )
     op.create_index(

@@ -5,6 +5,7 @@ from sqlalchemy import Select, select
 from rimsmith.access.context import Caller
 from rimsmith.access.roles import MANAGER_ROLES, Section
 from rimsmith.cash.models import Handover
+from rimsmith.core.subqueries import build_exists_filter
 from rimsmith.users.models import User
 from rimsmith.users.service import build_works_at_condition, select_employees
 
@@ -20,9 +21,10 @@ def select_cash_holders(caller: Caller, branch_id: str | None = None) -> Select[
 
 
 def select_handovers(caller: Caller, branch_id: str | None = None) -> Select[Handover]:
-    holder_ids = select_cash_holders(caller, branch_id).with_only_columns(User.id).correlate(None)
+    holder_ids = select_cash_holders(caller, branch_id).with_only_columns(User.id)
+    holder_id = holder_ids.where(User.id == Handover.employee_id).correlate(Handover)
     return select(Handover).where(
-        Handover.company_id == caller.company.id, Handover.employee_id.in_(holder_ids)
+        Handover.company_id == caller.company.id, build_exists_filter(holder_id)
     )
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rimsmith.access.context import Caller, Context
 from rimsmith.chats.membership import select_chats
 from rimsmith.chats.models import Chat, ReadState
+from rimsmith.core.subqueries import build_exists_filter
 from rimsmith.push.service import PushTopic, withdraw_pushes
 
 # The badge shows "99+" from here on, so counting further would only cost time.
@@ -50,8 +51,7 @@ async def advance_read_state(context: Context, chat: Chat, sequence: int) -> boo
 
 def build_membership_condition(caller: Caller) -> ColumnElement[bool]:
     chat_id = select_chats(caller).with_only_columns(Chat.id).where(Chat.id == ReadState.chat_id)
-    # MySQL would turn EXISTS into a join, and might then start from the company's chats.
-    return chat_id.scalar_subquery().is_not(None)
+    return build_exists_filter(chat_id)
 
 
 async def count_unread_messages(context: Context) -> int:

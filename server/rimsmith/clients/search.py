@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, false, or_, s
 from rimsmith.access.context import Context
 from rimsmith.clients.models import Client
 from rimsmith.core.search import normalize_plate, split_search_term
+from rimsmith.core.subqueries import build_exists_filter
 from rimsmith.vehicles.models import Vehicle
 
 MAX_INLINE_IDS = 300
@@ -26,7 +27,7 @@ async def build_match_condition(
     if len(ids) <= MAX_INLINE_IDS:
         return column.in_(ids)
     matches = matching_ids.subquery()
-    return select(matches).where(matches.c[0] == column).limit(1).scalar_subquery().is_not(None)
+    return build_exists_filter(select(matches).where(matches.c[0] == column))
 
 
 async def build_contact_condition(

@@ -34,6 +34,9 @@ def build_local_response(
     model: type[ModelT], row: Row[*tuple[Any, ...]], **fields: object
 ) -> ModelT:
     """Build model from fields and the columns of row, with datetimes in the row's time_zone."""
-    response = model(**row._asdict(), **fields)
-    localize_datetimes(response, row.time_zone)
-    return response
+    values = dict(zip(row._fields, row, strict=True), **fields)
+    time_zone = ZoneInfo(values["time_zone"])
+    for name, value in values.items():
+        if isinstance(value, datetime):
+            values[name] = value.astimezone(time_zone)
+    return model.model_validate(values)

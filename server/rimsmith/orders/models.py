@@ -70,9 +70,10 @@ class Order(Entity):
     __table_args__ = (
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "stage", "number"),
-        Index(None, "company_id", "is_unpaid", "number"),
+        Index(None, "company_id", "is_unpaid", "number", "branch_id", "technician_id"),
         Index(None, "branch_id", "number"),
         Index(None, "client_id", "number"),
+        Index(None, "client_id", "is_unpaid", "number"),
         Index(None, "technician_id", "number"),
         Index(None, "technician_id", "salary_month", "number"),
         TABLE_OPTIONS,

@@ -32,7 +32,19 @@ class Payment(Entity):
         Index(None, "company_id", "local_date", "at"),
         Index(None, "company_id", "has_conflict"),
         Index(None, "branch_id", "local_date", "at"),
+        Index(None, "client_id", "local_date", "at"),
         Index(None, "client_id", "unallocated"),
+        # Covers the money summary, in the order of its groups.
+        Index(
+            "ix_payments_summary",
+            "company_id",
+            "voided_at",
+            "local_date",
+            "method",
+            "kind",
+            "branch_id",
+            "amount",
+        ),
         TABLE_OPTIONS,
     )
 

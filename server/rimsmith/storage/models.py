@@ -23,13 +23,16 @@ class StorageItem(Entity):
     __table_args__ = (
         Index(None, "company_id", "status", "status_changed_at"),
         Index(None, "branch_id", "status", "status_changed_at"),
+        Index(None, "company_id", "status_changed_at"),
+        Index(None, "client_id", "status_changed_at"),
+        Index(None, "client_id", "paid", "charged_fee"),
         Index(None, "company_id", "location_key", "status"),
         TABLE_OPTIONS,
     )
 
     company_id: Mapped[str] = mapped_column(ForeignKey("companies.id"))
     branch_id: Mapped[str] = mapped_column(ForeignKey("branches.id"))
-    client_id: Mapped[str] = mapped_column(ForeignKey("clients.id"), index=True)
+    client_id: Mapped[str] = mapped_column(ForeignKey("clients.id"))
     order_id: Mapped[str | None] = mapped_column(ForeignKey("orders.id"), index=True)
     description: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     count: Mapped[int]

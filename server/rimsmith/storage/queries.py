@@ -32,8 +32,8 @@ def select_item_rows(caller: Caller) -> Select[*tuple[Any, ...]]:
             Branch.name.label("branch_name"),
             Branch.time_zone,
         )
-        .join_from(StorageItem, Client, Client.id == StorageItem.client_id)
-        .join(Branch, Branch.id == StorageItem.branch_id)
+        .outerjoin_from(StorageItem, Client, Client.id == StorageItem.client_id)
+        .outerjoin(Branch, Branch.id == StorageItem.branch_id)
     )
 
 
