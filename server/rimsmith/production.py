@@ -2,10 +2,11 @@
 
 from rimsmith.adapters.clock import SystemClock
 from rimsmith.adapters.code_sender import CodeSender, WebhookCodeSender
-from rimsmith.adapters.event_bus import InProcessEventBus
+from rimsmith.adapters.event_bus import EventBus, InProcessEventBus
 from rimsmith.adapters.mail_sender import MailSender, SmtpMailSender
 from rimsmith.adapters.media_store import DirectoryMediaStore
 from rimsmith.adapters.push_gateway import PushGateway, WebhookPushGateway
+from rimsmith.adapters.redis_event_bus import RedisEventBus
 from rimsmith.adapters.webhook import Webhook
 from rimsmith.core.database import create_database_engine
 from rimsmith.core.runtime import Runtime
@@ -20,10 +21,16 @@ def create_runtime(settings: Settings) -> Runtime:
         code_sender=create_code_sender(settings),
         mail_sender=create_mail_sender(settings),
         media_store=DirectoryMediaStore(settings.media_directory),
-        event_bus=InProcessEventBus(),
+        event_bus=create_event_bus(settings),
         push_gateway=create_push_gateway(settings),
         turn_server=settings.create_turn_server(),
     )
+
+
+def create_event_bus(settings: Settings) -> EventBus:
+    if not settings.redis_url:
+        return InProcessEventBus()
+    return RedisEventBus(str(settings.redis_url))
 
 
 def create_code_sender(settings: Settings) -> CodeSender | None:

@@ -6,10 +6,13 @@ from typing import Protocol
 
 MessageListener = Callable[[str], None]
 
+# A bus passes this to listeners that may have missed messages.
+RESYNC_MESSAGE = '{"kind":"resync"}'
+
 
 class EventBus(Protocol):
     async def publish_message(self, message: str) -> None:
-        """Pass message, a JSON document, to the listeners of every process, this one included."""
+        """Pass message, one line of JSON, to the listeners of this and every other process."""
 
     def subscribe_listener(self, listener: MessageListener) -> AbstractAsyncContextManager[None]:
         """Call listener with each message while the context is open. listener must not block."""

@@ -60,8 +60,10 @@ class ConnectionRegistry:
         command = bus_command_adapter.validate_json(message)
         if isinstance(command, SendCommand):
             self.send_frame(command)
-        else:
+        elif isinstance(command, CloseCommand):
             self.close_connections(command)
+        else:
+            self.resync_connections()
 
     def send_frame(self, command: SendCommand) -> None:
         for connection in self.iterate_connections(command.user_ids):
@@ -72,6 +74,11 @@ class ConnectionRegistry:
         for connection in self.iterate_connections(command.user_ids):
             if command.auth_session_id in (None, connection.auth_session_id):
                 connection.request_close(CloseCode.UNAUTHORIZED)
+
+    def resync_connections(self) -> None:
+        """Close every socket. Reconnecting checks the session and makes the app refetch."""
+        for connection in self.iterate_connections(list(self.connections_by_user_id)):
+            connection.request_close(CloseCode.RESYNC_REQUIRED)
 
     def iterate_connections(self, user_ids: list[str]) -> Iterator[Connection]:
         for user_id in user_ids:

@@ -31,6 +31,7 @@ class CloseCode(IntEnum):
     FRAME_TOO_LARGE = 1009
     UNAUTHORIZED = 4401
     TIMEOUT = 4408
+    RESYNC_REQUIRED = 4409
     RATE_LIMITED = 4429
     SEND_QUEUE_FULL = 4503
 
@@ -61,8 +62,13 @@ class CloseCommand(ApiModel):
     auth_session_id: str | None = None
 
 
-BusCommand = Annotated[SendCommand | CloseCommand, Field(discriminator="kind")]
-bus_command_adapter: TypeAdapter[BusCommand] = TypeAdapter(BusCommand)
+class ResyncCommand(ApiModel):
+    kind: Literal["resync"]
+
+
+BusCommand = SendCommand | CloseCommand
+BusMessage = Annotated[BusCommand | ResyncCommand, Field(discriminator="kind")]
+bus_command_adapter: TypeAdapter[BusMessage] = TypeAdapter(BusMessage)
 
 
 def build_frame(frame_type: str, data: ApiModel) -> Frame:
