@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
-from datetime import UTC
+from datetime import UTC, datetime
 from functools import partial
 from typing import Any
 
@@ -15,6 +15,7 @@ from rimsmith.jobs.background import start_background_task, wait_for_background_
 from rimsmith.jobs.call_timeouts import expire_call_participants, renew_call_leases
 from rimsmith.jobs.cleanup import delete_expired_rows
 from rimsmith.jobs.reminders import send_reminders
+from rimsmith.jobs.unsent_attachments import delete_unsent_attachments
 from rimsmith.push.delivery import deliver_outbox
 from rimsmith.realtime.connections import ConnectionRegistry
 
@@ -31,7 +32,11 @@ async def run_scheduler(runtime: Runtime, registry: ConnectionRegistry) -> Async
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
 
     def add_job(job: Job, **options: int) -> None:
-        scheduler.add_job(run_job, "interval", (job, runtime), name=job.__name__, **options)
+        # Without a run at start-up, frequent restarts would postpone a job indefinitely.
+        now = datetime.now(UTC)
+        scheduler.add_job(
+            run_job, "interval", (job, runtime), name=job.__name__, next_run_time=now, **options
+        )
 
     async def renew_local_leases(runtime: Runtime) -> None:
         await renew_call_leases(runtime, registry)
@@ -42,6 +47,7 @@ async def run_scheduler(runtime: Runtime, registry: ConnectionRegistry) -> Async
     add_job(renew_local_leases, seconds=LEASE_RENEWAL_SECONDS)
     add_job(send_reminders, minutes=1)
     add_job(delete_expired_rows, minutes=10)
+    add_job(delete_unsent_attachments, hours=24)
     scheduler.start()
     try:
         yield

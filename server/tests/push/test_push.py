@@ -121,20 +121,35 @@ def test_shared_phone_gets_only_the_latest_accounts_pushes(
     assert [payload.title for payload in push_gateway.payloads] == ["New order for you"]
 
 
-def test_scheduler_delivers_without_holding_a_connection(ready_order, run_async):
-    async def count_connections_during_send(runtime):
-        connection_count = asyncio.Future()
+def test_delivery_holds_no_connection_during_send(ready_order, run_async):
+    connection_counts = []
+
+    async def run_delivery(runtime):
+        class ObservingGateway:
+            async def send(self, user_id, payload):
+                connection_counts.append(runtime.engine.pool.checkedout())
+
+        await deliver_outbox(replace(runtime, push_gateway=ObservingGateway()))
+
+    run_async(run_delivery)
+
+    assert connection_counts == [0]
+
+
+def test_scheduler_delivers_the_outbox(ready_order, client_api, run_async):
+    async def wait_for_recipient_id(runtime):
+        recipient_id = asyncio.Future()
 
         class ObservingGateway:
             async def send(self, user_id, payload):
-                connection_count.set_result(runtime.engine.pool.checkedout())
+                recipient_id.set_result(user_id)
 
         async with run_scheduler(
             replace(runtime, push_gateway=ObservingGateway()), ConnectionRegistry()
         ):
-            return await asyncio.wait_for(connection_count, timeout=60)
+            return await asyncio.wait_for(recipient_id, timeout=60)
 
-    assert run_async(count_connections_during_send) == 0
+    assert run_async(wait_for_recipient_id) == client_api.user_id
 
 
 def test_urgent_push_skips_the_outbox(owner_api, client_api, push_gateway, run_async):
