@@ -35,10 +35,10 @@ install_coturn() (
   install_debian_package coturn
 )
 
-# Debian packages neither MySQL nor mailpit.
+# Debian packages neither MySQL nor mailpit, and its Redis package starts a system service.
 install_services() {
   micromamba create --yes --quiet --prefix "$temporary_directory/tools" --channel conda-forge \
-    mysql-server=8.4 mysql-client=8.4 mailpit
+    mysql-server=8.4 mysql-client=8.4 mailpit redis-server
   export PATH="$temporary_directory/tools/bin:$PATH"
 }
 
