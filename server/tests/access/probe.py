@@ -16,6 +16,8 @@ async def get_rollback_session(runtime: RuntimeDependency):
         yield session
         # Constraint violations must surface as they would at commit.
         await session.flush()
+        # The rollback would expire entities that callbacks read before the commit.
+        session.expunge_all()
         await savepoint.rollback()
 
 
