@@ -1,6 +1,6 @@
 """Loads callers from the database."""
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import Select, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -13,6 +13,17 @@ from rimsmith.companies.models import Company
 from rimsmith.core.errors import UnauthorizedError
 from rimsmith.users.models import User
 
+# Every request and frame runs this statement, so it is built once.
+IDENTITY_STATEMENT = (
+    select(Account, User, Company, Client.id)
+    .join(AuthSession, AuthSession.account_id == Account.id)
+    .outerjoin(User, and_(User.id == bindparam("user_id"), User.account_id == Account.id))
+    .outerjoin(Company, Company.id == User.company_id)
+    .outerjoin(Client, Client.user_id == User.id)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .options(joinedload(User.branch_links))
+)
+
 
 class MembershipEndedError(UnauthorizedError):
     code = "membership_ended"
@@ -20,16 +31,8 @@ class MembershipEndedError(UnauthorizedError):
 
 async def load_identity(session: AsyncSession, claims: TokenClaims) -> Identity:
     """Read the account and membership in one query, so that access changes apply at once."""
-    statement = (
-        select(Account, User, Company, Client.id)
-        .join(AuthSession, AuthSession.account_id == Account.id)
-        .outerjoin(User, and_(User.id == claims.user_id, User.account_id == Account.id))
-        .outerjoin(Company, Company.id == User.company_id)
-        .outerjoin(Client, Client.user_id == User.id)
-        .where(AuthSession.id == claims.auth_session_id)
-        .options(joinedload(User.branch_links))
-    )
-    row = (await session.execute(statement)).unique().one_or_none()
+    parameters = {"user_id": claims.user_id, "auth_session_id": claims.auth_session_id}
+    row = (await session.execute(IDENTITY_STATEMENT, parameters)).unique().one_or_none()
     if row is None:
         raise UnauthorizedError(f"auth_session_id={claims.auth_session_id} was revoked")
 

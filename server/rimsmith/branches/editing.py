@@ -12,6 +12,8 @@ from rimsmith.branches.service import lock_branch
 from rimsmith.realtime.publishing import publish_change
 from rimsmith.realtime.schemas import Resource
 
+SCHEDULE_FIELDS = frozenset({"open_hours", "time_zone", "workstations"})
+
 
 def is_booking_valid(branch: Branch, booking: AppointmentResponse) -> bool:
     interval = Interval(booking.start, booking.end)
@@ -20,21 +22,26 @@ def is_booking_valid(branch: Branch, booking: AppointmentResponse) -> bool:
 
 async def update_branch(context: Context, branch_id: str, request: BranchUpdate) -> Branch:
     branch = await lock_branch(context, branch_id)
+    changes = request.get_changes("allow_affected_bookings")
+    publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
+    if request.allow_affected_bookings or SCHEDULE_FIELDS.isdisjoint(changes):
+        branch.apply_changes(changes)
+        return branch
+
     upcoming = select_upcoming_appointments(context).filter_by(branch_id=branch.id)
     bookings = await fetch_appointments(context, upcoming)
     # A booking that an earlier edit invalidated has been confirmed already.
     valid_bookings = [booking for booking in bookings if is_booking_valid(branch, booking)]
 
-    branch.apply_changes(request.get_changes("allow_affected_bookings"))
+    branch.apply_changes(changes)
     affected_bookings = [
         booking.model_dump(mode="json", by_alias=True)
         for booking in valid_bookings
         if not is_booking_valid(branch, booking)
     ]
-    if affected_bookings and not request.allow_affected_bookings:
+    if affected_bookings:
         raise BookingsAffectedError(
             f"the change invalidates {len(affected_bookings)} bookings of branch_id={branch.id}",
             details={"appointments": affected_bookings},
         )
-    publish_change(context, Resource.BRANCHES, ALL_MEMBERS)
     return branch

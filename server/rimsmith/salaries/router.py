@@ -40,16 +40,14 @@ async def list_salary_orders(
 async def create_salary_adjustment(
     context: SalaryEditor, period_id: Id, request: SalaryAdjustmentCreate
 ) -> SalaryPeriodResponse:
-    await service.add_adjustment(context, period_id, request)
-    return await queries.get_period(context, period_id)
+    return await service.add_adjustment(context, period_id, request)
 
 
 @router.delete("/{period_id}/adjustments/{adjustment_id}")
 async def delete_salary_adjustment(
     context: SalaryEditor, period_id: Id, adjustment_id: Id
 ) -> SalaryPeriodResponse:
-    await service.remove_adjustment(context, period_id, adjustment_id)
-    return await queries.get_period(context, period_id)
+    return await service.remove_adjustment(context, period_id, adjustment_id)
 
 
 @router.post("/{period_id}/pay")
@@ -58,5 +56,4 @@ async def pay_salary_period(
     period_id: Id,
     request: Annotated[SalaryPayRequest, Body(default_factory=SalaryPayRequest)],
 ) -> SalaryPeriodResponse:
-    await service.pay_period(context, period_id, request.expected_total)
-    return await queries.get_period(context, period_id)
+    return await service.pay_period(context, period_id, request.expected_total)

@@ -16,6 +16,7 @@ from rimsmith.salaries.schemas import (
     SalaryStatus,
 )
 from rimsmith.salaries.scope import resolve_period_id
+from rimsmith.users.models import User
 
 MAX_ADJUSTMENT_COUNT = 50
 
@@ -40,10 +41,10 @@ class AdjustmentLimitError(RuleViolationError):
     code = "adjustment_limit"
 
 
-async def lock_period(context: Context, period_id: str) -> SalaryPeriodResponse:
+async def lock_period(context: Context, period_id: str) -> tuple[User, SalaryPeriodResponse]:
     employee, month = await resolve_period_id(context, period_id)
     await acquire_lock(context.session, employee.id)
-    return await fetch_period(context, employee, month)
+    return employee, await fetch_period(context, employee, month)
 
 
 def check_draft(period: SalaryPeriodResponse) -> None:
@@ -55,10 +56,12 @@ def has_adjustment(period: SalaryPeriodResponse, adjustment_id: str) -> bool:
     return any(adjustment.id == adjustment_id for adjustment in period.adjustments)
 
 
-async def add_adjustment(context: Context, period_id: str, request: SalaryAdjustmentCreate) -> None:
-    period = await lock_period(context, period_id)
+async def add_adjustment(
+    context: Context, period_id: str, request: SalaryAdjustmentCreate
+) -> SalaryPeriodResponse:
+    employee, period = await lock_period(context, period_id)
     if has_adjustment(period, request.id):
-        return
+        return period
     check_draft(period)
     if len(period.adjustments) >= MAX_ADJUSTMENT_COUNT:
         raise AdjustmentLimitError(f"period_id={period.id} has {MAX_ADJUSTMENT_COUNT} adjustments")
@@ -75,20 +78,26 @@ async def add_adjustment(context: Context, period_id: str, request: SalaryAdjust
         created_at=context.now,
     )
     await insert_entity(context.session, adjustment)
-    await publish_salary_change(context, period.employee_id)
+    await publish_salary_change(context, employee.id)
+    return await fetch_period(context, employee, period.from_date)
 
 
-async def remove_adjustment(context: Context, period_id: str, adjustment_id: str) -> None:
-    period = await lock_period(context, period_id)
+async def remove_adjustment(
+    context: Context, period_id: str, adjustment_id: str
+) -> SalaryPeriodResponse:
+    employee, period = await lock_period(context, period_id)
     if not has_adjustment(period, adjustment_id):
-        return
+        return period
     check_draft(period)
     await context.session.execute(delete(SalaryAdjustment).filter_by(id=adjustment_id))
-    await publish_salary_change(context, period.employee_id)
+    await publish_salary_change(context, employee.id)
+    return await fetch_period(context, employee, period.from_date)
 
 
-async def pay_period(context: Context, period_id: str, expected_total: int | None = None) -> None:
-    period = await lock_period(context, period_id)
+async def pay_period(
+    context: Context, period_id: str, expected_total: int | None = None
+) -> SalaryPeriodResponse:
+    employee, period = await lock_period(context, period_id)
     # Checked for a paid period too: another owner may have paid a different total.
     if expected_total is not None and expected_total != period.total:
         raise SalaryChangedError(
@@ -96,7 +105,7 @@ async def pay_period(context: Context, period_id: str, expected_total: int | Non
             details={"total": period.total},
         )
     if period.status == SalaryStatus.PAID:
-        return
+        return period
     if period.is_future:
         raise FutureSalaryError(f"period_id={period.id} starts on from={period.from_date}")
     if period.total < 0:
@@ -110,4 +119,5 @@ async def pay_period(context: Context, period_id: str, expected_total: int | Non
             paid_at=context.now,
         )
     )
-    await publish_salary_change(context, period.employee_id)
+    await publish_salary_change(context, employee.id)
+    return await fetch_period(context, employee, period.from_date)
