@@ -14,7 +14,9 @@ async function openAppOffline(openApp, member) {
   const page = await openApp(member);
   await page.waitForFunction(
     (prefixes) =>
-      prefixes.every((prefix) => localStorage.getItem('rimsmith.queryCache.0')?.includes(prefix)),
+      prefixes.every((prefix) =>
+        Object.keys(localStorage).some((key) => key.startsWith(`rimsmith.queryCache.${prefix}`)),
+      ),
     PREFETCHED_KEY_PREFIXES,
   );
   await page.context().setOffline(true);

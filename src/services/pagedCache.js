@@ -1,5 +1,26 @@
 import { queryClient } from './queryClient';
 
+// A refetch requests every loaded page, one after another.
+const MAX_REFETCHED_PAGES = 10;
+
+export function exceedsPageLimit(data) {
+  return data?.pages?.length > MAX_REFETCHED_PAGES;
+}
+
+/** Returns a list over `MAX_REFETCHED_PAGES` cut to its first page, and any other data as is. */
+export function limitPages(data) {
+  if (!exceedsPageLimit(data)) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+/** Cuts a list over `MAX_REFETCHED_PAGES` to its first page, and refetches that. */
+export function truncatePagedQuery(queryKey) {
+  if (!exceedsPageLimit(queryClient.getQueryData(queryKey))) return;
+
+  queryClient.setQueryData(queryKey, limitPages);
+  queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
 export function getPagedQueryOptions({ fetchPage, ...queryOptions }) {
   return {
     ...queryOptions,

@@ -1,27 +1,22 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { createSerialRunner } from '../utils/serialRunner';
 import { RECENT_CLIENTS_QUERY } from './clients/recentClients';
 import { reportError } from './crashReports';
 import { getOrderKey } from './orders/orderCache';
-import {
-  deleteStoredQueryCache,
-  loadQueryCache,
-  MAX_CACHE_BYTES,
-  saveQueryCache,
-} from './queryCacheStorage';
 import { queryClient } from './queryClient';
+import { createQueryPersister, deleteStoredQueryCache } from './queryPersister';
 
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const SAVE_DELAY_MS = 500;
 const ESSENTIAL_RESOURCES = ['home', 'services', 'employees'];
 
 let stopPersisting = null;
-
-function countJsonBytes(value) {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
-}
 
 /** Sorts the essential lists first, then the cards of Home's orders, then the rest; newest first. */
 function sortByPriority(queries) {
@@ -45,52 +40,53 @@ function sortByPriority(queries) {
   );
 }
 
-/** Keeps the queries of the highest priority that fit in `maxBytes` of UTF-8. */
-export function serializeQueryCache(persistedClient, maxBytes = MAX_CACHE_BYTES) {
-  const queries = [];
-  const storedClient = { ...persistedClient, clientState: { mutations: [], queries } };
-  let byteCount = countJsonBytes(storedClient);
+/**
+ * Saves the cache after changes, until the returned function is called. It replaces
+ * `persistQueryClientSubscribe`, which dehydrates every query on each event of any query.
+ */
+function startPersisting(persistOptions) {
+  const runSerially = createSerialRunner();
+  let isStopped = false;
+  let isSaveScheduled = false;
+  let timerId;
 
-  for (const query of sortByPriority(persistedClient.clientState.queries)) {
-    // Data that outlived a failed refetch is restored without the error.
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
-    const storedQuery = { ...query, state };
-    const queryByteCount = countJsonBytes(storedQuery) + ','.length;
-    if (byteCount + queryByteCount > maxBytes) continue;
-
-    queries.push(storedQuery);
-    byteCount += queryByteCount;
+  async function saveCache() {
+    isSaveScheduled = false;
+    if (!isStopped) await persistQueryClientSave(persistOptions).catch(reportError);
   }
-  return JSON.stringify(storedClient);
+
+  function scheduleSave() {
+    if (isSaveScheduled) return;
+    isSaveScheduled = true;
+    timerId = setTimeout(() => runSerially(saveCache), SAVE_DELAY_MS);
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action }) => {
+    if (type === 'removed' || ['success', 'setState'].includes(action?.type)) scheduleSave();
+  });
+  // A response can arrive during the restore.
+  scheduleSave();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(timerId);
+    unsubscribe();
+  };
 }
 
 /** Restores and persists the cache of `userId`, discarding another user's or app version's. */
 export async function openQueryCache(userId) {
-  let isOpen = true;
-  const storage = {
-    getItem: loadQueryCache,
-    removeItem: deleteStoredQueryCache,
-    async setItem(_key, text) {
-      // Writes are throttled, so one can fire after sign-out.
-      if (isOpen) await saveQueryCache(text);
-    },
-  };
-  const [unsubscribe, restoration] = persistQueryClient({
+  const persistOptions = {
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      serialize: serializeQueryCache,
-    }),
+    persister: createQueryPersister(sortByPriority),
     buster: `${userId}/${Constants.expoConfig?.version}`,
     maxAge: MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-  });
-  stopPersisting = () => {
-    isOpen = false;
-    unsubscribe();
   };
 
-  await restoration.catch(reportError);
+  await persistQueryClientRestore(persistOptions).catch(reportError);
+  stopPersisting?.();
+  stopPersisting = startPersisting(persistOptions);
   // The stored copy can miss the last writes before the app closed.
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
@@ -104,7 +100,7 @@ export function closeQueryCache() {
 
 /** Discards the data of every query, in memory and in storage. Mounted queries load again. */
 export async function resetQueryCache(userId) {
-  // A throttled write of the current persister would store the discarded data again.
+  // A scheduled save would store the discarded data again.
   stopPersisting?.();
   queryClient.resetQueries();
   await deleteStoredQueryCache();

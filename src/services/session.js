@@ -8,8 +8,8 @@ import { hasLostAccess } from './cacheAccess';
 import { closeChatSession, openChatSession } from './chats/chatSession';
 import { reportError, setCrashReportUser } from './crashReports';
 import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
-import { deleteStoredQueryCache } from './queryCacheStorage';
 import { closeQueryCache, openQueryCache, resetQueryCache } from './queryPersistence';
+import { deleteStoredQueryCache } from './queryPersister';
 import { createSessionStorage } from './sessionStorage';
 
 let storage = null;

@@ -100,7 +100,7 @@ describe('Access', () => {
 });
 
 describe('The cache after a profile change', () => {
-  const readStoredCache = () => AsyncStorage.getItem('rimsmith.queryCache.0');
+  const readStoredCache = () => AsyncStorage.getItem('rimsmith.queryCache.["clients"]');
 
   async function changeProfile(changes) {
     mockApi.onGet('/me').reply(200, { ...MANAGER, ...changes });

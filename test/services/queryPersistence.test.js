@@ -1,46 +1,103 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { loadQueryCache, saveQueryCache } from '../../src/services/queryCacheStorage';
-import { serializeQueryCache } from '../../src/services/queryPersistence';
+import { queryClient } from '../../src/services/queryClient';
+import { closeQueryCache, openQueryCache } from '../../src/services/queryPersistence';
 
-function createQuery(queryKey, dataUpdatedAt, data) {
-  return { queryKey, queryHash: JSON.stringify(queryKey), state: { dataUpdatedAt, data } };
+function setQuery(queryKey, updatedAt, data) {
+  queryClient.setQueryData(queryKey, data, { updatedAt });
 }
 
-function listStoredResources(queries, maxBytes) {
-  const { clientState } = JSON.parse(serializeQueryCache({ clientState: { queries } }, maxBytes));
-  return clientState.queries.map(({ queryKey }) => queryKey[0]);
+function waitForSave() {
+  return jest.advanceTimersByTimeAsync(500);
 }
 
-test('the size cap keeps the newest queries that fit', () => {
-  const queries = [
-    createQuery(['old'], 1, 'x'.repeat(600)),
-    createQuery(['new'], 2, 'x'.repeat(600)),
-    createQuery(['oversized'], 3, '€'.repeat(600)),
-  ];
+async function restartApp() {
+  await waitForSave();
+  closeQueryCache();
+  await openQueryCache('user-1');
+}
 
-  expect(listStoredResources(queries, 1000)).toEqual(['new']);
+function listCachedResources() {
+  return queryClient.getQueriesData({}).map(([queryKey]) => queryKey[0]);
+}
+
+function listWrittenKeys() {
+  return AsyncStorage.multiSet.mock.calls.map(([entries]) => entries.map(([key]) => key));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  return openQueryCache('user-1');
 });
 
-test('the size cap keeps Home, recent clients and 200 open cards ahead of newer queries', () => {
+afterEach(() => closeQueryCache());
+
+test('the size cap keeps the newest queries that fit', async () => {
+  setQuery(['oldest'], 1, 'x'.repeat(1_200_000));
+  await waitForSave();
+  setQuery(['older'], 2, 'x'.repeat(1_200_000));
+  setQuery(['newest'], 3, 'x'.repeat(1_200_000));
+
+  await waitForSave();
+
+  expect((await AsyncStorage.getAllKeys()).sort()).toEqual([
+    'rimsmith.queryCache.["newest"]',
+    'rimsmith.queryCache.["older"]',
+    'rimsmith.queryCache.index',
+  ]);
+});
+
+test('the size cap keeps Home, recent clients and 200 open cards ahead of newer queries', async () => {
   const openOrders = Array.from({ length: 200 }, (_, index) => ({ id: `order-${index}` }));
-  const queries = [
-    createQuery(['loyalty'], 9, 'x'.repeat(1_000_000)),
-    createQuery(['home', 'branch-1'], 2, { orders: { openOrders } }),
-    createQuery(['clients', 'list', { limit: 200 }], 1, 'x'.repeat(200_000)),
-    ...openOrders.map(({ id }) => createQuery(['orders', 'card', id], 3, 'x'.repeat(12_000))),
-  ];
+  setQuery(['loyalty'], 9, 'x'.repeat(1_000_000));
+  setQuery(['home', 'branch-1'], 2, { orders: { openOrders } });
+  setQuery(['clients', 'list', { limit: 200 }], 1, 'x'.repeat(200_000));
+  openOrders.forEach(({ id }) => setQuery(['orders', 'card', id], 3, 'x'.repeat(12_000)));
 
-  expect(listStoredResources(queries)).toEqual(['home', 'clients', ...Array(200).fill('orders')]);
+  await restartApp();
+
+  expect(listCachedResources()).toEqual(['home', 'clients', ...Array(200).fill('orders')]);
 });
 
-test('a large cache is stored in well-formed entries under 2 MB', async () => {
-  const text = `x${'🛞'.repeat(700_000)}`;
+test('a query over 2 MB of UTF-8 is not stored', async () => {
+  setQuery(['oversized'], 1, '€'.repeat(700_000));
 
-  await saveQueryCache(text);
+  await restartApp();
 
-  const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const byteCounts = pairs.map(([, chunk]) => new TextEncoder().encode(chunk ?? '').length);
-  expect(byteCounts).toEqual([1_200_001, 1_200_000, 400_000, 0, 0]);
-  expect(await loadQueryCache()).toBe(text);
+  expect(listCachedResources()).toEqual([]);
+});
+
+test('a burst of changes is one write of only the changed query', async () => {
+  setQuery(['services'], 1, { name: 'Coating' });
+  setQuery(['cash'], 1, { amount: 0 });
+  await restartApp();
+  AsyncStorage.multiSet.mockClear();
+
+  [1, 2, 3].forEach((amount) => setQuery(['cash'], 2, { amount }));
+  await waitForSave();
+
+  expect(listWrittenKeys()).toEqual([
+    ['rimsmith.queryCache.["cash"]', 'rimsmith.queryCache.index'],
+  ]);
+});
+
+test('a refetch of equal data stores its time', async () => {
+  setQuery(['cash'], 1, { amount: 0 });
+  await waitForSave();
+  setQuery(['cash'], 2, { amount: 0 });
+
+  await restartApp();
+
+  expect(queryClient.getQueryState(['cash']).dataUpdatedAt).toBe(2);
+});
+
+test('a query whose write failed is stored with the next change', async () => {
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  setQuery(['cash'], 1, { amount: 5 });
+  await waitForSave();
+  setQuery(['services'], 2, []);
+
+  await restartApp();
+
+  expect(queryClient.getQueryData(['cash'])).toEqual({ amount: 5 });
 });
