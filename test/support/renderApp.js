@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, configure, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { renderRouter } from 'expo-router/testing-library';
@@ -15,6 +15,9 @@ import { createFakeAdapters } from './fakeAdapters';
 import { createProfile } from './profiles';
 
 const CONFIG = { apiUrl: 'https://api.example.com' };
+
+// Unless a test opens the socket, the first 750 ms of fake time go to waiting for its handshake.
+configure({ asyncUtilTimeout: 2000 });
 
 /** Register replies before `renderApp`. A request without one gets 404. */
 export const mockApi = new MockAdapter(httpClient);

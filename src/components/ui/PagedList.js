@@ -19,7 +19,7 @@ function getItemId(item) {
 /**
  * The list of an infinite query, inside `<Screen scroll={false}>`. Other props go to `FlashList`.
  * @param {object} props
- * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
+ * @param {ReturnType<typeof import('../../hooks/usePagedQuery').usePagedQuery>} props.query
  * @param {{id: string}[]} props.items The rows of all loaded pages.
  * @param {import('@shopify/flash-list').ListRenderItem<any>} props.renderItem
  * @param {import('react').ReactNode} [props.header] Scrolls with the rows.
@@ -54,6 +54,7 @@ export function PagedList({ query, items, header, empty, skeleton, ...listProps 
         }
         ListFooterComponent={<NextPageStatus query={query} />}
         ListFooterComponentStyle={styles.footer}
+        onStartReached={query.truncatePages}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}

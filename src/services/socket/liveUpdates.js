@@ -2,6 +2,7 @@ import { useSocketStore } from '../../stores/socketStore';
 import { reportError } from '../crashReports';
 import { queryClient } from '../queryClient';
 import { refreshProfile } from '../session';
+import { deferReads } from './readDeferral';
 import { PROFILE_RESOURCES, QUERY_ROOTS_BY_RESOURCE } from './resources';
 import { subscribeToFrames } from './socket';
 
@@ -20,6 +21,31 @@ function refetchResources(resources) {
   // A newer server may name a resource that this release does not show.
   const queryRoots = resources.flatMap((resource) => QUERY_ROOTS_BY_RESOURCE[resource] ?? []);
   return refetchQueries(({ queryKey }) => queryRoots.includes(queryKey[0]));
+}
+
+function refetchAllExcept(currentQueries) {
+  const outdatedQueries = new Set(queryClient.getQueryCache().getAll());
+  currentQueries.forEach((query) => outdatedQueries.delete(query));
+  return Promise.all([refreshProfile(), refetchQueries((query) => outdatedQueries.has(query))]);
+}
+
+/**
+ * The server keeps no events for a closed socket, so anything read before it opened may be outdated.
+ * Reads wait for the handshake, which saves sending them both before and after it.
+ */
+function refetchOnConnection() {
+  let releaseReads = null;
+
+  const unsubscribe = useSocketStore.subscribe(({ status }) => {
+    const releasedQueries = releaseReads?.() ?? [];
+    releaseReads = status === 'connecting' ? deferReads() : null;
+    if (status === 'connected') refetchAllExcept(releasedQueries).catch(reportError);
+  });
+
+  return () => {
+    unsubscribe();
+    releaseReads?.();
+  };
 }
 
 /** Refetches what the server reports as changed, until the returned function is called. */
@@ -41,10 +67,7 @@ export function startLiveUpdates() {
   const unsubscribeFromFrames = subscribeToFrames('resource.changed', ({ resource }) =>
     enqueueChange(resource),
   );
-  // The server keeps no events for a closed socket, so anything may have changed before it opened.
-  const unsubscribeFromStatus = useSocketStore.subscribe(({ status }) => {
-    if (status === 'connected') enqueueChange('profile');
-  });
+  const unsubscribeFromStatus = refetchOnConnection();
 
   return () => {
     unsubscribeFromFrames();
