@@ -11,7 +11,6 @@ import {
 } from '../services/clients/clientOverlay';
 import { listOfflineClients } from '../services/clients/recentClients';
 import { useQueueStore } from '../stores/queueStore';
-import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useActiveEntries } from './useQueueEntries';
@@ -27,12 +26,12 @@ export function useClients(search = '') {
   return { ...query, items: overlayClientList(query.items, entries, search) };
 }
 
-/** Searches as the user types. Without a server response, it filters the cached clients. */
+/** Searches on the server. Without a server response, it filters the cached clients. */
 export function useClientSearch(searchText) {
   const isOnline = useIsOnline();
   const entries = useActiveEntries();
   const recentClients = useClients();
-  const results = useClients(useDebouncedValue(searchText.trim()));
+  const results = useClients(searchText);
   if (isOnline && results.data) return results;
 
   const items = listOfflineClients(recentClients.items)

@@ -7,7 +7,6 @@ import {
   STORAGE_LISTS_KEY,
 } from '../services/storageItems';
 import { matchesSearch } from '../utils/search';
-import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useStorageItems(filters) {
@@ -17,9 +16,9 @@ export function useStorageItems(filters) {
   });
 }
 
-/** Searches as the user types. Until the server answers, it shows the matching loaded sets. */
+/** Until the server answers the search, it returns the matching loaded sets. */
 export function useStorageSearch(filters, searchText) {
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = searchText || undefined;
   const unfiltered = useStorageItems(filters);
   const results = useStorageItems({ ...filters, search });
   if (results.data) return results;

@@ -1,13 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAccess } from '../../hooks/useAccess';
 import { useClientSearch } from '../../hooks/useClients';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { FloatingButton } from '../ui/FloatingButton';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SearchField } from '../ui/SearchField';
 import { openClient } from './clientNavigation';
 import { ClientRow } from './ClientRow';
 import { EmptyClientList } from './EmptyClientList';
@@ -20,9 +20,15 @@ function renderClient({ item }) {
 export function ClientList() {
   const { isManager } = useAccess();
   const [searchText, setSearchText] = useState('');
+  const searchFieldRef = useRef(null);
   const [isCreating, setIsCreating] = useState(false);
   const clientsQuery = useClientSearch(searchText);
-  const openSheet = () => setIsCreating(true);
+
+  function openSheet() {
+    // The sheet is prefilled with `searchText`.
+    searchFieldRef.current.flushSearch();
+    setIsCreating(true);
+  }
 
   return (
     <Screen
@@ -31,10 +37,11 @@ export function ClientList() {
       floatingButton={isManager ? <FloatingButton label="New client" onPress={openSheet} /> : null}
     >
       <ConnectionBanner />
-      <SearchField
+      <DebouncedSearchField
+        ref={searchFieldRef}
         placeholder="Name, phone or plate"
-        value={searchText}
-        onChangeText={setSearchText}
+        search={searchText}
+        onSearch={setSearchText}
       />
       <PagedList
         query={clientsQuery}
@@ -42,7 +49,7 @@ export function ClientList() {
         renderItem={renderClient}
         empty={
           <EmptyClientList
-            isSearching={searchText.trim() !== ''}
+            isSearching={searchText !== ''}
             onClearSearch={() => setSearchText('')}
             onCreate={isManager ? openSheet : undefined}
           />

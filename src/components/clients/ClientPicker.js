@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useClientSearch } from '../../hooks/useClients';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { EmptyView } from '../ui/EmptyView';
 import { PagedList } from '../ui/PagedList';
-import { SearchField } from '../ui/SearchField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
 import { ClientRow } from './ClientRow';
@@ -12,10 +12,10 @@ import { NewClientSheet } from './NewClientSheet';
 /** Finds or creates a client and passes it to `onSelect`. Render it in `<Screen scroll={false}>`. */
 export function ClientPicker({ onSelect }) {
   const [searchText, setSearchText] = useState('');
+  const searchFieldRef = useRef(null);
   const [isCreating, setIsCreating] = useState(false);
   const clientsQuery = useClientSearch(searchText);
-  const isSearching = searchText.trim() !== '';
-  const openSheet = () => setIsCreating(true);
+  const isSearching = searchText !== '';
   const emptyViewProps = isSearching
     ? {
         icon: 'search-outline',
@@ -24,13 +24,20 @@ export function ClientPicker({ onSelect }) {
       }
     : { title: 'No clients yet', message: 'A name and a phone number are all you need.' };
 
+  function openSheet() {
+    // The sheet is prefilled with `searchText`.
+    searchFieldRef.current.flushSearch();
+    setIsCreating(true);
+  }
+
   return (
     <>
-      <SearchField
+      <DebouncedSearchField
+        ref={searchFieldRef}
         autoFocus
         placeholder="Client name, phone or plate"
-        value={searchText}
-        onChangeText={setSearchText}
+        search={searchText}
+        onSearch={setSearchText}
       />
       <SectionHeader
         title={isSearching ? 'Results' : 'Recent clients'}

@@ -6,9 +6,9 @@ import { matchesSearch } from '../../utils/search';
 import { formatListPrice } from '../priceList/servicePriceText';
 import { ActionButton } from '../ui/ActionButton';
 import { CheckRow } from '../ui/CheckRow';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { Divider } from '../ui/Divider';
 import { EmptyView } from '../ui/EmptyView';
-import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 
 export function PriceListSheet({ visible, onClose, ...listProps }) {
@@ -26,7 +26,11 @@ function ServiceChecklist({ services, diameter, selectedIds, onAdd, onRemove }) 
 
   return (
     <>
-      <SearchField placeholder="Search services" value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField
+        placeholder="Search services"
+        search={searchText}
+        onSearch={setSearchText}
+      />
       <BottomSheetFlatList
         data={services.filter(({ name }) => matchesSearch(searchText, [name]))}
         keyExtractor={(service) => service.id}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useSyncExternalStore } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,6 +9,17 @@ import { useSession } from '../../hooks/useSession';
 import { calculateTotal } from '../../utils/orderRules';
 import { createOrderSchema } from './orderSchema';
 import { hasChangedValues } from './orderValues';
+
+/**
+ * Renders only when the primitive that `selectValue` returns changes. Unlike the `compute` option
+ * of `useWatch`, it also follows a new `selectValue`.
+ */
+function useFormSelector({ subscribe, getValues }, selectValue) {
+  return useSyncExternalStore(
+    (callback) => subscribe({ formState: { values: true }, callback }),
+    () => selectValue(getValues()),
+  );
+}
 
 /** The state that New order and Edit order share. Pass the result to `OrderForm`. */
 export function useOrderForm(client, initialValues) {
@@ -27,9 +39,9 @@ export function useOrderForm(client, initialValues) {
     resolver: zodResolver(createOrderSchema(pricingRules, initialValues)),
     defaultValues: initialValues,
   });
-  const values = useWatch({ control: form.control });
-  const guard = useDiscardGuard(hasChangedValues(initialValues, values));
-  const total = calculateTotal({ ...values, currencyDigits });
+  const hasChanges = useFormSelector(form, (values) => hasChangedValues(initialValues, values));
+  const total = useFormSelector(form, (values) => calculateTotal({ ...values, currencyDigits }));
+  const guard = useDiscardGuard(hasChanges);
 
   return { form, client, guard, pricingRules, total };
 }

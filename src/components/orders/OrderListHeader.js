@@ -8,11 +8,11 @@ import { BranchSwitcher } from '../branches/BranchSwitcher';
 import { ScanButton } from '../scanner/ScanButton';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { Column } from '../ui/Column';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { Row } from '../ui/Row';
 import { TabHeader } from '../ui/TabHeader';
 import { Typography } from '../ui/Typography';
 import { OrderFilterSheet } from './OrderFilterSheet';
-import { OrderSearchField } from './OrderSearchField';
 import { OrderViewChips } from './OrderViewChips';
 
 export function OrderListHeader({ orderFilters, counts }) {
@@ -26,7 +26,9 @@ export function OrderListHeader({ orderFilters, counts }) {
     <Column gap="sm">
       <TabHeader title="Orders" eyebrow={<BranchSwitcher />} right={<ScanButton />} />
       <ConnectionBanner showsQueue message="Showing saved orders" />
-      <OrderSearchField
+      <DebouncedSearchField
+        accessibilityLabel="Client, phone, plate or number"
+        placeholder="Client, plate or number"
         search={search}
         onSearch={setSearch}
         filterCount={isManager && scope.technicianId ? 1 : 0}

@@ -7,12 +7,12 @@ import { useStorageSearch, useStorageSummary } from '../../hooks/useStorage';
 import { BranchSwitcher } from '../branches/BranchSwitcher';
 import { MoneyConnectionBanner } from '../money/MoneyConnectionBanner';
 import { ScanButton } from '../scanner/ScanButton';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { EmptyView } from '../ui/EmptyView';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
 import { ScreenFooter } from '../ui/ScreenFooter';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { OnlineAction } from './OnlineAction';
 import { openStorageItem } from './storageNavigation';
@@ -53,10 +53,10 @@ export function StorageList() {
       footer={isManager ? <CheckInFooter /> : null}
     >
       <MoneyConnectionBanner />
-      <SearchField
+      <DebouncedSearchField
         placeholder="Client, plate or location"
-        value={searchText}
-        onChangeText={setSearchText}
+        search={searchText}
+        onSearch={setSearchText}
       />
       <SegmentedControl options={statusOptions} value={status} onChange={setStatus} />
       <PagedList
@@ -64,7 +64,7 @@ export function StorageList() {
         query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchSummary()]) }}
         items={query.items}
         renderItem={renderItem}
-        empty={<EmptyView {...(searchText.trim() ? noResultsProps : EMPTY_TEXTS[status])} />}
+        empty={<EmptyView {...(searchText ? noResultsProps : EMPTY_TEXTS[status])} />}
       />
     </Screen>
   );

@@ -2,9 +2,9 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 
 import { matchesSearch } from '../../utils/search';
+import { DebouncedSearchField } from './DebouncedSearchField';
 import { Divider } from './Divider';
 import { OptionRow } from './OptionRow';
-import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Typography } from './Typography';
 
@@ -40,10 +40,10 @@ function SearchableOptionList({ options, value, onSelect, searchPlaceholder, noR
 
   return (
     <>
-      <SearchField
+      <DebouncedSearchField
         placeholder={searchPlaceholder}
-        value={searchText}
-        onChangeText={setSearchText}
+        search={searchText}
+        onSearch={setSearchText}
       />
       <BottomSheetFlatList
         data={orderedMatches}
