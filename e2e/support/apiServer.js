@@ -35,14 +35,19 @@ async function waitUntilHealthy(url, apiProcess) {
   }
 }
 
-/** Starts the API on a free port, with an empty MySQL database that it drops when stopped. */
-async function startApiServer() {
+/** Starts the API on a free port. Without `databaseUrl`, it uses a temporary, empty database. */
+async function startApiServer(databaseUrl) {
   const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
+  const databaseArguments = databaseUrl ? [] : ['--temporary-database'];
   const apiProcess = spawn(
     requirePythonPath(),
-    ['-m', 'dev', '--temporary-database', '--no-demo', '--host', HOST, '--port', String(port)],
-    { cwd: SERVER_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
+    ['-m', 'dev', ...databaseArguments, '--no-demo', '--host', HOST, '--port', String(port)],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: databaseUrl },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
   );
   const exitPromise = once(apiProcess, 'exit');
 

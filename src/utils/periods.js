@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, getDaysInMonth, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 
 import { addDaysToIsoDate, formatDate } from './dates';
 

@@ -44,6 +44,7 @@ export function ChatRow({ chat }) {
   return (
     <Card
       padding="md"
+      testID="chat-row"
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => openChat(id)}
     >

@@ -10,7 +10,7 @@ import { ClientPills } from './ClientPills';
 export function ClientRow({ client, onPress }) {
   const plate = client.vehicles.at(-1)?.plate;
   return (
-    <Card padding="md" onPress={onPress}>
+    <Card padding="md" testID="client-row" onPress={onPress}>
       <Row gap="md">
         <InitialsAvatar name={client.name} />
         <Column flex gap="xs">

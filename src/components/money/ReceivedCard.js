@@ -40,7 +40,7 @@ export function ReceivedCard({ query, period, today }) {
     >
       {days.length > 1 ? <ReceivedChart days={days} today={today} /> : null}
       <View style={[styles.divider, { backgroundColor: colors.onNavy }]} />
-      <Row wrap style={styles.methods}>
+      <Row wrap testID="received-methods" style={styles.methods}>
         {Object.entries(PAYMENT_METHODS).map(([method, { label }]) => (
           <Touchable
             key={method}

@@ -39,7 +39,7 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
   }, [initialOffset]);
 
   return (
-    <View style={styles.grid}>
+    <View testID="day-grid" style={styles.grid}>
       {day.bookings.length === 0 ? (
         <Banner
           tone="neutral"

@@ -18,7 +18,7 @@ function getFeeCaption({ status, fee, balance }) {
 export function StorageRow({ item, title, onPress }) {
   const { formatAmount } = useMoney();
   return (
-    <Card padding="md" onPress={onPress}>
+    <Card padding="md" testID="storage-row" onPress={onPress}>
       <Row gap="md">
         <LocationTile location={item.location} />
         <Column flex gap="xxs">
