@@ -127,6 +127,7 @@ describe('branches', () => {
 
     fireEvent.changeText(screen.getByLabelText('Branch name'), 'Airport');
     await pressControl('Save branch');
+    await screen.findByText('Branches');
 
     expect(getPatchBodies()).toMatchObject([{ name: 'Airport' }]);
   });
