@@ -38,6 +38,7 @@ class Candidate(NamedTuple):
     user_id: str
     role: Role
     branch_id: str | None
+    # Set only for a client that an audience names by id.
     client_id: str | None
 
 
@@ -48,16 +49,17 @@ EMPLOYEES = (
     .outerjoin(UserBranch, UserBranch.user_id == User.id)
     .where(User.role.in_(STAFF_ROLES))
 )
-CLIENTS = (
-    MEMBERS.add_columns(null(), Client.id)
+CLIENTS = MEMBERS.where(User.role == Role.CLIENT)
+LISTED_CLIENTS = (
+    CLIENTS.add_columns(null(), Client.id)
     .join(Client, Client.user_id == User.id)
-    .where(User.role == Role.CLIENT)
+    .where(Client.id.in_(bindparam("client_ids")))
 )
 # An OR in place of the UNION would scan every client.
-EMPLOYEES_AND_LISTED_CLIENTS = union_all(
-    EMPLOYEES, CLIENTS.where(Client.id.in_(bindparam("client_ids")))
+EMPLOYEES_AND_LISTED_CLIENTS = union_all(EMPLOYEES, LISTED_CLIENTS)
+EMPLOYEES_AND_ALL_CLIENTS = union_all(
+    EMPLOYEES, LISTED_CLIENTS, CLIENTS.add_columns(null(), null())
 )
-EMPLOYEES_AND_ALL_CLIENTS = union_all(EMPLOYEES, CLIENTS)
 
 
 async def list_audience_user_ids(
@@ -101,7 +103,8 @@ def list_permitted_roles(company: Company, sections: Collection[Section]) -> lis
 
 def is_included(audience: Audience, candidate: Candidate) -> bool:
     if candidate.role == Role.CLIENT:
-        return audience.includes_all_clients or candidate.client_id == audience.client_id
+        is_listed = audience.client_id is not None and candidate.client_id == audience.client_id
+        return audience.includes_all_clients or is_listed
     if (
         candidate.role not in audience.staff_roles
         and candidate.user_id not in audience.employee_ids

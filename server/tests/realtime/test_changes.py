@@ -151,3 +151,15 @@ def test_lost_branch_applies_to_open_socket(
     read_body(owner_api.change_stage(order, to="inRepair"))
 
     assert socket.read_resources() == {"profile", "team"}
+
+
+def test_payment_that_settles_several_debts_sends_one_frame_per_resource(
+    open_socket, owner_api, create_order
+):
+    orders = [create_order(stage="issued", total=10_000, paid=0) for _ in range(2)]
+    socket = open_socket(owner_api)
+
+    owner_api.pay_order(orders[0], 20_000, method="card")
+
+    resources = sorted(data["resource"] for data in socket.read_data("resource.changed"))
+    assert resources == ["clients", "orders", "payments"]
