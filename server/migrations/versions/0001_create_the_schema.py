@@ -674,6 +674,12 @@ def upgrade() -> None:
         op.f("ix_orders_client_id_number"), "orders", ["client_id", "number"], unique=False
     )
     op.create_index(
+        op.f("ix_orders_client_id_stage_number"),
+        "orders",
+        ["client_id", "stage", "number"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_orders_company_id_is_unpaid_number_branch_id_technician_id"),
         "orders",
         ["company_id", "is_unpaid", "number", "branch_id", "technician_id"],
@@ -686,13 +692,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_orders_technician_id_number"), "orders", ["technician_id", "number"], unique=False
+        op.f("ix_orders_salary_month_technician_id_number"),
+        "orders",
+        ["salary_month", "technician_id", "number"],
+        unique=False,
     )
     op.create_index(
-        op.f("ix_orders_technician_id_salary_month_number"),
-        "orders",
-        ["technician_id", "salary_month", "number"],
-        unique=False,
+        op.f("ix_orders_technician_id_number"), "orders", ["technician_id", "number"], unique=False
     )
     op.create_index(op.f("ix_orders_vehicle_id"), "orders", ["vehicle_id"], unique=False)
     op.create_table(

@@ -26,6 +26,8 @@ from rimsmith.orders.models import Order
 from rimsmith.payments.models import Payment
 from rimsmith.users.models import User
 
+Decider = aliased(User)
+
 
 async def load_balances(context: Context, employees: Sequence[User]) -> list[CashBalance]:
     balances = {
@@ -128,17 +130,16 @@ async def list_entries(context: Context, query: CashEntryQuery) -> Page[CashEntr
 
 
 def select_handover_rows(handovers: Select[Handover]) -> Select[*tuple[Any, ...]]:
-    employee, decider = aliased(User), aliased(User)
     return (
         handovers.with_only_columns(
             *Handover.__table__.columns,
-            employee.name.label("employee_name"),
-            decider.name.label("decided_by_name"),
+            User.name.label("employee_name"),
+            Decider.name.label("decided_by_name"),
             Branch.time_zone,
         )
         .select_from(Handover)
-        .outerjoin(employee, employee.id == Handover.employee_id)
-        .outerjoin(decider, decider.id == Handover.decided_by)
+        .outerjoin(User, User.id == Handover.employee_id)
+        .outerjoin(Decider, Decider.id == Handover.decided_by)
         .outerjoin(Branch, Branch.id == Handover.branch_id)
     )
 

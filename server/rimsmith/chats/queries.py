@@ -81,8 +81,10 @@ def build_title(
         return caller.company.name
     if chat.kind == ChatKind.ORDER:
         return f"Order #{details.order_number}"
+    if name := details.client_name or details.branch_name or chat.name:
+        return name
     other_names = ", ".join(user.name for user in members if user.id != caller.user.id)
-    return details.client_name or details.branch_name or chat.name or other_names or "Only you"
+    return other_names or "Only you"
 
 
 async def build_summaries(

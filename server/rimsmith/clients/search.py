@@ -11,6 +11,10 @@ from rimsmith.core.subqueries import build_exists_filter
 from rimsmith.vehicles.models import Vehicle
 
 MAX_INLINE_IDS = 300
+SEARCH_INDEX_NAMES = {
+    Client: "ix_clients_company_id_search_key",
+    Vehicle: "ix_vehicles_company_id_search_key_client_id",
+}
 
 
 async def build_match_condition(
@@ -21,7 +25,11 @@ async def build_match_condition(
     A rare term is fastest as an index look-up of its few ids. A common term fills a page after a
     short scan of the list, checking each row.
     """
-    ids = (await context.session.scalars(matching_ids.limit(MAX_INLINE_IDS + 1))).all()
+    model = matching_ids.column_descriptions[0]["entity"]
+    # MySQL rates all indexes on company_id alike, but only this one avoids reading each row.
+    index_hint = f"FORCE INDEX ({SEARCH_INDEX_NAMES[model]})"
+    statement = matching_ids.with_hint(model, index_hint, "mysql").limit(MAX_INLINE_IDS + 1)
+    ids = (await context.session.scalars(statement)).all()
     if not ids:
         return false()
     if len(ids) <= MAX_INLINE_IDS:

@@ -14,9 +14,9 @@ from rimsmith.core.runtime import RuntimeDependency
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
-# A hash join with a tiny table, such as branches, loses the order of the driving index. MySQL then
-# joins and sorts a company's whole history for one page. Every join here has an index.
-DISABLE_HASH_JOINS = "SET optimizer_switch = 'block_nested_loop=off'"
+# A hash join with a tiny table, such as branches, or an index intersection loses the order of the
+# driving index. MySQL then sorts a whole history for one page. Every join here has an index.
+SET_OPTIMIZER_SWITCH = "SET optimizer_switch = 'block_nested_loop=off,index_merge_intersection=off'"
 
 
 def create_database_engine(database_url: str | URL) -> AsyncEngine:
@@ -31,7 +31,7 @@ def create_database_engine(database_url: str | URL) -> AsyncEngine:
         connect_args={
             "charset": "utf8mb4",
             "connect_timeout": 5,
-            "init_command": DISABLE_HASH_JOINS,
+            "init_command": SET_OPTIMIZER_SWITCH,
         },
     )
 

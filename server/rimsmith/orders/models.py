@@ -74,8 +74,9 @@ class Order(Entity):
         Index(None, "branch_id", "number"),
         Index(None, "client_id", "number"),
         Index(None, "client_id", "is_unpaid", "number"),
+        Index(None, "client_id", "stage", "number"),
         Index(None, "technician_id", "number"),
-        Index(None, "technician_id", "salary_month", "number"),
+        Index(None, "salary_month", "technician_id", "number"),
         TABLE_OPTIONS,
     )
 

@@ -3,7 +3,7 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, func, or_, select, true
 
 from rimsmith.access.context import Context
 from rimsmith.branches.models import Branch
@@ -21,8 +21,7 @@ from rimsmith.orders.schemas import (
     OrderSummary,
 )
 from rimsmith.orders.scope import select_orders
-from rimsmith.photos.models import Photo
-from rimsmith.photos.queries import select_cover_photo_id
+from rimsmith.photos.queries import select_cover_photo
 from rimsmith.photos.schemas import CoverPhoto
 from rimsmith.users.models import User
 from rimsmith.vehicles.models import Vehicle
@@ -36,11 +35,9 @@ SUMMARY_COLUMNS = (
     Vehicle.make.label("vehicle_make"),
     Vehicle.plate.label("vehicle_plate"),
     User.name.label("technician_name"),
-    Photo.id.label("cover_photo_id"),
-    Photo.thumbnail_key.label("cover_thumbnail_key"),
+    select_cover_photo().label("cover_photo_fields"),
     Branch.time_zone,
 )
-IS_COVER_PHOTO = and_(Photo.order_id == Order.id, Photo.id == select_cover_photo_id())
 
 
 def select_summaries(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
@@ -52,15 +49,14 @@ def select_summaries(orders: Select[Order]) -> Select[*tuple[Any, ...]]:
         .outerjoin(Branch, Branch.id == Order.branch_id)
         .outerjoin(Vehicle, Vehicle.id == Order.vehicle_id)
         .outerjoin(User, User.id == Order.technician_id)
-        .outerjoin(Photo, IS_COVER_PHOTO)
     )
 
 
 def build_cover_photo(context: Context, row: Row[*tuple[Any, ...]]) -> CoverPhoto | None:
-    if row.cover_photo_id is None:
+    if row.cover_photo_fields is None:
         return None
-    thumbnail_url = build_media_url(context, row.cover_thumbnail_key)
-    return CoverPhoto(id=row.cover_photo_id, thumbnail_url=thumbnail_url)
+    photo_id, thumbnail_key = row.cover_photo_fields
+    return CoverPhoto(id=photo_id, thumbnail_url=build_media_url(context, thumbnail_key))
 
 
 def build_summary(context: Context, row: Row[*tuple[Any, ...]]) -> OrderSummary:
@@ -78,7 +74,12 @@ def select_open_orders(context: Context, query: OrderFilters) -> Select[Order]:
 
 async def build_search_condition(context: Context, term: str) -> ColumnElement[bool]:
     number_match = ORDER_NUMBER_PATTERN.fullmatch(term)
-    conditions = [Order.number == int(number_match["number"])] if number_match else []
+    conditions: list[ColumnElement[bool]] = []
+    if number_match:
+        # MySQL merges indexes for an OR only if each of its terms names the start of an index.
+        orders = select_orders(context.caller).filter_by(number=int(number_match["number"]))
+        order_ids = await context.session.scalars(orders.with_only_columns(Order.id))
+        conditions.append(Order.id.in_(order_ids.all()))
     is_only_number = number_match and number_match["prefix"]
     if not is_only_number:
         conditions.append(await build_contact_condition(context, Order.client_id, term))

@@ -1,6 +1,8 @@
 """Photo statements and responses."""
 
-from sqlalchemy import ScalarSelect, Select, case, select
+from typing import Any
+
+from sqlalchemy import JSON, ScalarSelect, Select, case, func, select
 from sqlalchemy.orm import aliased
 
 from rimsmith.access.context import Caller, Context
@@ -16,13 +18,16 @@ def select_photos(caller: Caller) -> Select[Photo]:
     return select(Photo).where(select_orders(caller).where(Order.id == Photo.order_id).exists())
 
 
-def select_cover_photo_id() -> ScalarSelect[str]:
-    """Return a subquery that is correlated with the enclosing statement's Order."""
+def select_cover_photo() -> ScalarSelect[Any]:
+    """Select [id, thumbnail_key] for the enclosing statement's Order.
+
+    MySQL evaluates a subquery once per row as a column, but three times in a join condition.
+    """
     candidate = aliased(Photo)
     # NULL for a before photo, which therefore comes last in descending order.
     after_time = case((candidate.kind == PhotoKind.AFTER, candidate.taken_at))
     return (
-        select(candidate.id)
+        select(func.json_array(candidate.id, candidate.thumbnail_key, type_=JSON))
         .where(candidate.order_id == Order.id, candidate.deleted_at.is_(None))
         .order_by(after_time.desc(), candidate.taken_at, candidate.id)
         .limit(1)
