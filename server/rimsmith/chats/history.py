@@ -8,7 +8,7 @@ from sqlalchemy import Row, Select, select, tuple_
 from rimsmith.access.context import Context
 from rimsmith.chats.attachments import build_attachment_response
 from rimsmith.chats.membership import get_chat
-from rimsmith.chats.models import Attachment, Chat, Message
+from rimsmith.chats.models import Attachment, Message
 from rimsmith.chats.schemas import MessageResponse
 from rimsmith.core.database import get_row
 from rimsmith.core.pagination import Page, PageQuery, fetch_page
@@ -41,7 +41,9 @@ async def list_messages(context: Context, chat_id: str, query: PageQuery) -> Pag
     return page.map_rows(lambda row: build_message_response(context, row))
 
 
-async def load_last_messages(context: Context, chats: Sequence[Chat]) -> dict[str, MessageResponse]:
+async def load_last_messages(
+    context: Context, chats: Sequence[Row[*tuple[Any, ...]]]
+) -> dict[str, MessageResponse]:
     """Map the id of each chat that has messages to its newest one."""
     keys = [(chat.id, chat.last_sequence) for chat in chats if chat.last_sequence]
     if not keys:

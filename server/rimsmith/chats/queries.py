@@ -32,7 +32,7 @@ SORT_COLUMNS = (Chat.last_activity_at, Chat.id)
 
 async def list_chats(context: Context, query: ChatQuery) -> Page[ChatSummary]:
     candidates = select_page_candidates(context.caller, query)
-    statement = select(Chat).join(candidates, candidates.c.id == Chat.id)
+    statement = select_details(context.caller).join(candidates, candidates.c.id == Chat.id)
     page = await fetch_page(context.session, statement, query, SORT_COLUMNS)
     members = await load_members(context.session, context.caller.company, page.rows)
     items = await build_summaries(context, page.rows, members)
@@ -53,12 +53,12 @@ def select_page_candidates(caller: Caller, query: ChatQuery) -> Subquery:
     return union_all(*pages).subquery()
 
 
-def select_details(caller: Caller, chats: Sequence[Chat]) -> Select[*tuple[Any, ...]]:
+def select_details(caller: Caller) -> Select[*tuple[Any, ...]]:
     is_own_state = and_(ReadState.chat_id == Chat.id, ReadState.user_id == caller.user.id)
     order_client_name = select(Client.name).where(Client.id == Order.client_id).correlate(Order)
     return (
         select(
-            Chat.id,
+            *Chat.__table__.columns,
             Order.number.label("order_number"),
             order_client_name.label("order_client_name"),
             Client.name.label("client_name"),
@@ -70,43 +70,42 @@ def select_details(caller: Caller, chats: Sequence[Chat]) -> Select[*tuple[Any, 
         .outerjoin(Client, Client.id == Chat.client_id)
         .outerjoin(Branch, Branch.id == Chat.branch_id)
         .outerjoin(ReadState, is_own_state)
-        .where(Chat.id.in_([chat.id for chat in chats]))
     )
 
 
-def build_title(
-    caller: Caller, chat: Chat, details: Row[*tuple[Any, ...]], members: list[User]
-) -> str:
+def build_title(caller: Caller, chat: Row[*tuple[Any, ...]], members: list[User]) -> str:
     if caller.role == Role.CLIENT:
         return caller.company.name
     if chat.kind == ChatKind.ORDER:
-        return f"Order #{details.order_number}"
-    if name := details.client_name or details.branch_name or chat.name:
+        return f"Order #{chat.order_number}"
+    name: str | None = chat.client_name or chat.branch_name or chat.name
+    if name:
         return name
     other_names = ", ".join(user.name for user in members if user.id != caller.user.id)
     return other_names or "Only you"
 
 
 async def build_summaries(
-    context: Context, chats: Sequence[Chat], members_by_chat_id: dict[str, list[User]]
+    context: Context,
+    chats: Sequence[Row[*tuple[Any, ...]]],
+    members_by_chat_id: dict[str, list[User]],
 ) -> list[ChatSummary]:
     caller = context.caller
-    details = {row.id: row for row in await context.session.execute(select_details(caller, chats))}
     last_messages = await load_last_messages(context, chats)
     can_read_orders = Section.ORDERS in caller.sections
     return [
         ChatSummary(
             id=chat.id,
             kind=chat.kind,
-            title=build_title(caller, chat, details[chat.id], members_by_chat_id[chat.id]),
-            subtitle=details[chat.id].order_client_name if can_read_orders else None,
+            title=build_title(caller, chat, members_by_chat_id[chat.id]),
+            subtitle=chat.order_client_name if can_read_orders else None,
             order_id=chat.order_id,
             client_id=chat.client_id,
             branch_id=chat.branch_id,
             member_ids=[user.id for user in members_by_chat_id[chat.id]],
             last_message=last_messages.get(chat.id),
             last_sequence=chat.last_sequence,
-            unread_count=details[chat.id].unread_count or 0,
+            unread_count=chat.unread_count or 0,
         )
         for chat in chats
     ]
@@ -114,7 +113,8 @@ async def build_summaries(
 
 async def build_chat_response(context: Context, chat: Chat) -> ChatResponse:
     users = await list_members(context.session, chat)
-    [summary] = await build_summaries(context, [chat], {chat.id: users})
+    row = await get_row(context.session, select_details(context.caller), Chat, chat.id)
+    [summary] = await build_summaries(context, [row], {chat.id: users})
     states = await load_read_states(context.session, chat, [user.id for user in users])
     members = [
         ChatMember(
