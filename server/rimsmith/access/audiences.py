@@ -25,6 +25,7 @@ class Audience:
     # If set, an employee must work at this branch. Owners work at all branches.
     branch_id: str | None = None
     client_id: str | None = None
+    # Only publish_change supports this; it broadcasts instead of listing thousands of users.
     includes_all_clients: bool = False
 
 
@@ -38,28 +39,23 @@ class Candidate(NamedTuple):
     user_id: str
     role: Role
     branch_id: str | None
-    # Set only for a client that an audience names by id.
     client_id: str | None
 
 
-# Every write runs one of these statements, so they are built once.
+# Every write runs this statement, so it is built once.
 MEMBERS = select(User.id, User.role).where(User.company_id == bindparam("company_id"), User.active)
 EMPLOYEES = (
     MEMBERS.add_columns(UserBranch.branch_id, null())
     .outerjoin(UserBranch, UserBranch.user_id == User.id)
     .where(User.role.in_(STAFF_ROLES))
 )
-CLIENTS = MEMBERS.where(User.role == Role.CLIENT)
 LISTED_CLIENTS = (
-    CLIENTS.add_columns(null(), Client.id)
+    MEMBERS.add_columns(null(), Client.id)
     .join(Client, Client.user_id == User.id)
-    .where(Client.id.in_(bindparam("client_ids")))
+    .where(User.role == Role.CLIENT, Client.id.in_(bindparam("client_ids")))
 )
 # An OR in place of the UNION would scan every client.
-EMPLOYEES_AND_LISTED_CLIENTS = union_all(EMPLOYEES, LISTED_CLIENTS)
-EMPLOYEES_AND_ALL_CLIENTS = union_all(
-    EMPLOYEES, LISTED_CLIENTS, CLIENTS.add_columns(null(), null())
-)
+CANDIDATES = union_all(EMPLOYEES, LISTED_CLIENTS)
 
 
 async def list_audience_user_ids(
@@ -72,12 +68,10 @@ async def list_audience_user_ids(
 async def load_candidates(
     session: AsyncSession, company: Company, audiences: Collection[Audience]
 ) -> list[Candidate]:
-    """Return all employees, and the clients that audiences can include."""
-    includes_all_clients = any(audience.includes_all_clients for audience in audiences)
-    statement = EMPLOYEES_AND_ALL_CLIENTS if includes_all_clients else EMPLOYEES_AND_LISTED_CLIENTS
+    """Return all employees, and the clients that audiences name."""
     client_ids = {audience.client_id for audience in audiences if audience.client_id}
     parameters = {"company_id": company.id, "client_ids": list(client_ids)}
-    return [Candidate(*row) for row in await session.execute(statement, parameters)]
+    return [Candidate(*row) for row in await session.execute(CANDIDATES, parameters)]
 
 
 def match_candidates(
@@ -101,10 +95,14 @@ def list_permitted_roles(company: Company, sections: Collection[Section]) -> lis
     return [role for role in Role if set(sections).intersection(company.get_sections(role))]
 
 
+def includes_every_client(company: Company, audience: Audience) -> bool:
+    permitted_roles = list_permitted_roles(company, audience.sections)
+    return audience.includes_all_clients and Role.CLIENT in permitted_roles
+
+
 def is_included(audience: Audience, candidate: Candidate) -> bool:
     if candidate.role == Role.CLIENT:
-        is_listed = audience.client_id is not None and candidate.client_id == audience.client_id
-        return audience.includes_all_clients or is_listed
+        return candidate.client_id == audience.client_id
     if (
         candidate.role not in audience.staff_roles
         and candidate.user_id not in audience.employee_ids

@@ -23,6 +23,8 @@ class Connection:
         self.id = generate_id()
         self.user_id = user_id
         self.auth_session_id = auth_session_id
+        # Set only on a client's socket.
+        self.client_company_id: str | None = None
         self.send_queue: asyncio.Queue[Frame] = asyncio.Queue(MAX_QUEUED_FRAMES)
         self.cancel_scope = anyio.CancelScope()
         self.close_code: CloseCode | None = None
@@ -69,6 +71,13 @@ class ConnectionRegistry:
         for connection in self.iterate_connections(command.user_ids):
             if command.connection_id in (None, connection.id):
                 connection.enqueue_frame(command.frame)
+        if command.client_company_id:
+            self.broadcast_to_clients(command.client_company_id, command.frame)
+
+    def broadcast_to_clients(self, company_id: str, frame: Frame) -> None:
+        for connection in self.iterate_connections(list(self.connections_by_user_id)):
+            if connection.client_company_id == company_id:
+                connection.enqueue_frame(frame)
 
     def close_connections(self, command: CloseCommand) -> None:
         for connection in self.iterate_connections(command.user_ids):

@@ -6,7 +6,12 @@ from itertools import chain
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rimsmith.access.audiences import Audience, load_candidates, match_candidates
+from rimsmith.access.audiences import (
+    Audience,
+    includes_every_client,
+    load_candidates,
+    match_candidates,
+)
 from rimsmith.access.context import Context
 from rimsmith.core.runtime import Runtime
 from rimsmith.core.transactions import run_after_commit, run_before_commit
@@ -45,7 +50,10 @@ async def publish_pending_changes(context: Context, changes: AudiencesByResource
     for resource, audiences in changes.items():
         user_ids = match_candidates(company, candidates, audiences)
         frame = build_frame("resource.changed", ResourceChange(resource=resource))
-        publish_frame(context.runtime, context.session, user_ids, frame)
+        command = SendCommand(user_ids=list(user_ids), frame=frame)
+        if any(includes_every_client(company, audience) for audience in audiences):
+            command.client_company_id = company.id
+        publish_command(context.runtime, context.session, command)
 
 
 def publish_frame(

@@ -3,6 +3,7 @@ from fastapi import APIRouter, WebSocket
 from rimsmith.access.callers import load_identity
 from rimsmith.access.dependencies import AnyAccount
 from rimsmith.access.permissions import AnyMember
+from rimsmith.access.roles import Role
 from rimsmith.auth.tokens import SOCKET_TOKEN, TokenClaims, decode_token, encode_token
 from rimsmith.core.errors import UnauthorizedError
 from rimsmith.core.runtime import Runtime, RuntimeDependency
@@ -37,6 +38,8 @@ async def serve_socket(websocket: WebSocket, runtime: Runtime, claims: TokenClai
     # Registering first means that a sign-out either fails the check or closes the connection.
     with registry.register_connection(connection):
         async with runtime.begin_transaction() as session:
-            await load_identity(session, claims)
+            caller = (await load_identity(session, claims)).caller
+        if caller and caller.role == Role.CLIENT:
+            connection.client_company_id = caller.company.id
         await websocket.accept()
         await SocketTransport(websocket, runtime, connection, dispatcher).exchange_frames()

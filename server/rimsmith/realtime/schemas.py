@@ -54,6 +54,8 @@ class SendCommand(ApiModel):
     user_ids: list[str]
     frame: Frame
     connection_id: str | None = None
+    # If set, every client of this company also receives frame.
+    client_company_id: str | None = None
 
 
 class CloseCommand(ApiModel):
