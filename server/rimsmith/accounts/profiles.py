@@ -50,6 +50,8 @@ async def enter_company(context: AccountContext, user: User) -> SessionResponse:
     """Return a session for the membership user, which the next sign-in also opens."""
     user.last_used_at = context.now
     auth_session = update(AuthSession).filter_by(id=context.identity.auth_session_id)
-    await context.session.execute(auth_session.values(expires_at=context.now + BEARER_TOKEN.lifetime))
+    await context.session.execute(
+        auth_session.values(expires_at=context.now + BEARER_TOKEN.lifetime)
+    )
     identity = replace(context.identity, caller=await load_caller(context.session, user.id))
     return await build_session_response(replace(context, identity=identity))

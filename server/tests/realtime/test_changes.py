@@ -163,3 +163,17 @@ def test_payment_that_settles_several_debts_sends_one_frame_per_resource(
 
     resources = sorted(data["resource"] for data in socket.read_data("resource.changed"))
     assert resources == ["clients", "orders", "payments"]
+
+
+def test_company_edit_reaches_every_member_and_no_other_company(list_recipients, owner_api):
+    recipients = list_recipients("profile", lambda: owner_api.patch("/company", name="Renamed"))
+
+    assert recipients == [
+        "owner",
+        "manager",
+        "technician",
+        "client",
+        "other_manager",
+        "other_technician",
+        "other_client",
+    ]
