@@ -2,8 +2,8 @@ import { useContext, useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { SheetContext } from '../context/SheetContext';
-import { reportError } from '../services/crashReports';
-import { ApiError, getErrorMessage, getFieldErrorMessage } from '../utils/errors';
+import { reportUnlessApiError } from '../services/crashReports';
+import { getErrorMessage, getFieldErrorMessage } from '../utils/errors';
 
 function showSubmitError(form, error, fieldNames) {
   const fieldErrors = Object.entries(error.fields ?? {})
@@ -45,7 +45,7 @@ export function useFormSubmit(form, onSubmit, { fieldNames = {} } = {}) {
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!(error instanceof ApiError)) reportError(error);
+      reportUnlessApiError(error);
       showSubmitError(form, error, fieldNames);
     }
   }

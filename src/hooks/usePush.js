@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '../context/AdaptersContext';
 import { subscribeToResume } from '../services/connectivity';
-import { reportError } from '../services/crashReports';
+import { reportError, reportUnlessApiError } from '../services/crashReports';
 import { openNotification } from '../services/notifications/openNotification';
 import { refreshPushPermission, registerDevice } from '../services/notifications/pushPermission';
 import { handlePushTap } from '../services/notifications/pushTaps';
-import { reportUnlessApiError } from '../services/session';
 import { usePushStore } from '../stores/pushStore';
 import { useSessionStore } from '../stores/sessionStore';
 

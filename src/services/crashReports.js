@@ -1,5 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
+import { ApiError } from '../utils/errors';
+
 const HTTP_CATEGORIES = ['xhr', 'fetch', 'http'];
 
 /**
@@ -38,4 +40,9 @@ export function setCrashReportUser(user) {
 
 export function reportError(error) {
   Sentry.captureException(error);
+}
+
+/** An ApiError is an expected failure, such as a rejected request; any other error is a defect. */
+export function reportUnlessApiError(error) {
+  if (!(error instanceof ApiError)) reportError(error);
 }

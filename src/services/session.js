@@ -6,7 +6,7 @@ import { fetchProfile, revokeToken } from './api/auth';
 import { setBearerToken } from './api/httpClient';
 import { hasLostAccess } from './cacheAccess';
 import { closeChatSession, openChatSession } from './chats/chatSession';
-import { reportError, setCrashReportUser } from './crashReports';
+import { reportError, reportUnlessApiError, setCrashReportUser } from './crashReports';
 import { closeOfflineQueue, openOfflineQueue } from './offlineQueue';
 import { closeQueryCache, openQueryCache, resetQueryCache } from './queryPersistence';
 import { deleteStoredQueryCache } from './queryPersister';
@@ -16,11 +16,6 @@ let storage = null;
 let isCheckingAccess = false;
 // Session changes run one at a time, so that their storage writes never interleave.
 const runTransition = createSerialRunner();
-
-/** A failed background request is repeated on the next resume; any other error is a defect. */
-export function reportUnlessApiError(error) {
-  if (!(error instanceof ApiError)) reportError(error);
-}
 
 async function activateSession(token, profile) {
   setBearerToken(token);

@@ -4,7 +4,7 @@ import { useSocketStatus } from '../../hooks/useSocketStatus';
 import { startCall } from '../../services/calls';
 import { getOrCreateChat } from '../../services/chats/chatCache';
 import { openDialer } from '../../services/contactLinks';
-import { reportUnlessApiError } from '../../services/session';
+import { reportUnlessApiError } from '../../services/crashReports';
 import { showToast } from '../../stores/toastStore';
 import { ActionTile } from '../ui/ActionTile';
 

@@ -2,7 +2,7 @@ import { updateCall, useCallStore } from '../../stores/callStore';
 import { useSocketStore } from '../../stores/socketStore';
 import { getParticipantState, isRingingFor } from '../../utils/calls';
 import { fetchIceServers } from '../api/calls';
-import { reportUnlessApiError } from '../session';
+import { reportUnlessApiError } from '../crashReports';
 import { sendFrame } from '../socket/socket';
 import { isPermissionError, LocalMedia } from './LocalMedia';
 import { PeerMesh } from './PeerMesh';

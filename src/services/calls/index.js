@@ -5,8 +5,8 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { useSocketStore } from '../../stores/socketStore';
 import { isRingingFor } from '../../utils/calls';
 import { fetchCall, fetchOngoingCalls } from '../api/calls';
+import { reportUnlessApiError } from '../crashReports';
 import { queryClient } from '../queryClient';
-import { reportUnlessApiError } from '../session';
 import { subscribeToFrames } from '../socket/socket';
 import { CallController } from './CallController';
 

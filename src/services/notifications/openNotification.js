@@ -5,7 +5,7 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { hideActionToast, showToast } from '../../stores/toastStore';
 import { getErrorMessage } from '../../utils/errors';
 import { hideCallScreen, openIncomingCall } from '../calls';
-import { reportUnlessApiError } from '../session';
+import { reportUnlessApiError } from '../crashReports';
 import { markNotificationRead } from './inbox';
 
 const STAFF_PATHS = {
