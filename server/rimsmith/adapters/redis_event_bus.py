@@ -79,6 +79,8 @@ class RedisEventBus:
             socket_connect_timeout=TIMEOUT_SECONDS,
         )
         async with client, client.pubsub() as subscription:
+            # Subscribing closes every socket, so an empty batch first checks that PUBLISH works.
+            await client.publish(CHANNEL_NAME, self.sender_id)
             await subscription.subscribe(CHANNEL_NAME)
             async with anyio.create_task_group() as tasks:
                 tasks.start_soon(self.receive_batches, subscription)

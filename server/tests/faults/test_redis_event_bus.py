@@ -5,16 +5,26 @@ import signal
 from contextlib import asynccontextmanager
 
 import pytest
+from redis import Redis
 
 from rimsmith.adapters import redis_event_bus
 from rimsmith.adapters.event_bus import RESYNC_MESSAGE
 from rimsmith.adapters.redis_event_bus import MAX_QUEUED_MESSAGES, RedisEventBus
-from tests.faults.servers import TIMEOUT_SECONDS
+from tests.faults.servers import TIMEOUT_SECONDS, wait_until
 
 
 @pytest.fixture
 def redis_url(redis_server):
     return f"redis://127.0.0.1:{redis_server.port}"
+
+
+@pytest.fixture
+def count_rejected_publishes(redis_url):
+    """Makes Redis reject PUBLISH, but not SUBSCRIBE, until the test ends."""
+    with Redis.from_url(redis_url) as client:
+        client.execute_command("ACL", "SETUSER", "default", "-publish")
+        yield lambda: sum(entry["count"] for entry in client.acl_log())
+        client.execute_command("ACL", "SETUSER", "default", "+publish")
 
 
 @asynccontextmanager
@@ -51,6 +61,20 @@ async def test_unresponsive_redis_is_an_outage(redis_url, redis_server, monkeypa
             assert await read_message() == RESYNC_MESSAGE
         finally:
             redis_server.process.send_signal(signal.SIGCONT)
+
+
+async def test_rejected_publish_does_not_resync_on_each_reconnect(
+    redis_url, count_rejected_publishes, monkeypatch
+):
+    monkeypatch.setattr(redis_event_bus, "RECONNECT_DELAY_SECONDS", 0)
+    bus = RedisEventBus(redis_url)
+    await bus.publish_message("{}")
+
+    async with run_bus(bus) as read_message:
+        await asyncio.to_thread(wait_until, lambda: count_rejected_publishes() >= 3)
+        await bus.publish_message("{}")
+
+        assert await read_message() == "{}"
 
 
 async def test_reconnected_sender_resyncs_other_processes(redis_url, closed_port):
