@@ -14,6 +14,7 @@ from rimsmith.adapters.errors import DeliveryError
 from rimsmith.core.request_log import current_request_id
 
 MAX_MESSAGE_LENGTH = 4000
+WARNING_INTERVAL_SECONDS = 60
 # The application logs none of these values, but a library's warning can quote them.
 SENSITIVE_PATTERN = re.compile(
     r"""
@@ -80,6 +81,20 @@ def exclude_socket_record(record: logging.LogRecord) -> bool:
     return not str(record.msg).startswith(('%s - "WebSocket ', "connection "))
 
 
+class WarningThrottle(logging.Filter):
+    """Passes one warning per WARNING_INTERVAL_SECONDS, and all records of other levels."""
+
+    next_warning_time = 0.0
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        if record.levelno != logging.WARNING:
+            return True
+        if record.created < self.next_warning_time:
+            return False
+        self.next_warning_time = record.created + WARNING_INTERVAL_SECONDS
+        return True
+
+
 def configure_logging() -> None:
     """Send all records to stderr, in place of uvicorn's handlers and its access log."""
     dictConfig(
@@ -91,6 +106,8 @@ def configure_logging() -> None:
             # At INFO, the HTTP client logs each webhook URL.
             "root": {"level": "WARNING", "handlers": ["stderr"]},
             "loggers": {
+                # Under overload, the scheduler warns of a skipped run every second.
+                "apscheduler.scheduler": {"filters": [WarningThrottle()]},
                 "rimsmith": {"level": "INFO"},
                 "uvicorn": {"propagate": True},
                 "uvicorn.access": {"propagate": False},

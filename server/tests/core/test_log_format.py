@@ -3,7 +3,7 @@ import logging
 import pytest
 from pydantic import TypeAdapter, ValidationError
 
-from rimsmith.core.log_config import RedactingFormatter
+from rimsmith.core.log_config import RedactingFormatter, WarningThrottle
 
 
 def format_record(**attributes):
@@ -33,3 +33,15 @@ def test_grouped_validation_error_is_logged_without_its_input():
 
     assert "ValidationError" in output
     assert "Ann Client" not in output
+
+
+@pytest.mark.parametrize(
+    ("level", "expected_times"), [(logging.WARNING, [0, 60]), (logging.ERROR, [0, 1, 59, 60, 61])]
+)
+def test_throttle_limits_only_warnings_to_one_a_minute(level, expected_times):
+    throttle = WarningThrottle()
+    records = [
+        logging.makeLogRecord({"levelno": level, "created": time}) for time in (0, 1, 59, 60, 61)
+    ]
+
+    assert [record.created for record in records if throttle.filter(record)] == expected_times
