@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { addPhoto } from '../services/photos/photoWrites';
-import { showToast } from '../stores/toastStore';
-import { getErrorMessage } from '../utils/errors';
+import { showErrorToast } from '../stores/toastStore';
 import { useOrderPhotos } from './useOrderPhotos';
 
 /** Adds images to `order`, and tracks those added since the component mounted. */
@@ -17,7 +16,7 @@ export function usePhotoCapture(order) {
     for (const uri of uris) {
       await addPhoto(order, kind, uri).then(
         (id) => setAddedIds((ids) => [...ids, id]),
-        (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+        showErrorToast,
       );
       setSavingCount((count) => count - 1);
     }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { playLightHaptic } from '../services/haptics';
+import { getErrorMessage } from '../utils/errors';
 
 export const useToastStore = create(() => ({ toast: null }));
 
@@ -15,6 +16,10 @@ export const useToastStore = create(() => ({ toast: null }));
 export function showToast(message, { tone = 'success', detail, action } = {}) {
   useToastStore.setState({ toast: { message, tone, detail, action } });
   playLightHaptic();
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), { tone: 'danger' });
 }
 
 export function hideActionToast() {
