@@ -14,7 +14,7 @@ export function CheckRow({ checked, onChange, ...rowProps }) {
       onPress={() => onChange(!checked)}
       leading={
         <Icon
-          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={checked ? 'checkbox' : 'square-outline'}
           size={24}
           color={checked ? 'success' : 'mutedText'}
         />
