@@ -12,6 +12,7 @@ import { showToast } from '../../stores/toastStore';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { BranchFields } from '../branches/BranchFields';
 import { branchSchema, getDefaultBranchValues } from '../branches/branchSchema';
+import { revealOpenHoursError } from '../branches/revealOpenHoursError';
 import { FormTextField } from '../forms/FormTextField';
 import { getNextFieldProps } from '../forms/getNextFieldProps';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -53,11 +54,7 @@ export function CreateCompanyScreen() {
 
   async function submitAndRevealError() {
     await submitForm();
-    // An invalid text field scrolls into view when it takes focus; the open hours cannot.
-    const isInvalid = (name) => form.getFieldState(name).invalid;
-    if (isInvalid('branch.openHours') && !TEXT_FIELD_NAMES.some(isInvalid)) {
-      scrollRef.current?.scrollToEnd();
-    }
+    revealOpenHoursError(form, TEXT_FIELD_NAMES, scrollRef.current);
   }
 
   return (
