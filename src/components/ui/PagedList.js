@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTROL_HEIGHT, PAGE_MARGIN, spacing } from '../../theme';
+import { CONTROL_HEIGHT, PAGE_MARGIN, radius, shadows, spacing } from '../../theme';
+import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
 import { Column } from './Column';
 import { PullToRefresh } from './PullToRefresh';
@@ -26,17 +28,25 @@ function getItemId(item) {
  * @param {import('react').ReactNode} props.empty
  * @param {import('react').ReactNode} [props.skeleton]
  */
-export function PagedList({ query, items, header, empty, skeleton, ...listProps }) {
+export function PagedList({ ref, query, items, header, empty, skeleton, ...listProps }) {
   const insets = useSafeAreaInsets();
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
   const floatingButtonClearance = insets.bottom + CONTROL_HEIGHT + spacing.xxxl;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
+  function showLatestRows() {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    query.truncatePages();
+  }
+
   return (
     <View style={styles.list}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={getItemId}
         ItemSeparatorComponent={RowSeparator}
@@ -67,6 +77,15 @@ export function PagedList({ query, items, header, empty, skeleton, ...listProps 
         }}
         {...listProps}
       />
+      {query.isOutdated ? (
+        <ActionButton
+          compact
+          icon="arrow-up"
+          label="Show latest"
+          onPress={showLatestRows}
+          style={styles.latestButton}
+        />
+      ) : null}
     </View>
   );
 }
@@ -92,5 +111,12 @@ const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -PAGE_MARGIN },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
+  latestButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    borderRadius: radius.round,
+    ...shadows.floating,
+  },
   separator: { height: spacing.md },
 });
