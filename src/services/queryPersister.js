@@ -114,5 +114,10 @@ export function createQueryPersister(sortQueries) {
     return { ...metadata, clientState: { mutations: [], queries } };
   }
 
-  return { persistClient, restoreClient, removeClient: deleteStoredQueryCache };
+  function removeClient() {
+    storedDataByKey = new Map();
+    return deleteStoredQueryCache();
+  }
+
+  return { persistClient, restoreClient, removeClient };
 }

@@ -11,10 +11,10 @@ function waitForSave() {
   return jest.advanceTimersByTimeAsync(500);
 }
 
-async function restartApp() {
+async function restartApp(userId = 'user-1') {
   await waitForSave();
   closeQueryCache();
-  await openQueryCache('user-1');
+  await openQueryCache(userId);
 }
 
 function listCachedResources() {
@@ -89,6 +89,18 @@ test('a refetch of equal data stores its time', async () => {
   await restartApp();
 
   expect(queryClient.getQueryState(['cash']).dataUpdatedAt).toBe(2);
+});
+
+test('a query equal to one in the discarded cache of another user is stored', async () => {
+  setQuery(['unreadCount'], 1, 3);
+  await waitForSave();
+  closeQueryCache();
+  await openQueryCache('user-2');
+  setQuery(['unreadCount'], 2, 3);
+
+  await restartApp('user-2');
+
+  expect(queryClient.getQueryData(['unreadCount'])).toBe(3);
 });
 
 test('a query whose write failed is stored with the next change', async () => {
