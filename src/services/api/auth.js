@@ -1,18 +1,18 @@
 import { httpClient } from './httpClient';
 
-/** @returns {Promise<{methods: ('phone' | 'email')[]}>} */
+/** @returns {Promise<import('./schema').SignInMethods>} */
 export async function fetchSignInMethods() {
   const response = await httpClient.get('/auth/methods');
   return response.data;
 }
 
-/** @returns {Promise<{resendAfterSeconds: number}>} */
+/** @returns {Promise<import('./schema').CodeSent>} */
 export async function requestSignInCode(identifier) {
   const response = await httpClient.post('/auth/request', { identifier });
   return response.data;
 }
 
-/** @returns {Promise<import('./schema').Profile & {token: string}>} */
+/** @returns {Promise<import('./schema').SessionResponse>} */
 export async function verifySignInCode(identifier, code) {
   const response = await httpClient.post('/auth/verify', { identifier, code });
   return response.data;

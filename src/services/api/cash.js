@@ -12,13 +12,19 @@ export async function fetchCashBalance(employeeId) {
   return response.data;
 }
 
-/** @param {{employeeId: string, handoverId?: string, cursor?: string}} params */
+/**
+ * @param {{employeeId: string, handoverId?: string, cursor?: string}} params
+ * @returns {Promise<import('./schema').PageCashEntryResponse>}
+ */
 export async function fetchCashEntries(params, signal) {
   const response = await httpClient.get('/cash-entries', { params, signal });
   return response.data;
 }
 
-/** @param {{employeeId?: string, branchId?: string, cursor?: string}} params */
+/**
+ * @param {{employeeId?: string, branchId?: string, cursor?: string}} params
+ * @returns {Promise<import('./schema').PageHandoverResponse>}
+ */
 export async function fetchHandovers(params, signal) {
   const response = await httpClient.get('/handovers', { params, signal });
   return response.data;
@@ -35,7 +41,10 @@ export async function fetchHandover(handoverId) {
   return response.data;
 }
 
-/** @param {import('./schema').HandoverCreate} request */
+/**
+ * @param {import('./schema').HandoverCreate} request
+ * @returns {Promise<import('./schema').HandoverResponse>}
+ */
 export async function postHandover(request) {
   const response = await httpClient.post('/handovers', request);
   return response.data;

@@ -30,6 +30,7 @@ export async function fetchPayment(paymentId) {
   return response.data;
 }
 
+/** @param {import('./schema').PaymentVoid} request */
 export async function postPaymentVoid(paymentId, request) {
   await httpClient.post(`/payments/${paymentId}/void`, request);
 }
@@ -38,7 +39,10 @@ export async function postPaymentKeep(paymentId) {
   await httpClient.post(`/payments/${paymentId}/keep`);
 }
 
-/** @returns {Promise<import('./schema').OrderResponse>} */
+/**
+ * @param {import('./schema').PrepaymentUse} request
+ * @returns {Promise<import('./schema').OrderResponse>}
+ */
 export async function postPrepaymentUse(orderId, request) {
   const response = await httpClient.post(`/orders/${orderId}/prepayments`, request);
   return response.data;

@@ -20,7 +20,10 @@ export async function fetchSalaryOrders(periodId, params, signal) {
   return response.data;
 }
 
-/** @returns {Promise<SalaryPeriod>} */
+/**
+ * @param {import('./schema').SalaryAdjustmentCreate} request
+ * @returns {Promise<SalaryPeriod>}
+ */
 export async function postSalaryAdjustment(periodId, request) {
   const response = await httpClient.post(`/salary-periods/${periodId}/adjustments`, request);
   return response.data;
@@ -34,7 +37,10 @@ export async function deleteSalaryAdjustment(periodId, adjustmentId) {
   return response.data;
 }
 
-/** @returns {Promise<SalaryPeriod>} */
+/**
+ * @param {import('./schema').SalaryPayRequest} request
+ * @returns {Promise<SalaryPeriod>}
+ */
 export async function postSalaryPayment(periodId, request) {
   const response = await httpClient.post(`/salary-periods/${periodId}/pay`, request);
   return response.data;

@@ -18,7 +18,7 @@ import { toOrderSummary } from './orderOverlay';
  * @property {{id: string, name: string} | null} technician
  * @property {number} wheelCount
  * @property {number} diameter
- * @property {import('../api/schema').DamageRecord[]} damageRecords
+ * @property {import('../api/schema').DamageRecordInput[]} damageRecords
  * @property {import('../api/schema').OrderLineResponse[]} lines
  * @property {number} discount
  * @property {number} pointsUsed
