@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { fetchSalaryOrders, fetchSalaryPeriod, fetchSalaryPeriods } from '../services/api/salaries';
+import { findCachedItem } from '../services/pagedCache';
 import { getSalaryPeriodKey, SALARIES_KEY, SALARY_LISTS_KEY } from '../services/salaryWrites';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -13,15 +14,10 @@ export function useSalaryPeriods(filters) {
 }
 
 export function useSalaryPeriod(periodId) {
-  const queryClient = useQueryClient();
   return useQuery({
     queryKey: getSalaryPeriodKey(periodId),
     queryFn: ({ signal }) => fetchSalaryPeriod(periodId, signal),
-    placeholderData: () =>
-      queryClient
-        .getQueriesData({ queryKey: SALARY_LISTS_KEY })
-        .flatMap(([, periods]) => periods ?? [])
-        .find(({ id }) => id === periodId),
+    placeholderData: () => findCachedItem(SALARY_LISTS_KEY, periodId, (periods) => periods),
     // The list may have been refreshed since this was cached.
     staleTime: 0,
   });

@@ -1,12 +1,11 @@
-import { queryClient } from './queryClient';
+import { invalidateResources } from './queryClient';
 
 /** Resolves once the mounted cash queries have loaded again. */
 export function refetchCash() {
-  return queryClient.invalidateQueries({ queryKey: ['cash'] });
+  return invalidateResources(['cash']);
 }
 
 /** Refetches everything that a handover can affect. */
 export function invalidateCash() {
-  refetchCash();
-  queryClient.invalidateQueries({ queryKey: ['home'] });
+  invalidateResources(['cash', 'home']);
 }

@@ -3,6 +3,9 @@ import { queryClient } from './queryClient';
 // A refetch requests every loaded page, one after another.
 const MAX_REFETCHED_PAGES = 10;
 
+// TanStack's `isInvalidated` cannot serve here: loading the next page clears it.
+const outdatedQueryHashes = new Set();
+
 export function exceedsPageLimit(data) {
   return data?.pages?.length > MAX_REFETCHED_PAGES;
 }
@@ -21,6 +24,22 @@ export function truncatePagedQuery(queryKey) {
   queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
+/** True if the list was invalidated while over `MAX_REFETCHED_PAGES`, and so was not refetched. */
+export function isListOutdated(queryHash) {
+  return outdatedQueryHashes.has(queryHash);
+}
+
+/** Keeps `isListOutdated` current and notifies `listener`, until the returned function is called. */
+export function subscribeToOutdatedLists(listener) {
+  return queryClient.getQueryCache().subscribe(({ query: { queryHash, state }, action }) => {
+    if (!action) return;
+
+    if (!exceedsPageLimit(state.data)) outdatedQueryHashes.delete(queryHash);
+    else if (action.type === 'invalidate') outdatedQueryHashes.add(queryHash);
+    listener();
+  });
+}
+
 export function getPagedQueryOptions({ fetchPage, ...queryOptions }) {
   return {
     ...queryOptions,
@@ -28,6 +47,20 @@ export function getPagedQueryOptions({ fetchPage, ...queryOptions }) {
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   };
+}
+
+export function listPagedItems(data) {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Returns the most recently fetched copy of an item in the cached lists under `queryKey`. */
+export function findCachedItem(queryKey, itemId, listItems = listPagedItems) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data ? listItems(state.data) : []))
+    .find(({ id }) => id === itemId);
 }
 
 /** Maps the items of every cached paged list under `queryKey`. */

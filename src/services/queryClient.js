@@ -20,3 +20,10 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Invalidates each query whose key starts with one of `resources`; resolves after the refetch. */
+export function invalidateResources(resources) {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => resources.includes(queryKey[0]),
+  });
+}

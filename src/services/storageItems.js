@@ -1,3 +1,4 @@
+import { getChangedFields } from '../utils/changedFields';
 import {
   fetchStorageItems,
   patchStorageItem,
@@ -5,6 +6,7 @@ import {
   postStorageRelease,
 } from './api/storage';
 import { invalidateOrders } from './orders/orderCache';
+import { findCachedItem } from './pagedCache';
 import { queryClient } from './queryClient';
 
 export const STORAGE_LISTS_KEY = ['storage', 'list'];
@@ -13,11 +15,7 @@ const STALE_ITEM_CODES = ['storage_fee_changed', 'storage_item_released'];
 export const getStorageItemKey = (itemId) => ['storage', 'item', itemId];
 
 export function findListedStorageItem(itemId) {
-  return queryClient
-    .getQueriesData({ queryKey: STORAGE_LISTS_KEY })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === itemId);
+  return findCachedItem(STORAGE_LISTS_KEY, itemId);
 }
 
 /** Returns a stored set other than `id` that is at `location`, or null. */
@@ -46,10 +44,8 @@ export function createStorageItem(request) {
   return storeWriteResult(postStorageItem(request));
 }
 
-/** Sends only changed values, which keeps another device's changes to the other fields. */
 export function updateStorageItem(item, values) {
-  const changes = Object.entries(values).filter(([name, value]) => value !== item[name]);
-  return storeWriteResult(patchStorageItem(item.id, Object.fromEntries(changes)));
+  return storeWriteResult(patchStorageItem(item.id, getChangedFields(item, values)));
 }
 
 export async function releaseStorageItem(item) {

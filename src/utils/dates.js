@@ -40,7 +40,7 @@ export function removeUtcOffset(isoString) {
   return isoString.slice(0, 19);
 }
 
-export function getUtcOffsetMinutes(isoString) {
+function getUtcOffsetMinutes(isoString) {
   const offsetMatch = isoString.match(OFFSET_PATTERN);
   if (!offsetMatch) return 0;
 

@@ -1,6 +1,6 @@
 import { getLocale } from './locale';
 
-export const MAX_AMOUNT = 99_999_999_999;
+const MAX_AMOUNT = 99_999_999_999;
 
 const EDGE_CURRENCY_SYMBOLS = /^\p{Sc}\s*|\s*\p{Sc}$/gu;
 // Groups of three digits, or the Indian 12,34,567, with the same separator throughout.

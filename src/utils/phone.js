@@ -6,7 +6,7 @@ const FALLBACK_COUNTRY = 'US';
 // Numbers copied from a contacts app are wrapped in invisible direction marks.
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
-export function getDefaultCountry() {
+function getDefaultCountry() {
   const region = getDeviceRegion();
   return region && isSupportedCountry(region) ? region : FALLBACK_COUNTRY;
 }

@@ -1,5 +1,5 @@
-import { prependPagedItem, updatePagedItems } from '../pagedCache';
-import { queryClient } from '../queryClient';
+import { listPagedItems, prependPagedItem, updatePagedItems } from '../pagedCache';
+import { invalidateResources, queryClient } from '../queryClient';
 import { applyClientEntry, getEntryClientId } from './clientOverlay';
 
 const CLIENT_LISTS_KEY = ['clients', 'list'];
@@ -9,18 +9,16 @@ export const getClientKey = (clientId) => ['clients', 'profile', clientId];
 export const getClientListKey = (search) => [...CLIENT_LISTS_KEY, search];
 
 export function invalidateClients() {
-  queryClient.invalidateQueries({ queryKey: ['clients'] });
+  invalidateResources(['clients']);
 }
 
 export function refetchClientProfile() {
-  return Promise.all(
-    PROFILE_RESOURCES.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })),
-  );
+  return invalidateResources(PROFILE_RESOURCES);
 }
 
 function extractClients({ state: { data } }) {
   if (!data) return [];
-  return data.pages ? data.pages.flatMap((page) => page.items) : [data];
+  return data.pages ? listPagedItems(data) : [data];
 }
 
 /** Returns the most recently fetched copy of each client in any cached profile or list. */

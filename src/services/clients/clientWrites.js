@@ -1,14 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { getChangedFields } from '../../utils/changedFields';
 import { submitEntry } from '../offlineQueue';
 import { checkContactsOffline } from './clientLookup';
-
-/** An update sends only these, so that it keeps another device's changes to the other fields. */
-function getChangedFields(record, values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== record[name]),
-  );
-}
 
 /** @returns {Promise<import('../api/schema').ClientResponse>} */
 export async function createClient({ name, phone, email }) {

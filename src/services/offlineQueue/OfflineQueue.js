@@ -117,7 +117,9 @@ export class OfflineQueue {
     return new Lane({
       findNextEntry: () => this.findNextEntry(laneName),
       sendEntry: (entry) => this.sendEntry(entry),
-      onFailure: (error) => error instanceof ApiError || this.onError(error),
+      onFailure: (error) => {
+        if (!(error instanceof ApiError)) this.onError(error);
+      },
       onIdle,
     });
   }

@@ -1,10 +1,9 @@
+import { listPagedItems } from '../pagedCache';
 import { queryClient } from '../queryClient';
 import { matchesOrderFilters } from './orderOverlay';
 
 function mergeQueryRows(rows, { queryKey: [resource, scope], state: { data } }) {
-  if (resource === 'orders' && scope === 'list' && data) {
-    return [...rows, ...data.pages.flatMap((page) => page.items)];
-  }
+  if (resource === 'orders' && scope === 'list') return [...rows, ...listPagedItems(data)];
   const openOrders = data?.orders?.openOrders ?? data?.activeOrders;
   if (resource !== 'home' || !openOrders) return rows;
 

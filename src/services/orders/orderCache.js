@@ -1,5 +1,5 @@
 import { prependPagedItem, updatePagedItems } from '../pagedCache';
-import { queryClient } from '../queryClient';
+import { invalidateResources, queryClient } from '../queryClient';
 import { applyOrderEntry, matchesOrderFilters, toOrderSummary } from './orderOverlay';
 
 const ORDER_CARDS_KEY = ['orders', 'card'];
@@ -21,9 +21,7 @@ export const getOrderListKey = (filters) => [...ORDER_LISTS_KEY, filters];
 
 /** Refetches everything that a change to an order or its money can affect. */
 export function invalidateOrders() {
-  for (const resource of DEPENDENT_RESOURCES) {
-    queryClient.invalidateQueries({ queryKey: [resource] });
-  }
+  invalidateResources(DEPENDENT_RESOURCES);
 }
 
 /** Stores each card, unless the cached one changed after the request began at `requestedAt`. */
