@@ -67,6 +67,7 @@ module.exports = defineConfig([
   {
     files: ['index.js', 'src/**/*.js'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [releaseZone, ...layerZones] },
