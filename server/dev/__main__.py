@@ -12,7 +12,7 @@ import uvicorn
 from sqlalchemy import URL, make_url
 
 from dev.app import create_dev_runtime
-from dev.demo.seed import seed_demo_company
+from dev.demo.seed import FULL_HISTORY_ORDER_COUNT, SHORT_HISTORY_ORDER_COUNT, seed_demo_company
 from dev.fakes import FakeCodeSender
 from dev.mysql_database import (
     DatabaseUnreachableError,
@@ -39,20 +39,20 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-async def seed_mysql_database(database_url: str) -> None:
+async def seed_mysql_database(database_url: str, random_order_count: int) -> None:
     runtime = create_dev_runtime(database_url, DevSettings().media_directory, FakeCodeSender())
     try:
-        await seed_demo_company(runtime)
+        await seed_demo_company(runtime, random_order_count)
     finally:
         await runtime.engine.dispose()
 
 
-def prepare_mysql_database(database_url: URL) -> str:
+def prepare_mysql_database(database_url: URL, random_order_count: int) -> str:
     create_schema(database_url)
     migrate_schema(database_url)
     rendered_url = database_url.render_as_string(hide_password=False)
     if DevSettings().seed_demo:
-        asyncio.run(seed_mysql_database(rendered_url))
+        asyncio.run(seed_mysql_database(rendered_url, random_order_count))
     return rendered_url
 
 
@@ -60,8 +60,9 @@ def prepare_database(arguments: argparse.Namespace, exit_stack: ExitStack) -> st
     if arguments.memory:
         return MEMORY_DATABASE_URL
     if arguments.temporary_database:
-        return prepare_mysql_database(exit_stack.enter_context(create_temporary_schema()))
-    return prepare_mysql_database(make_url(DevSettings().database_url))
+        schema_url = exit_stack.enter_context(create_temporary_schema())
+        return prepare_mysql_database(schema_url, SHORT_HISTORY_ORDER_COUNT)
+    return prepare_mysql_database(make_url(DevSettings().database_url), FULL_HISTORY_ORDER_COUNT)
 
 
 def run_server(arguments: argparse.Namespace) -> None:

@@ -23,8 +23,6 @@ from rimsmith.payments.models import PaymentMethod
 from rimsmith.payments.schemas import PaymentCreate
 from rimsmith.payments.service import create_payment
 
-# Each order runs about 80 queries, and every start of the in-memory server repeats them.
-RANDOM_ORDER_COUNT = 12
 REGULAR_CLIENT_COUNT = 9
 FINISHES = ("Gloss black", "Satin graphite", "Hyper silver", "Matte bronze", "Gunmetal")
 SERVICE_QUANTITIES = (
@@ -74,13 +72,13 @@ FIXED_PLANS = (
 )
 
 
-def generate_plan(random: Random, order_index: int) -> OrderPlan:
+def generate_plan(random: Random, order_index: int, order_count: int) -> OrderPlan:
     client_name, _, _ = CLIENTS[order_index % REGULAR_CLIENT_COUNT]
     branch_name, manager, technician = ASSIGNMENTS[order_index % len(ASSIGNMENTS)]
     quantities = random.choice(SERVICE_QUANTITIES)
     duration_hours = random.uniform(12, 30)
     # Squaring concentrates orders in recent days, which most screens show.
-    age_fraction = (1 - order_index / RANDOM_ORDER_COUNT) ** 2
+    age_fraction = (1 - order_index / order_count) ** 2
     is_returning_client = order_index >= REGULAR_CLIENT_COUNT
     return OrderPlan(
         client_name,
@@ -111,7 +109,8 @@ async def create_prepayment(state: DemoState) -> None:
 
 
 async def seed_past_orders(state: DemoState) -> None:
-    random_plans = [generate_plan(state.random, index) for index in range(RANDOM_ORDER_COUNT)]
+    order_count = state.random_order_count
+    random_plans = [generate_plan(state.random, index, order_count) for index in range(order_count)]
     for order_index, plan in enumerate((*random_plans, *FIXED_PLANS)):
         schedule_order(state, f"past-{order_index}", plan)
     state.timeline.schedule_step(12, partial(create_prepayment, state))

@@ -24,6 +24,9 @@ from rimsmith.core.database import has_rows
 from rimsmith.core.runtime import Runtime
 
 RANDOM_SEED = 1
+# Each order runs about 80 queries, which a temporary database repeats at every start.
+SHORT_HISTORY_ORDER_COUNT = 12
+FULL_HISTORY_ORDER_COUNT = 90
 
 # A seeder creates its initial records directly and passes later ones to timeline.schedule_step.
 SEEDERS = (
@@ -44,12 +47,15 @@ SEEDERS = (
 )
 
 
-async def seed_demo_company(runtime: Runtime) -> None:
+async def seed_demo_company(
+    runtime: Runtime, random_order_count: int = SHORT_HISTORY_ORDER_COUNT
+) -> None:
     """Seed the database in one transaction, unless it has a company."""
     async with runtime.begin_transaction() as session:
         if await has_rows(session, select(Company.id)):
             return
-        state = DemoState(runtime, session, Timeline(runtime.clock.get_time()), Random(RANDOM_SEED))
+        timeline = Timeline(runtime.clock.get_time())
+        state = DemoState(runtime, session, timeline, Random(RANDOM_SEED), random_order_count)
         for run_seeder in SEEDERS:
             await run_seeder(state)
         await state.timeline.run_steps()

@@ -18,6 +18,7 @@ class DemoState:
     session: AsyncSession
     timeline: Timeline
     random: Random
+    random_order_count: int
     callers: dict[str, Caller] = field(default_factory=dict)
     branch_ids: dict[str, str] = field(default_factory=dict)
     service_ids: dict[str, str] = field(default_factory=dict)
