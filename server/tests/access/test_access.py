@@ -24,12 +24,18 @@ def test_openapi_file_lists_every_served_operation(shared_http_client):
     assert served_ids == set(OPERATIONS), "run `npm run api:generate`"
 
 
-def test_every_expectation_names_all_callers_and_allows_one():
+def test_every_expectation_names_all_callers():
     for expectation in EXPECTATIONS:
         outcomes = expectation.get_outcomes_by_caller()
         expected_callers = {"anonymous"} if expectation.is_public() else set(CALLER_FIXTURES)
 
         assert set(outcomes) >= expected_callers, expectation.operation_id
+
+
+def test_every_expectation_allows_a_caller():
+    for expectation in EXPECTATIONS:
+        outcomes = expectation.get_outcomes_by_caller()
+
         assert any(map(is_allowed, outcomes.values())), expectation.operation_id
 
 

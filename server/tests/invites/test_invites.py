@@ -93,10 +93,15 @@ def test_list_holds_only_unused_staff_invites(owner_api, invite_code, client):
     assert owner_api.list_values("/invites", "code") == [invite_code]
 
 
-def test_revoked_invite_is_unlisted_and_invalid(owner_api, account_api, invite_body, invite_code):
+def test_revoked_invite_is_unlisted(owner_api, invite_body, invite_code):
     read_body(owner_api.delete(f"/invites/{invite_body['id']}"))
 
     assert owner_api.list_values("/invites", "code") == []
+
+
+def test_revoked_invite_is_invalid(owner_api, account_api, invite_body, invite_code):
+    read_body(owner_api.delete(f"/invites/{invite_body['id']}"))
+
     assert read_error(account_api.join_company(invite_code)) == (404, "invalid_join_code")
 
 

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.api import read_body
 
 
@@ -41,15 +43,22 @@ def test_statement_is_paged(owner_api, client, create_balance_payment):
     assert pages == [[-300, -200], [-100]]
 
 
-def test_balances_are_listed_largest_first_and_totalled(
-    owner_api, create_client, create_order, create_balance_payment
-):
+@pytest.fixture
+def client_balances(create_client, create_order, create_balance_payment):
+    """Debts of 100 and 300, and prepayments of 200 and 600."""
     for amount in (100, 300):
         create_order(stage="issued", total=amount, clientId=create_client()["id"])
         create_balance_payment(amount * 2, clientId=create_client()["id"])
 
+
+@pytest.mark.usefixtures("client_balances")
+def test_balances_are_listed_largest_first(owner_api):
     debts = owner_api.list_pages("/client-balances", "balance", kind="debt", limit=1)
     prepayments = owner_api.list_pages("/client-balances", "balance", kind="prepayment", limit=1)
 
     assert (debts, prepayments) == ([[300], [100]], [[-600], [-200]])
+
+
+@pytest.mark.usefixtures("client_balances")
+def test_balances_are_totalled_by_kind(owner_api):
     assert owner_api.fetch_record("/client-balance-totals") == {"debt": 400, "prepayment": 800}
