@@ -21,7 +21,7 @@ class ProfileUser(ApiModel):
 
 
 class Profile(ApiModel):
-    """All that the app needs to draw its navigation."""
+    """All that the app needs to render its navigation."""
 
     account: AccountResponse
     user: ProfileUser | None

@@ -19,7 +19,7 @@ class TokenKind:
 
 
 BEARER_TOKEN = TokenKind("api", timedelta(days=180))
-# It travels in a URL, which a proxy may log.
+# It is sent in a URL, which a proxy may log.
 SOCKET_TOKEN = TokenKind("socket", timedelta(seconds=60))
 
 

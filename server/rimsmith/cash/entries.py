@@ -1,4 +1,4 @@
-"""Keeps an employee's cash entries in step with cash payments, refunds and voids."""
+"""Keeps an employee's cash entries consistent with cash payments, refunds and voids."""
 
 from sqlalchemy import select
 

@@ -20,7 +20,7 @@ async def change_stage(context: Context, order_id: str, request: StageChange) ->
         return
     check_transition(context.caller, request.from_stage, request.to_stage)
     if order.stage == request.to_stage:
-        # A colleague already made the same move, so the caller's intent is met.
+        # An earlier request made the same transition, which is not a conflict.
         return
     check_order_open(order)
     if order.stage != request.from_stage:
