@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const withMicrophoneService = require('./plugins/withMicrophoneService');
+
 const APPLICATION_ID = 'com.rimsmith.app';
 const BRAND_COLOR = '#F59E0B';
 const BRAND_BACKGROUND_COLOR = '#061426';
@@ -36,8 +38,19 @@ module.exports = ({ projectRoot }) => {
       package: APPLICATION_ID,
       // A restored backup would replay another phone's offline queue.
       allowBackup: false,
-      // Ringing and headsets. The WebRTC plugin adds the camera, microphone and audio permissions.
-      permissions: ['android.permission.VIBRATE', 'android.permission.BLUETOOTH_CONNECT'],
+      // For calls. The WebRTC plugin adds the camera, microphone and audio permissions.
+      permissions: [
+        'android.permission.BLUETOOTH_CONNECT',
+        'android.permission.FOREGROUND_SERVICE',
+        'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+        'android.permission.VIBRATE',
+      ],
+      // Libraries declare these. The app draws no overlay, and the system picker needs no storage.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: BRAND_BACKGROUND_COLOR,
@@ -52,6 +65,7 @@ module.exports = ({ projectRoot }) => {
       'expo-image-picker',
       ['expo-audio', { enableBackgroundPlayback: false }],
       '@config-plugins/react-native-webrtc',
+      withMicrophoneService,
       'expo-font',
       'expo-localization',
       [

@@ -1,7 +1,19 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
+const ANDROID_12_API_LEVEL = 31;
+
+/** Without this permission a call still works, but its audio session ignores Bluetooth headsets. */
+async function requestBluetoothPermission() {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+}
+
 export const webRtc = {
-  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
+  async getUserMedia(constraints) {
+    if (constraints.audio) await requestBluetoothPermission();
+    return mediaDevices.getUserMedia(constraints);
+  },
   createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
   createStream: (track) => new MediaStream([track]),
   releaseStream(stream) {

@@ -183,7 +183,7 @@ export class CallController {
       onChange: () => this.publishConnectionState(),
       onError: (error) => this.handlePeerError(error),
     });
-    this.callAudio.startSession(this.isVideo);
+    this.callAudio.startSession(this.isVideo, reportUnlessApiError);
     // The session's default route prefers a headset, so only the user's own choice overrides it.
     const { isSpeakerOn } = useCallStore.getState().call;
     if (isSpeakerOn !== this.isVideo) this.callAudio.setSpeakerOn(isSpeakerOn);
