@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import DatePicker from 'react-native-date-picker';
 
 import { callAudio } from './callAudio';
+import { DatePicker } from './DatePicker';
 import { fileStore } from './fileStore';
 import { imageCache } from './imageCache';
 import { network } from './network';

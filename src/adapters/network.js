@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export const network = {
   subscribe(probeUrl, listener) {
@@ -10,8 +11,17 @@ export const network = {
       useNativeReachability: false,
     });
     // Both flags are null until they are known, which counts as online.
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       listener(isConnected !== false && isInternetReachable !== false),
     );
+    // iOS reports no changes in the background, and a probe that ran there may have failed.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') NetInfo.refresh();
+    });
+
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
   },
 };
