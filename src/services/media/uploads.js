@@ -8,7 +8,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 /** Posts a stored file as the multipart field `file`, and resolves with the response body. */
 export async function uploadStoredFile(
   path,
-  { fileName, mimeType, fields, timeoutMs = UPLOAD_TIMEOUT_MS },
+  { fileName, mimeType, fields, signal, timeoutMs = UPLOAD_TIMEOUT_MS },
 ) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
@@ -18,6 +18,7 @@ export async function uploadStoredFile(
   setUploadProgress(fileName, 0);
   try {
     const response = await httpClient.postForm(path, form, {
+      signal,
       timeout: timeoutMs,
       onUploadProgress: ({ progress = 0 }) => {
         // axios throttles these events, so one can follow a failed request.
