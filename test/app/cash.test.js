@@ -104,6 +104,17 @@ describe('handover screen', () => {
     expect(listRequestBodies()).toEqual([{ countedAmount: 390_000, note: 'One note missing' }]);
   });
 
+  test('the confirmation sheet can reject the handover', async () => {
+    mockApi.onPost('/handovers/handover-1/reject').reply(200);
+    await renderHandover('owner');
+    await pressButton('Confirm');
+
+    await pressButton('Reject instead');
+    await pressButton('Reject handover');
+
+    expect(mockApi.history.post.map(({ url }) => url)).toEqual(['/handovers/handover-1/reject']);
+  });
+
   test('a rejection reports that a colleague decided first', async () => {
     mockApi.onPost('/handovers/handover-1/reject').reply(409, { code: 'handover_decided' });
     await renderHandover('owner');

@@ -93,6 +93,28 @@ test('a draft that changed asks to confirm its new total', async () => {
   expect(screen.getByText(/This salary has changed/)).toBeOnTheScreen();
 });
 
+test('paying a draft expands the next draft', async () => {
+  const nextDraft = { ...DRAFT, id: 'period-2', employeeName: 'Lena Fox', total: 90_000 };
+  mockApi.onPost('/salary-periods/period-1/pay').reply(200, PAID);
+  await renderSalaries([DRAFT, nextDraft]);
+  await pressButton('Mark paid');
+  mockPeriods([PAID, nextDraft]);
+
+  await pressButton('Mark €1,350 paid');
+
+  expect(await screen.findByLabelText('Total €900')).toBeOnTheScreen();
+});
+
+test('the banner counts last month’s drafts that have something to pay', async () => {
+  await renderSalaries([
+    DRAFT,
+    { ...DRAFT, id: 'period-2', total: 0 },
+    { ...PAID, id: 'period-3' },
+  ]);
+
+  expect(await screen.findByText(/^1 employee not yet paid for /)).toBeOnTheScreen();
+});
+
 test('an adjustment needs a reason', async () => {
   await renderSalaries([DRAFT]);
   await pressButton('Adjust');

@@ -4,7 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { updateAppointment } from '../../services/appointmentWrites';
 import { openDialer } from '../../services/contactLinks';
 import { showToast } from '../../stores/toastStore';
-import { OnlineAction } from '../storage/OnlineAction';
+import { OnlineAction } from '../ui/OnlineAction';
 import { ActionButton } from '../ui/ActionButton';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ScreenFooter } from '../ui/ScreenFooter';

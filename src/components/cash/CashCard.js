@@ -17,7 +17,9 @@ import { HandOverButton } from './HandOverButton';
 
 function describeCash({ amount, paymentCount, since }) {
   if (paymentCount > 0) {
-    return `${formatCount(paymentCount, 'payment')} since ${formatRecentDay(since)}`;
+    const firstDay = formatRecentDay(since);
+    const periodText = firstDay === 'today' ? firstDay : `since ${firstDay}`;
+    return `${formatCount(paymentCount, 'payment')} ${periodText}`;
   }
   if (amount === 0) return 'Nothing to hand over';
   return amount > 0 ? 'Left from a handover' : 'Comes off the next handover';

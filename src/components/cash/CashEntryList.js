@@ -6,9 +6,8 @@ import { formatDateTime } from '../../utils/dates';
 import { openPayment } from '../money/moneyNavigation';
 import { openOrder } from '../orders/orderNavigation';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
-import { Typography } from '../ui/Typography';
+import { AmountRow } from '../money/AmountRow';
 
 const ENTRY_KINDS = {
   payment: { label: 'Payment', icon: 'cash-outline' },
@@ -54,15 +53,12 @@ function CashEntryRow({ entry }) {
   ];
   return (
     <ListCard>
-      <ListRow
+      <AmountRow
         icon={icon}
         title={(isPayment && entry.clientName) || label}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
-          <Typography variant="subheading" color={entry.amount < 0 ? 'danger' : 'text'}>
-            {formatAmount(entry.amount)}
-          </Typography>
-        }
+        amount={formatAmount(entry.amount)}
+        amountProps={{ color: entry.amount < 0 ? 'danger' : 'text' }}
         onPress={createPressHandler(entry, hasSection)}
       />
     </ListCard>

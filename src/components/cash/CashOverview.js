@@ -11,9 +11,9 @@ import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonList } from '../ui/SkeletonList';
-import { Typography } from '../ui/Typography';
 import { openEmployeeCash } from './cashNavigation';
 import { WaitingHandovers } from './WaitingHandovers';
+import { AmountRow } from '../money/AmountRow';
 
 /** @param {{branchId: string | null}} props */
 export function CashOverview({ branchId }) {
@@ -68,11 +68,11 @@ function CashHolderRow({ balance }) {
     branches.length > 1 && sharedBranches.length === 1 && sharedBranches[0].name,
   ];
   return (
-    <ListRow
+    <AmountRow
       title={balance.employeeName}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<InitialsAvatar name={balance.employeeName} />}
-      trailing={<Typography variant="subheading">{formatAmount(balance.amount)}</Typography>}
+      amount={formatAmount(balance.amount)}
       onPress={() => openEmployeeCash(balance.employeeId)}
     />
   );

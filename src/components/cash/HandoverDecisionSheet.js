@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
 import { postHandoverConfirmation, postHandoverRejection } from '../../services/api/cash';
 import { invalidateCash } from '../../services/cashCache';
@@ -15,14 +15,15 @@ import {
 } from '../../utils/fieldSchemas';
 import { getFirstName } from '../../utils/names';
 import { FormAmountField } from '../forms/FormAmountField';
-import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
-import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
 import { Sheet } from '../ui/Sheet';
 import { describeDifference, describeHandover } from './cashText';
+import { OnlineSubmitButton } from '../forms/OnlineSubmitButton';
+
+const OFFLINE_MESSAGE = 'Handovers need a connection';
 
 const rejectionSchema = z.object({ note: createOptionalTextSchema(MAX_NOTE_LENGTH) });
 
@@ -35,16 +36,27 @@ function createConfirmationSchema(expectedAmount, currencyDigits) {
     });
 }
 
-/** @param {{handover: object, decision: 'confirm' | 'reject', onClose: () => void}} props */
-export function HandoverDecisionSheet({ handover, decision, onClose }) {
+/** @param {{handover: object, initialDecision: 'confirm' | 'reject', onClose: () => void}} props */
+export function HandoverDecisionSheet({ handover, initialDecision, onClose }) {
   const { formatAmount } = useMoney();
+  const [decision, setDecision] = useState(initialDecision);
   const subject = describeHandover(handover, formatAmount);
   const isConfirming = decision === 'confirm';
-  const DecisionForm = isConfirming ? ConfirmationForm : RejectionForm;
   return (
     <Sheet visible title={isConfirming ? subject : `Reject ${subject}?`} onClose={onClose}>
       <Column gap="lg">
-        <DecisionForm handover={handover} onDecided={onClose} />
+        {isConfirming ? (
+          <>
+            <ConfirmationForm handover={handover} onDecided={onClose} />
+            <ActionButton
+              label="Reject instead"
+              variant="secondary"
+              onPress={() => setDecision('reject')}
+            />
+          </>
+        ) : (
+          <RejectionForm handover={handover} onDecided={onClose} />
+        )}
       </Column>
     </Sheet>
   );
@@ -83,7 +95,8 @@ function ConfirmationForm({ handover, onDecided }) {
           <FormTextField control={control} name="note" label="Note" />
         </>
       ) : null}
-      <DecisionButton
+      <OnlineSubmitButton
+        offlineMessage={OFFLINE_MESSAGE}
         control={control}
         label={draftAmount === null ? 'Confirm' : `Confirm ${formatAmount(draftAmount)}`}
         onPress={submitConfirmation}
@@ -122,23 +135,13 @@ function RejectionForm({ handover, onDecided }) {
         label="Reason (optional)"
         hint={`The payments return to ${getFirstName(handover.employeeName)}’s cash to hand over.`}
       />
-      <DecisionButton
+      <OnlineSubmitButton
+        offlineMessage={OFFLINE_MESSAGE}
         control={form.control}
         label="Reject handover"
         variant="danger"
         onPress={submitRejection}
       />
-    </>
-  );
-}
-
-function DecisionButton({ control, ...buttonProps }) {
-  const isOnline = useIsOnline();
-  return (
-    <>
-      <ConnectionBanner message="Handovers need a connection" />
-      {isOnline ? <FormError control={control} onRetry={buttonProps.onPress} /> : null}
-      <ActionButton disabled={!isOnline} {...buttonProps} />
     </>
   );
 }

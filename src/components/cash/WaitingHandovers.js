@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { ActionButton } from '../ui/ActionButton';
 import { Column } from '../ui/Column';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Row';
 import { SectionHeader } from '../ui/SectionHeader';
 import { openHandover } from './cashNavigation';
 import { describeHandover } from './cashText';
@@ -31,7 +32,7 @@ export function WaitingHandovers({ handovers }) {
       {selectedHandover ? (
         <HandoverDecisionSheet
           handover={selectedHandover}
-          decision="confirm"
+          initialDecision="confirm"
           onClose={() => setSelectedHandover(null)}
         />
       ) : null}
@@ -44,22 +45,23 @@ function WaitingRow({ handover, onConfirm }) {
   const title = describeHandover(handover, formatAmount);
   const time = formatRelativeDateTime(handover.at);
   return (
-    <Row>
-      <Column flex>
-        <ListRow
-          title={title}
-          subtitle={time[0].toUpperCase() + time.slice(1)}
-          leading={<InitialsAvatar name={handover.employeeName} />}
-          chevron={false}
-          onPress={() => openHandover(handover)}
-        />
-      </Column>
+    <Column style={styles.row}>
+      <ListRow
+        title={title}
+        subtitle={time[0].toUpperCase() + time.slice(1)}
+        leading={<InitialsAvatar name={handover.employeeName} />}
+        onPress={() => openHandover(handover)}
+      />
       <ActionButton
         compact
         label="Confirm"
         accessibilityLabel={`Confirm ${title}`}
         onPress={() => onConfirm(handover)}
       />
-    </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+});

@@ -1,8 +1,7 @@
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/plural';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
-import { Typography } from '../ui/Typography';
+import { AmountRow } from '../money/AmountRow';
 
 const ENTRY_KINDS = {
   earned: { title: 'Earned', icon: 'star-outline' },
@@ -15,15 +14,12 @@ const ENTRY_KINDS = {
 export function LoyaltyEntryRow({ entry }) {
   const isCredit = entry.points > 0;
   return (
-    <ListRow
+    <AmountRow
       accessible
       {...ENTRY_KINDS[entry.kind]}
       subtitle={`Order #${entry.orderNumber} · ${formatDate(entry.at)}`}
-      trailing={
-        <Typography variant="bodyStrong" color={isCredit ? 'success' : 'text'}>
-          {`${isCredit ? '+' : '−'}${formatCount(Math.abs(entry.points), 'point')}`}
-        </Typography>
-      }
+      amount={`${isCredit ? '+' : '−'}${formatCount(Math.abs(entry.points), 'point')}`}
+      amountProps={{ variant: 'bodyStrong', color: isCredit ? 'success' : 'text' }}
     />
   );
 }

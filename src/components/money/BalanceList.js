@@ -9,10 +9,10 @@ import { ChipRow } from '../ui/ChipRow';
 import { EmptyView } from '../ui/EmptyView';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Typography } from '../ui/Typography';
 import { openStatement } from './moneyNavigation';
+import { AmountRow } from './AmountRow';
 
 const BALANCE_KINDS = {
   debt: {
@@ -69,15 +69,12 @@ function BalanceRow({ client }) {
 
   return (
     <ListCard>
-      <ListRow
+      <AmountRow
         leading={<InitialsAvatar name={client.name} />}
         title={client.name}
         subtitle={isDebt ? 'Owes' : 'Prepaid'}
-        trailing={
-          <Typography variant="subheading" color={isDebt ? 'danger' : 'success'}>
-            {formatAmount(Math.abs(client.balance))}
-          </Typography>
-        }
+        amount={formatAmount(Math.abs(client.balance))}
+        amountProps={{ color: isDebt ? 'danger' : 'success' }}
         onPress={() => openStatement(client.id)}
       />
     </ListCard>

@@ -1,10 +1,9 @@
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
 import { useMoney } from '../../hooks/useMoney';
 import { formatDate } from '../../utils/dates';
-import { Column } from '../ui/Column';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
 import { Typography } from '../ui/Typography';
+import { AmountRow } from './AmountRow';
 
 const ENTRY_KINDS = {
   orderIssued: { title: 'Order issued', icon: 'disc-outline' },
@@ -15,6 +14,10 @@ const ENTRY_KINDS = {
   void: { title: 'Payment voided', icon: 'ban-outline' },
   prepaymentUsed: { title: 'Prepayment used', icon: 'wallet-outline' },
 };
+
+function getEntryTitle({ kind, amount }) {
+  return kind === 'orderIssued' && amount < 0 ? 'Order overpaid' : ENTRY_KINDS[kind].title;
+}
 
 function describeRunningBalance(balance, formatAmount) {
   if (balance === 0) return 'Settled';
@@ -33,22 +36,19 @@ export function StatementRow({ entry, onPress }) {
 
   return (
     <ListCard>
-      <ListRow
+      <AmountRow
         accessible
-        {...ENTRY_KINDS[kind]}
+        icon={ENTRY_KINDS[kind].icon}
+        title={getEntryTitle(entry)}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={onPress}
-        trailing={
-          <Column gap="xxs" align="flex-end">
-            <Typography variant="bodyStrong" color={amount < 0 ? 'success' : 'text'}>
-              {`${amount < 0 ? '−' : '+'}${formatAmount(Math.abs(amount))}`}
-            </Typography>
-            <Typography variant="caption" color="mutedText">
-              {describeRunningBalance(balance, formatAmount)}
-            </Typography>
-          </Column>
-        }
-      />
+        amount={`${amount < 0 ? '−' : '+'}${formatAmount(Math.abs(amount))}`}
+        amountProps={{ variant: 'bodyStrong', color: amount < 0 ? 'success' : 'text' }}
+      >
+        <Typography variant="caption" color="mutedText">
+          {describeRunningBalance(balance, formatAmount)}
+        </Typography>
+      </AmountRow>
     </ListCard>
   );
 }

@@ -2,35 +2,25 @@ import { StyleSheet } from 'react-native';
 
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
 import { useMoney } from '../../hooks/useMoney';
-import { Column } from '../ui/Column';
-import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
-import { Typography } from '../ui/Typography';
 import { formatPaymentAmount, getPaymentStatus } from './paymentText';
+import { AmountRow } from '../money/AmountRow';
 
-/** Other props go to `ListRow`. */
+/** Other props go to `AmountRow`. */
 export function PaymentRow({ payment, ...rowProps }) {
   const { formatAmount } = useMoney();
   const status = getPaymentStatus(payment);
   const isVoided = Boolean(payment.voidedAt);
 
   return (
-    <ListRow
+    <AmountRow
       icon={PAYMENT_METHODS[payment.method].icon}
-      trailing={
-        <Column gap="xxs" align="flex-end">
-          <Typography
-            variant="subheading"
-            color={isVoided ? 'mutedText' : 'text'}
-            style={isVoided && styles.voided}
-          >
-            {formatPaymentAmount(payment, formatAmount)}
-          </Typography>
-          {status ? <StatusPill {...status} /> : null}
-        </Column>
-      }
+      amount={formatPaymentAmount(payment, formatAmount)}
+      amountProps={isVoided ? { color: 'mutedText', style: styles.voided } : undefined}
       {...rowProps}
-    />
+    >
+      {status ? <StatusPill {...status} /> : null}
+    </AmountRow>
   );
 }
 

@@ -4,20 +4,17 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
 import { postRefund } from '../../services/api/payments';
 import { invalidateOrders } from '../../services/orders/orderCache';
 import { showToast } from '../../stores/toastStore';
-import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
-import { ConnectionBanner } from '../shell/ConnectionBanner';
-import { ActionButton } from '../ui/ActionButton';
 import { Column } from '../ui/Column';
 import { PaymentAmountField } from './PaymentAmountField';
 import { PaymentMethodField } from './PaymentMethodField';
 import { createRefundSchema } from './paymentSchemas';
 import { describePayment } from './paymentText';
+import { OnlineSubmitButton } from '../forms/OnlineSubmitButton';
 
 /**
  * @param {object} props
@@ -29,7 +26,6 @@ import { describePayment } from './paymentText';
 export function RefundForm({ target, maxAmount, defaultValues, onRefunded }) {
   const money = useMoney();
   const { formatAmount, formatAmountInput, parseAmount } = money;
-  const isOnline = useIsOnline();
   // Every attempt sends the same id, so a retry after a lost response cannot refund twice.
   const [refundId] = useState(() => randomUUID());
   const form = useForm({
@@ -54,11 +50,10 @@ export function RefundForm({ target, maxAmount, defaultValues, onRefunded }) {
       <PaymentAmountField control={control} hint={`Up to ${formatAmount(maxAmount)}`} />
       <PaymentMethodField control={control} />
       <FormTextField control={control} name="reason" label="Reason" />
-      <ConnectionBanner message="Refunds can’t be made offline" />
-      {isOnline ? <FormError control={control} onRetry={submitRefund} /> : null}
-      <ActionButton
+      <OnlineSubmitButton
+        control={control}
+        offlineMessage="Refunds can’t be made offline"
         label={draft.amount ? `Refund ${describePayment(draft, formatAmount)}` : 'Refund'}
-        disabled={!isOnline}
         onPress={submitRefund}
       />
     </Column>

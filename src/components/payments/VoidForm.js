@@ -6,12 +6,11 @@ import { useMoney } from '../../hooks/useMoney';
 import { postPaymentVoid } from '../../services/api/payments';
 import { invalidateOrders } from '../../services/orders/orderCache';
 import { showToast } from '../../stores/toastStore';
-import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
-import { ActionButton } from '../ui/ActionButton';
 import { Column } from '../ui/Column';
 import { voidSchema } from './paymentSchemas';
 import { describePayment } from './paymentText';
+import { OnlineSubmitButton } from '../forms/OnlineSubmitButton';
 
 export function VoidForm({ payment, onVoided }) {
   const { formatAmount } = useMoney();
@@ -26,8 +25,9 @@ export function VoidForm({ payment, onVoided }) {
   return (
     <Column gap="lg">
       <FormTextField control={form.control} name="reason" label="Reason" />
-      <FormError control={form.control} onRetry={submitVoid} />
-      <ActionButton
+      <OnlineSubmitButton
+        control={form.control}
+        offlineMessage="Voiding needs a connection"
         label={`Void ${describePayment(payment, formatAmount)}`}
         variant="danger"
         onPress={submitVoid}

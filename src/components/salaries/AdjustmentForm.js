@@ -5,20 +5,17 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
 import { addSalaryAdjustment } from '../../services/salaryWrites';
 import { showToast } from '../../stores/toastStore';
 import { reasonSchema } from '../../utils/fieldSchemas';
 import { FormAmountField } from '../forms/FormAmountField';
-import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
 import { createPaymentSchema } from '../payments/paymentSchemas';
-import { ActionButton } from '../ui/ActionButton';
 import { Column } from '../ui/Column';
 import { OptionTiles } from '../ui/OptionTiles';
-import { SalaryConnectionBanner } from './SalaryConnectionBanner';
 import { ADJUSTMENT_KINDS, describeAdjustment } from './salaryText';
+import { OnlineSubmitButton } from '../forms/OnlineSubmitButton';
 
 const KIND_OPTIONS = Object.entries(ADJUSTMENT_KINDS).map(([value, kind]) => ({ ...kind, value }));
 
@@ -32,7 +29,6 @@ function createAdjustmentSchema(currencyDigits) {
 
 export function AdjustmentForm({ period, onAdded }) {
   const { currency, currencyDigits, formatAmount } = useMoney();
-  const isOnline = useIsOnline();
   // Every attempt sends the same id, so a retry after a lost response adds nothing.
   const [adjustmentId] = useState(() => randomUUID());
   const form = useForm({
@@ -53,11 +49,10 @@ export function AdjustmentForm({ period, onAdded }) {
       <OptionTiles label="Type" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <FormAmountField control={control} name="amount" label="Amount" currency={currency} />
       <FormTextField control={control} name="reason" label="Reason" />
-      <SalaryConnectionBanner />
-      {isOnline ? <FormError control={control} onRetry={submitAdjustment} /> : null}
-      <ActionButton
+      <OnlineSubmitButton
+        control={control}
+        offlineMessage="Adjustments need a connection"
         label={ADJUSTMENT_KINDS[kind].actionLabel}
-        disabled={!isOnline}
         onPress={submitAdjustment}
       />
     </Column>

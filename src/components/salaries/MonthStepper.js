@@ -2,12 +2,7 @@ import { formatMonth } from '../../utils/dates';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Typography } from '../ui/Typography';
-
-function addMonths(month, monthCount) {
-  const date = new Date(`${month}-01T00:00:00Z`);
-  date.setUTCMonth(date.getUTCMonth() + monthCount);
-  return date.toISOString().slice(0, 7);
-}
+import { addMonths } from './salaryMonths';
 
 /** Months are "YYYY-MM". It reaches one past `currentMonth`, which holds carried-over orders. */
 export function MonthStepper({ month, currentMonth, onChange }) {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAccess } from '../../hooks/useAccess';
 import { useMoney } from '../../hooks/useMoney';
@@ -15,13 +16,26 @@ function sumTotals(periods) {
   return periods.reduce((sum, { total }) => sum + Math.max(total, 0), 0);
 }
 
+/**
+ * Returns `selectedPeriod` until its status changes, so paying a draft expands the next one.
+ * Returns null when the user has collapsed every card.
+ */
+function getExpandedPeriod(sortedPeriods, selectedPeriod) {
+  if (!selectedPeriod) return null;
+  const unchangedPeriod = sortedPeriods.find(
+    ({ id, status }) => id === selectedPeriod.id && status === selectedPeriod.status,
+  );
+  return unchangedPeriod ?? sortedPeriods[0];
+}
+
 export function SalaryList({ periods }) {
   const { formatAmount } = useMoney();
   const { isOwner, isManager } = useAccess();
   const drafts = periods.filter(({ status }) => status === 'draft');
   const paidPeriods = periods.filter(({ status }) => status === 'paid');
   const sortedPeriods = [...drafts, ...paidPeriods];
-  const [expandedId, setExpandedId] = useState(sortedPeriods[0]?.id);
+  const [selectedPeriod, setSelectedPeriod] = useState(sortedPeriods[0]);
+  const expandedId = getExpandedPeriod(sortedPeriods, selectedPeriod)?.id;
 
   if (periods.length === 0) {
     return (
@@ -41,7 +55,7 @@ export function SalaryList({ periods }) {
         label={isManager ? 'Left to pay' : 'Due to you'}
         amount={formatAmount(sumTotals(drafts))}
         right={
-          <Column accessible align="flex-end">
+          <Column accessible align="flex-end" style={styles.paidTotal}>
             <Typography variant="caption" color="onNavyMuted">
               Paid
             </Typography>
@@ -59,9 +73,13 @@ export function SalaryList({ periods }) {
           key={period.id}
           period={period}
           isExpanded={period.id === expandedId}
-          onToggle={() => setExpandedId(period.id === expandedId ? null : period.id)}
+          onToggle={() => setSelectedPeriod(period.id === expandedId ? null : period)}
         />
       ))}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  paidTotal: { marginLeft: 'auto' },
+});

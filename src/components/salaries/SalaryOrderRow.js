@@ -3,7 +3,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { openOrder } from '../orders/orderNavigation';
 import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
+import { AmountRow } from '../money/AmountRow';
 
 function describeIssue({ issuedAt, isCarriedOver }) {
   const issueText = `Issued ${formatDate(issuedAt)}`;
@@ -16,10 +16,10 @@ export function SalaryOrderRow({ order }) {
   const { hasSection } = useAccess();
   return (
     <ListCard>
-      <ListRow
+      <AmountRow
         title={[`#${order.number}`, order.clientName].filter(Boolean).join(' · ')}
         subtitle={describeIssue(order)}
-        value={formatAmount(order.total)}
+        amount={formatAmount(order.total)}
         onPress={hasSection('orders') ? () => openOrder(order) : undefined}
       />
     </ListCard>

@@ -4,7 +4,7 @@ import { useClient } from '../../hooks/useClients';
 import { useOrder } from '../../hooks/useOrders';
 import { ClientStep } from '../orderForm/ClientStep';
 import { CheckInForm } from './CheckInForm';
-import { LoadingScreen } from './LoadingScreen';
+import { LoadingScreen } from '../ui/LoadingScreen';
 
 /** Starts with the client search, unless `orderId` or `clientId` is given. */
 export function CheckInScreen({ orderId, clientId }) {

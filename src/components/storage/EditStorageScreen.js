@@ -3,7 +3,7 @@ import { useStorageItem } from '../../hooks/useStorage';
 import { updateStorageItem } from '../../services/storageItems';
 import { showToast } from '../../stores/toastStore';
 import { navigateBack } from '../ui/ScreenHeader';
-import { LoadingScreen } from './LoadingScreen';
+import { LoadingScreen } from '../ui/LoadingScreen';
 import { StorageForm } from './StorageForm';
 
 function closeEditor() {

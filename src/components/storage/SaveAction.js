@@ -1,6 +1,6 @@
 import { FormError } from '../forms/FormError';
 import { Banner } from '../ui/Banner';
-import { OnlineAction } from './OnlineAction';
+import { OnlineAction } from '../ui/OnlineAction';
 
 /** The submit button of a storage form, below whatever stopped the last save. */
 export function SaveAction({ control, occupant, label, ...buttonProps }) {

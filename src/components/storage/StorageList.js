@@ -14,7 +14,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenFooter } from '../ui/ScreenFooter';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { OnlineAction } from './OnlineAction';
+import { OnlineAction } from '../ui/OnlineAction';
 import { openStorageItem } from './storageNavigation';
 import { StorageRow } from './StorageRow';
 

@@ -22,9 +22,9 @@ export function StorageRow({ item, title, onPress }) {
       <Row gap="md">
         <LocationTile location={item.location} />
         <Column flex gap="xxs">
-          <Row align="flex-start">
-            <Column flex gap="xxs">
-              <Typography variant="bodyStrong" numberOfLines={1}>
+          <Row wrap align="flex-start" justify="flex-end">
+            <Column gap="xxs" style={styles.description}>
+              <Typography variant="bodyStrong" numberOfLines={2}>
                 {title ?? item.clientName}
               </Typography>
               <Typography variant="caption" color="mutedText" numberOfLines={2}>
@@ -50,5 +50,7 @@ export function StorageRow({ item, title, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  fee: { maxWidth: '50%' },
+  // A long fee wraps to its own line before the description gets narrower than flexBasis.
+  description: { flexGrow: 1, flexBasis: 88 },
+  fee: { maxWidth: '100%' },
 });

@@ -5,7 +5,9 @@ import { ExportButton } from '../../../components/exports/ExportButton';
 import { MonthStepper } from '../../../components/salaries/MonthStepper';
 import { SalaryConnectionBanner } from '../../../components/salaries/SalaryConnectionBanner';
 import { SalaryList } from '../../../components/salaries/SalaryList';
+import { addMonths } from '../../../components/salaries/salaryMonths';
 import { SalarySkeleton } from '../../../components/salaries/SalarySkeleton';
+import { UnpaidMonthBanner } from '../../../components/salaries/UnpaidMonthBanner';
 import { AccessGuard } from '../../../components/shell/AccessGuard';
 import { QueryView } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
@@ -25,7 +27,7 @@ export default function SalariesScreen() {
 }
 
 function MonthlySalaries() {
-  const { isManager } = useAccess();
+  const { isOwner, isManager } = useAccess();
   const { branch, branchId } = useCurrentBranch();
   const currentMonth = getBranchToday(branch).slice(0, 7);
   const [month, setMonth] = useState(currentMonth);
@@ -50,6 +52,9 @@ function MonthlySalaries() {
     >
       <SalaryConnectionBanner />
       <MonthStepper month={month} currentMonth={currentMonth} onChange={setMonth} />
+      {isOwner && month === currentMonth ? (
+        <UnpaidMonthBanner month={addMonths(month, -1)} branchId={branchId} onOpen={setMonth} />
+      ) : null}
       <QueryView query={query} skeleton={<SalarySkeleton />}>
         {(periods) => <SalaryList key={`${month}/${branchId}`} periods={periods} />}
       </QueryView>

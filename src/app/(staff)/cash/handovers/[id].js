@@ -36,7 +36,7 @@ export default function HandoverScreen() {
       {decision && handoverQuery.data ? (
         <HandoverDecisionSheet
           handover={handoverQuery.data}
-          decision={decision}
+          initialDecision={decision}
           onClose={() => setDecision(null)}
         />
       ) : null}
