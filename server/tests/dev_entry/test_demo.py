@@ -44,7 +44,7 @@ def test_demo_ready_order_has_comparable_photos(sign_in, fetch_image):
 
     photos = next(order["photos"] for order in orders if order["stage"] == "ready")
     assert [photo["kind"] for photo in photos] == ["before", "before", "after"]
-    assert {fetch_image(photo["url"]).size for photo in photos} == {(720, 720)}
+    assert {fetch_image(photo["url"]).size for photo in photos} == {(1260, 720)}
 
 
 def test_demo_owner_sees_configured_settings(sign_in):
@@ -55,12 +55,21 @@ def test_demo_owner_sees_configured_settings(sign_in):
     assert api.list_values("/invites", "role") == ["technician"]
 
 
-def test_demo_client_has_records_in_every_section(sign_in):
+def test_demo_client_has_past_orders(sign_in):
     api = sign_in("marta@example.com")
 
-    home = api.fetch_record("/client-home")
     assert api.list_values("/orders", "stage", active=False) == ["issued", "issued"]
+
+
+def test_demo_client_has_stored_set(sign_in):
+    api = sign_in("marta@example.com")
+
     assert api.list_values("/storage-items", "description") == ["Summer tires"]
+
+
+def test_demo_client_home_has_no_empty_section(sign_in):
+    home = sign_in("marta@example.com").fetch_record("/client-home")
+
     assert [order["stage"] for order in home["activeOrders"]] == ["ready"]
     assert [visit["start"] for visit in home["upcomingAppointments"]] == ["2027-03-05T16:30:00Z"]
     assert home["loyaltyPoints"] > 0
