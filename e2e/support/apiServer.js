@@ -35,14 +35,15 @@ async function waitUntilHealthy(url, apiProcess) {
   }
 }
 
-/** Starts the API on a free port. Without `databaseUrl`, it uses a temporary, empty database. */
-async function startApiServer(databaseUrl) {
+/** Starts the API on a free port. Without `databaseUrl`, it uses a temporary database. */
+async function startApiServer(databaseUrl, { withDemo = false } = {}) {
   const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
   const databaseArguments = databaseUrl ? [] : ['--temporary-database'];
+  const demoArguments = withDemo ? [] : ['--no-demo'];
   const apiProcess = spawn(
     requirePythonPath(),
-    ['-m', 'dev', ...databaseArguments, '--no-demo', '--host', HOST, '--port', String(port)],
+    ['-m', 'dev', ...databaseArguments, ...demoArguments, '--host', HOST, '--port', String(port)],
     {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, DATABASE_URL: databaseUrl },
