@@ -12,12 +12,12 @@ from dev.demo.members import ANNA, IVAN, LENA, MARTA, MAX, OWNER, TOM, DemoMembe
 from dev.demo.photos import render_after_photo
 from dev.demo.state import DemoState
 from rimsmith.chats.attachments import upload_attachment
+from rimsmith.chats.custom_chats import open_custom_chat
 from rimsmith.chats.membership import list_members
 from rimsmith.chats.messages import send_message
 from rimsmith.chats.models import Chat, ChatKind, MessageKind
 from rimsmith.chats.read_states import advance_read_state
 from rimsmith.chats.schemas import AttachmentUpload, MessageSend, TeamChatRequest
-from rimsmith.chats.service import open_custom_chat
 from rimsmith.core.models import generate_id
 
 UNREAD_HOURS = 0.75

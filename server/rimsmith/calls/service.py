@@ -101,8 +101,9 @@ async def check_no_ongoing_call(context: Context, chat: Chat) -> None:
 async def list_callees(context: Context, chat: Chat) -> list[User]:
     members = await list_members(context.session, chat)
     if chat.kind == ChatKind.CLIENT and context.caller.role != Role.CLIENT:
-        return [member for member in members if member.role == Role.CLIENT]
-    return [member for member in members if member.id != context.caller.user.id]
+        members = [member for member in members if member.role == Role.CLIENT]
+    callee_ids = [member.id for member in members if member.id != context.caller.user.id]
+    return list(await context.session.scalars(select(User).where(User.id.in_(callee_ids))))
 
 
 async def create_call(context: FrameContext, chat: Chat, request: CallInvite) -> Call:

@@ -1,13 +1,14 @@
 """Who is in a chat, derived from current roles, sections, branches and assignments.
 
-list_scope_conditions finds a user's chats, and is_employee_member is its inverse.
+list_scope_conditions finds a user's chats, and resolve_employee_ids is its inverse.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Select, and_, false, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, false, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from rimsmith.access.audiences import list_permitted_roles
 from rimsmith.access.context import Caller, Context
@@ -17,8 +18,38 @@ from rimsmith.clients.models import Client
 from rimsmith.companies.models import Company
 from rimsmith.core.database import get_by_id
 from rimsmith.core.locks import lock_rows
-from rimsmith.users.models import User
+from rimsmith.users.models import User, UserBranch
 from rimsmith.users.service import select_employees
+
+# Every chat list and message runs these statements, so they are built once.
+PERMITTED_USERS = (
+    select(User.id, User.name, User.role)
+    .where(
+        User.company_id == bindparam("company_id"), User.active, User.role.in_(bindparam("roles"))
+    )
+    .order_by(User.name, User.id)
+)
+EMPLOYEES = (
+    PERMITTED_USERS.add_columns(UserBranch.branch_id)
+    .outerjoin(UserBranch, UserBranch.user_id == User.id)
+    .where(User.role.in_(STAFF_ROLES))
+)
+LISTED_CLIENTS = (
+    PERMITTED_USERS.add_columns(Client.id)
+    .join(Client, Client.user_id == User.id)
+    .where(Client.id.in_(bindparam("client_ids")))
+)
+CUSTOM_MEMBERS = select(CustomChatMember.chat_id, CustomChatMember.user_id).where(
+    CustomChatMember.chat_id.in_(bindparam("chat_ids"))
+)
+
+
+class Member(NamedTuple):
+    id: str
+    name: str
+    role: Role
+    # Empty for owners and clients, who are not tied to branches.
+    branch_ids: set[str]
 
 
 def list_scope_conditions(caller: Caller) -> list[ColumnElement[bool]]:
@@ -47,17 +78,28 @@ def list_scope_conditions(caller: Caller) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def is_employee_member(
-    chat: Chat, employee: User, custom_memberships: Collection[tuple[str, str]]
-) -> bool:
-    is_manager = employee.role in MANAGER_ROLES
-    if chat.kind == ChatKind.CLIENT:
-        return is_manager
-    if chat.branch_id is None:
-        return (chat.id, employee.id) in custom_memberships
-    if not employee.works_at_branch(chat.branch_id):
-        return False
-    return chat.kind == ChatKind.TEAM or is_manager or employee.id == chat.technician_id
+def resolve_employee_ids(
+    chats: Sequence[Chat], employees: Collection[Member], custom_member_ids: dict[str, set[str]]
+) -> dict[str, set[str]]:
+    """Map the id of each chat to the ids of the employees who are in it."""
+    manager_ids = {user.id for user in employees if user.role in MANAGER_ROLES}
+    ids_by_branch_id = {
+        branch_id: {
+            user.id for user in employees if branch_id in user.branch_ids or user.role == Role.OWNER
+        }
+        for branch_id in {chat.branch_id for chat in chats if chat.branch_id}
+    }
+
+    def get_member_ids(chat: Chat) -> set[str]:
+        if chat.kind == ChatKind.CLIENT:
+            return manager_ids
+        if chat.branch_id is None:
+            return custom_member_ids.get(chat.id, set())
+        if chat.kind == ChatKind.TEAM:
+            return ids_by_branch_id[chat.branch_id]
+        return ids_by_branch_id[chat.branch_id] & {*manager_ids, chat.technician_id}
+
+    return {chat.id: get_member_ids(chat) for chat in chats}
 
 
 def select_chats(caller: Caller) -> Select[Chat]:
@@ -73,55 +115,53 @@ async def lock_chat(context: Context, chat_id: str) -> Chat:
     return await get_by_id(context.session, lock_rows(select_chats(context.caller)), chat_id)
 
 
-def build_chat_access_condition(company: Company) -> ColumnElement[bool]:
-    roles = list_permitted_roles(company, [Section.CHATS])
-    return and_(User.company_id == company.id, User.active, User.role.in_(roles))
-
-
 def select_contacts(caller: Caller) -> Select[User]:
     """Select the colleagues whom the caller may pick for a custom team chat."""
+    roles = list_permitted_roles(caller.company, [Section.CHATS])
     return select_employees(caller).where(
-        build_chat_access_condition(caller.company), User.id != caller.user.id
+        User.active, User.role.in_(roles), User.id != caller.user.id
     )
 
 
-async def list_members(session: AsyncSession, chat: Chat) -> list[User]:
+async def list_members(session: AsyncSession, chat: Chat) -> list[Member]:
     company = await session.get_one(Company, chat.company_id)
     return (await load_members(session, company, [chat]))[chat.id]
 
 
 async def load_members(
     session: AsyncSession, company: Company, chats: Sequence[Chat]
-) -> dict[str, list[User]]:
+) -> dict[str, list[Member]]:
     """Map the id of each chat to its members, in at most three queries."""
-    users = (
-        select(User)
-        .where(build_chat_access_condition(company))
-        .options(joinedload(User.branch_links))
-        .order_by(User.name, User.id)
-    )
-    employees = (await session.scalars(users.where(User.role.in_(STAFF_ROLES)))).unique().all()
-    custom_memberships = await load_custom_memberships(session, chats)
+    parameters = {"company_id": company.id, "roles": list_permitted_roles(company, [Section.CHATS])}
+    employees: dict[str, Member] = {}
+    for user_id, name, role, branch_id in await session.execute(EMPLOYEES, parameters):
+        employee = employees.setdefault(user_id, Member(user_id, name, role, set()))
+        if branch_id:
+            employee.branch_ids.add(branch_id)
+
+    custom_member_ids = await load_custom_member_ids(session, chats)
+    ids_by_chat_id = resolve_employee_ids(chats, employees.values(), custom_member_ids)
     members_by_chat_id = {
-        chat.id: [user for user in employees if is_employee_member(chat, user, custom_memberships)]
-        for chat in chats
+        chat_id: [user for user_id, user in employees.items() if user_id in member_ids]
+        for chat_id, member_ids in ids_by_chat_id.items()
     }
 
     chat_ids_by_client_id = {chat.client_id: chat.id for chat in chats if chat.client_id}
-    if chat_ids_by_client_id:
-        clients = users.add_columns(Client.id).join(Client, Client.user_id == User.id)
-        rows = await session.execute(clients.where(Client.id.in_(chat_ids_by_client_id)))
-        for user, client_id in rows.unique():
-            members_by_chat_id[chat_ids_by_client_id[client_id]].append(user)
+    if client_ids := list(chat_ids_by_client_id):
+        rows = await session.execute(LISTED_CLIENTS, {**parameters, "client_ids": client_ids})
+        for user_id, name, role, client_id in rows:
+            member = Member(user_id, name, role, set())
+            members_by_chat_id[chat_ids_by_client_id[client_id]].append(member)
     return members_by_chat_id
 
 
-async def load_custom_memberships(
+async def load_custom_member_ids(
     session: AsyncSession, chats: Sequence[Chat]
-) -> set[tuple[str, str]]:
-    """Return the (chat_id, user_id) pairs of the custom team chats among chats."""
+) -> dict[str, set[str]]:
+    """Map the id of each custom team chat among chats to the ids of its stored members."""
+    member_ids: dict[str, set[str]] = defaultdict(set)
     chat_ids = [chat.id for chat in chats if chat.kind == ChatKind.TEAM and not chat.branch_id]
-    if not chat_ids:
-        return set()
-    statement = select(CustomChatMember).where(CustomChatMember.chat_id.in_(chat_ids))
-    return {(member.chat_id, member.user_id) for member in await session.scalars(statement)}
+    if chat_ids:
+        for chat_id, user_id in await session.execute(CUSTOM_MEMBERS, {"chat_ids": chat_ids}):
+            member_ids[chat_id].add(user_id)
+    return member_ids

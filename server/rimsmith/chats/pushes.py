@@ -7,11 +7,11 @@ from rimsmith.access.context import Context
 from rimsmith.access.roles import Role
 from rimsmith.adapters.push_gateway import PushMessage
 from rimsmith.branches.models import Branch
+from rimsmith.chats.membership import Member
 from rimsmith.chats.models import Chat, Message, MessageKind
 from rimsmith.clients.models import Client
 from rimsmith.orders.models import Order
 from rimsmith.push.service import PushTopic, enqueue_push
-from rimsmith.users.models import User
 
 # A member who has the thread open reads the message within this time, which withdraws the push.
 PUSH_DELAY = timedelta(seconds=3)
@@ -26,7 +26,7 @@ KIND_LABELS = {
 
 
 async def enqueue_message_pushes(
-    context: Context, chat: Chat, message: Message, recipients: Collection[User]
+    context: Context, chat: Chat, message: Message, recipients: Collection[Member]
 ) -> None:
     client_user_ids = [user.id for user in recipients if user.role == Role.CLIENT]
     employee_ids = [user.id for user in recipients if user.role != Role.CLIENT]

@@ -9,7 +9,7 @@ from rimsmith.access.context import Caller, Context
 from rimsmith.access.roles import Role, Section
 from rimsmith.branches.models import Branch
 from rimsmith.chats.history import load_last_messages
-from rimsmith.chats.membership import list_members, list_scope_conditions, load_members
+from rimsmith.chats.membership import Member, list_members, list_scope_conditions, load_members
 from rimsmith.chats.models import Chat, ChatKind, ReadState
 from rimsmith.chats.read_states import load_read_states
 from rimsmith.chats.schemas import (
@@ -25,9 +25,23 @@ from rimsmith.orders.models import Order
 from rimsmith.orders.queries import build_summary, select_summaries
 from rimsmith.orders.schemas import OrderSummary
 from rimsmith.orders.scope import select_orders
-from rimsmith.users.models import User
 
 SORT_COLUMNS = (Chat.last_activity_at, Chat.id)
+# Every chat list runs this statement, so it is built once.
+ORDER_CLIENT_NAME = select(Client.name).where(Client.id == Order.client_id).correlate(Order)
+DETAILS = (
+    select(
+        *Chat.__table__.columns,
+        Order.number.label("order_number"),
+        ORDER_CLIENT_NAME.label("order_client_name"),
+        Client.name.label("client_name"),
+        Branch.name.label("branch_name"),
+    )
+    .select_from(Chat)
+    .outerjoin(Order, Order.id == Chat.order_id)
+    .outerjoin(Client, Client.id == Chat.client_id)
+    .outerjoin(Branch, Branch.id == Chat.branch_id)
+)
 
 
 async def list_chats(context: Context, query: ChatQuery) -> Page[ChatSummary]:
@@ -55,25 +69,10 @@ def select_page_candidates(caller: Caller, query: ChatQuery) -> Subquery:
 
 def select_details(caller: Caller) -> Select[*tuple[Any, ...]]:
     is_own_state = and_(ReadState.chat_id == Chat.id, ReadState.user_id == caller.user.id)
-    order_client_name = select(Client.name).where(Client.id == Order.client_id).correlate(Order)
-    return (
-        select(
-            *Chat.__table__.columns,
-            Order.number.label("order_number"),
-            order_client_name.label("order_client_name"),
-            Client.name.label("client_name"),
-            Branch.name.label("branch_name"),
-            ReadState.unread_count,
-        )
-        .select_from(Chat)
-        .outerjoin(Order, Order.id == Chat.order_id)
-        .outerjoin(Client, Client.id == Chat.client_id)
-        .outerjoin(Branch, Branch.id == Chat.branch_id)
-        .outerjoin(ReadState, is_own_state)
-    )
+    return DETAILS.outerjoin(ReadState, is_own_state).add_columns(ReadState.unread_count)
 
 
-def build_title(caller: Caller, chat: Row[*tuple[Any, ...]], members: list[User]) -> str:
+def build_title(caller: Caller, chat: Row[*tuple[Any, ...]], members: list[Member]) -> str:
     if caller.role == Role.CLIENT:
         return caller.company.name
     if chat.kind == ChatKind.ORDER:
@@ -88,7 +87,7 @@ def build_title(caller: Caller, chat: Row[*tuple[Any, ...]], members: list[User]
 async def build_summaries(
     context: Context,
     chats: Sequence[Row[*tuple[Any, ...]]],
-    members_by_chat_id: dict[str, list[User]],
+    members_by_chat_id: dict[str, list[Member]],
 ) -> list[ChatSummary]:
     caller = context.caller
     last_messages = await load_last_messages(context, chats)
@@ -125,7 +124,8 @@ async def build_chat_response(context: Context, chat: Chat) -> ChatResponse:
         )
         for user in users
     ]
-    return ChatResponse(**dict(summary), members=members, order=await find_order(context, chat))
+    order = await find_order(context, chat)
+    return ChatResponse(**dict(summary), name=chat.name, members=members, order=order)
 
 
 async def find_order(context: Context, chat: Chat) -> OrderSummary | None:

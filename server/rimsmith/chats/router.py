@@ -3,16 +3,26 @@ from typing import Annotated
 from fastapi import APIRouter, File, Query
 
 from rimsmith.access.permissions import ChatEmployee, ChatUser
-from rimsmith.chats import attachments, history, membership, queries, read_states, service
+from rimsmith.chats import (
+    attachments,
+    custom_chats,
+    history,
+    membership,
+    queries,
+    read_states,
+    service,
+)
 from rimsmith.chats.schemas import (
     AttachmentResponse,
     AttachmentUpload,
     ChatContact,
+    ChatMembersRequest,
     ChatQuery,
     ChatRequest,
     ChatResponse,
     ChatSummary,
     ChatUnreadCount,
+    ChatUpdate,
     MessageResponse,
 )
 from rimsmith.core.pagination import Page, PageQuery
@@ -38,6 +48,28 @@ async def open_chat(context: ChatUser, request: ChatRequest) -> ChatResponse:
 @router.get("/chats/{chat_id}")
 async def get_chat(context: ChatUser, chat_id: Id) -> ChatResponse:
     return await queries.build_chat_response(context, await membership.get_chat(context, chat_id))
+
+
+@router.patch("/chats/{chat_id}")
+async def rename_chat(context: ChatEmployee, chat_id: Id, request: ChatUpdate) -> ChatResponse:
+    """Only for a custom team chat."""
+    chat = await custom_chats.rename_chat(context, chat_id, request.name)
+    return await queries.build_chat_response(context, chat)
+
+
+@router.post("/chats/{chat_id}/members")
+async def add_chat_members(
+    context: ChatEmployee, chat_id: Id, request: ChatMembersRequest
+) -> ChatResponse:
+    """Only for a custom team chat. A new member can read its whole history."""
+    chat = await custom_chats.add_members(context, chat_id, set(request.member_ids))
+    return await queries.build_chat_response(context, chat)
+
+
+@router.post("/chats/{chat_id}/leave", status_code=204)
+async def leave_chat(context: ChatEmployee, chat_id: Id) -> None:
+    """Only for a custom team chat."""
+    await custom_chats.leave_chat(context, chat_id)
 
 
 @router.get("/chats/{chat_id}/messages")
@@ -66,4 +98,4 @@ async def list_chat_contacts(
     context: ChatEmployee, query: Annotated[PageQuery, Query()]
 ) -> Page[ChatContact]:
     """The active colleagues who share a branch with the caller and have the `chats` section."""
-    return await service.list_contacts(context, query)
+    return await custom_chats.list_contacts(context, query)

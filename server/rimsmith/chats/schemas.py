@@ -16,6 +16,7 @@ MAX_TEXT_LENGTH = 4000
 MAX_WAVEFORM_LENGTH = 64
 MAX_PICKED_MEMBERS = 100
 
+MemberIds = Annotated[list[Id], Field(max_length=MAX_PICKED_MEMBERS)]
 MessageText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH)]
 PixelCount = Annotated[int, Field(ge=0, le=100_000)]
 WaveformLevel = Annotated[int, Field(ge=0, le=100)]
@@ -40,12 +41,20 @@ class ClientChatRequest(ApiModel):
 class TeamChatRequest(CreateModel):
     kind: Literal[ChatKind.TEAM]
     name: ShortText | None = None
-    member_ids: list[Id] = Field(max_length=MAX_PICKED_MEMBERS)
+    member_ids: MemberIds
 
 
 ChatRequest = Annotated[
     OrderChatRequest | ClientChatRequest | TeamChatRequest, Field(discriminator="kind")
 ]
+
+
+class ChatUpdate(ApiModel):
+    name: ShortText | None = Field(description="Without a name, the title lists the members.")
+
+
+class ChatMembersRequest(ApiModel):
+    member_ids: MemberIds
 
 
 class AttachmentUpload(CreateModel):
@@ -120,6 +129,7 @@ class ChatSummary(ApiModel):
 
 
 class ChatResponse(ChatSummary):
+    name: str | None = Field(description="Only a custom team chat can have one.")
     members: list[ChatMember]
     order: OrderSummary | None = Field(description="Null without the `orders` section.")
 

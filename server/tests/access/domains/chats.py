@@ -16,6 +16,7 @@ CLIENT_OUTCOMES = {
     200: f"owner {MANAGERS} client",
     404: f"{TECHNICIANS} other_client foreign_owner",
 }
+CUSTOM_CHAT_REFUSALS = {403: CLIENTS, 404: "owner other_manager other_technician foreign_owner"}
 CHAT_VARIANTS = [
     Variant("client chat", CLIENT_OUTCOMES, lambda client_chat: {"chat_id": client_chat["id"]}),
     Variant(
@@ -70,6 +71,27 @@ EXPECTATIONS = [
             variants=CHAT_VARIANTS,
         )
         for operation_id in ("getChat", "listMessages")
+    ),
+    Expectation(
+        "renameChat",
+        {200: "manager technician", **CUSTOM_CHAT_REFUSALS},
+        lambda custom_chat: {"chat_id": custom_chat["id"], "name": "Paint shop"},
+        sections="chats",
+    ),
+    Expectation(
+        "addChatMembers",
+        {200: "manager technician", **CUSTOM_CHAT_REFUSALS},
+        lambda custom_chat, owner_api: {
+            "chat_id": custom_chat["id"],
+            "memberIds": [owner_api.user_id],
+        },
+        sections="chats",
+    ),
+    Expectation(
+        "leaveChat",
+        {204: "manager technician", **CUSTOM_CHAT_REFUSALS},
+        lambda custom_chat: {"chat_id": custom_chat["id"]},
+        sections="chats",
     ),
     Expectation(
         "uploadAttachment",
