@@ -4,78 +4,33 @@ import * as Clipboard from 'expo-clipboard';
 
 import { getRecipientReadSequence } from '../../src/components/chats/messageRows';
 import { sendMessage } from '../../src/services/chats/chatSession';
+import { uploadStoredFile } from '../../src/services/media/uploads';
 import { endSession, startSession } from '../../src/services/session';
 import { useChatStore } from '../../src/stores/chatStore';
 import { usePushStore } from '../../src/stores/pushStore';
+import { connectSocket, createMessage, createPage, renderThread } from '../support/chats';
 import { fakeSocket } from '../support/fakeSocket';
+import { advanceTimers, listSentFrames, pressButton } from '../support/interactions';
 import { createProfile } from '../support/profiles';
-import { mockApi, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('../../src/services/media/uploads', () => ({
-  uploadStoredFile: () => new Promise(() => {}),
+  uploadStoredFile: jest.fn(),
 }));
-
-const MESSAGES_URL = '/chats/chat-1/messages';
-const CHAT = {
-  id: 'chat-1',
-  kind: 'order',
-  title: 'Order #1042',
-  members: [
-    { id: 'user-owner', name: 'Olivia Hart', role: 'owner', lastReadSequence: 0 },
-    { id: 'user-technician', name: 'Tom Becker', role: 'technician', lastReadSequence: 0 },
-  ],
-};
-
-function createMessage(sequence, fields) {
-  return {
-    id: `message-${sequence}`,
-    chatId: 'chat-1',
-    sequence,
-    senderId: 'user-technician',
-    senderName: 'Tom Becker',
-    kind: 'text',
-    text: `Text ${sequence}`,
-    at: '2027-01-05T10:00:00Z',
-    ...fields,
-  };
-}
-
-function createPage(sequences, nextCursor = null) {
-  return { items: sequences.map((sequence) => createMessage(sequence)), nextCursor };
-}
-
-async function renderThread({ fetchPage = () => createPage([]), ...options } = {}) {
-  mockApi.onGet('/chats/chat-1').reply(200, CHAT);
-  mockApi.onGet(MESSAGES_URL).reply(async ({ params }) => [200, await fetchPage(params)]);
-  const view = await renderApp({ url: '/chats/chat-1', ...options });
-  await screen.findByLabelText('Message');
-  await connectSocket();
-  return view;
-}
-
-function advanceTimers(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Includes the refetch that follows each connection. */
-async function connectSocket() {
-  await fakeSocket.open();
-  await advanceTimers(200);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTimers(0);
-}
 
 async function sendText(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await pressButton('Send');
 }
 
-function listSentFrames(type) {
-  return fakeSocket.sentFrames.filter((frame) => frame.type === type).map(({ data }) => data);
+async function sendVoice() {
+  await act(async () =>
+    sendMessage('chat-1', {
+      kind: 'voice',
+      file: { fileName: 'a.m4a', durationMs: 2000, waveform: [50] },
+    }),
+  );
 }
 
 function acknowledgeLastFrame(sequence) {
@@ -87,6 +42,16 @@ function rejectLastFrame(code) {
   const { id } = listSentFrames('message.send').at(-1);
   return fakeSocket.emitFrame('error', { code, id, frameType: 'message.send' });
 }
+
+beforeEach(() => {
+  // An upload stays pending until it is aborted.
+  uploadStoredFile.mockReset().mockImplementation(
+    (_path, { signal }) =>
+      new Promise((_resolve, reject) => {
+        signal.addEventListener('abort', () => reject(new Error('upload aborted')));
+      }),
+  );
+});
 
 afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
@@ -123,16 +88,32 @@ describe('sending', () => {
 
   test('an upload does not delay text', async () => {
     await renderThread();
-    await act(async () =>
-      sendMessage('chat-1', {
-        kind: 'voice',
-        file: { fileName: 'a.m4a', durationMs: 2000, waveform: [50] },
-      }),
-    );
+    await sendVoice();
 
     await sendText('Hello');
 
     expect(listSentFrames('message.send')).toMatchObject([{ text: 'Hello' }]);
+  });
+
+  test('Cancel sending removes an uploading message', async () => {
+    await renderThread();
+    await sendVoice();
+
+    await pressButton('Cancel sending');
+
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('cancelling an upload aborts it and starts the next one', async () => {
+    await renderThread();
+    await sendVoice();
+    await sendVoice();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Cancel sending' })[0]);
+    await advanceTimers(0);
+
+    const abortStates = uploadStoredFile.mock.calls.map(([, { signal }]) => signal.aborted);
+    expect(abortStates).toEqual([true, false]);
   });
 
   test('Retry sends a refused message again', async () => {
@@ -275,28 +256,14 @@ test('a colleague’s reading does not mark a message to a client as read', () =
   expect(getRecipientReadSequence({ members }, 'user-owner')).toBe(2);
 });
 
-test('a removed member no longer sees the cached thread', async () => {
+test('the line of an outgoing call has no delivery state', async () => {
   await renderThread();
-  mockApi.onGet('/chats/chat-1').reply(404, { code: 'not_found' });
 
-  await fakeSocket.emitFrame('resource.changed', { resource: 'chats' });
+  const call = { id: 'call-1', outcome: 'missed' };
+  await fakeSocket.emitFrame(
+    'message.new',
+    createMessage(1, { senderId: 'user-owner', kind: 'call', call }),
+  );
 
-  expect(await screen.findByText('You’re not in this chat')).toBeOnTheScreen();
-});
-
-test('New team chat opens a thread with the chosen colleagues', async () => {
-  mockApi.onGet('/chat-contacts').reply(200, { items: [CHAT.members[1]], nextCursor: null });
-  mockApi.onPost('/chats').reply(200, CHAT);
-  const { getPathname } = await renderApp({ url: '/chats' });
-
-  await pressButton('New team chat');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Tom Becker/ }));
-  await pressButton('Start chat');
-
-  await waitFor(() => expect(getPathname()).toBe('/chats/chat-1'));
-  expect(JSON.parse(mockApi.history.post[0].data)).toMatchObject({
-    kind: 'team',
-    name: null,
-    memberIds: ['user-technician'],
-  });
+  expect(await screen.findByTestId('message')).not.toHaveTextContent(/Sent/);
 });

@@ -1,4 +1,3 @@
-import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { useMediaInterruption } from '../../hooks/useMediaInterruption';
 import { requestMicrophoneAccess } from '../../services/chatMedia/voiceRecording';
 import { PAGE_MARGIN, radius } from '../../theme';
 import { formatMediaTime } from '../../utils/mediaTime';
+import { CameraPreview } from '../media/CameraPreview';
 import { MediaButton } from '../media/MediaButton';
 import { MediaHeader } from '../media/MediaHeader';
 import { ShutterButton } from '../media/ShutterButton';
@@ -81,17 +81,14 @@ export function ChatCamera({ onCapture, onOpenLibrary, onMicrophoneDenied, onClo
           <CameraFallback isDenied={access === 'denied'} onRetry={restartCamera} />
         ) : null}
         {access === 'granted' && !hasFallback ? (
-          <CameraView
+          <CameraPreview
             ref={cameraRef}
             mode={mode}
             mute={mode === 'picture'}
             enableTorch={isTorchOn}
             videoQuality="720p"
             videoBitrate={VIDEO_BITS_PER_SECOND}
-            responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setStatus('ready')}
-            onMountError={() => setStatus('failed')}
-            style={StyleSheet.absoluteFill}
+            onStatusChange={setStatus}
           />
         ) : null}
       </View>

@@ -4,6 +4,7 @@ import { useChatHistory, usePendingMessages } from '../../hooks/useChats';
 import { useSession } from '../../hooks/useSession';
 import { getMessageMedia } from '../../services/chatMedia/attachments';
 import { formatMessageDay, formatMessageTime } from '../chats/chatText';
+import { mergeMessages } from '../chats/messageRows';
 import { ImagePage } from '../media/ImagePage';
 import { MediaHeader } from '../media/MediaHeader';
 import { MediaViewer } from '../media/MediaViewer';
@@ -14,8 +15,7 @@ import { Screen } from '../ui/Screen';
 import { navigateBack, ScreenHeader } from '../ui/ScreenHeader';
 
 function selectVisualMessages(storedMessages, pendingMessages) {
-  const isStored = (message) => storedMessages.some(({ id }) => id === message.id);
-  const messages = [...storedMessages, ...pendingMessages.filter((message) => !isStored(message))];
+  const messages = mergeMessages(storedMessages, pendingMessages);
   return messages.filter(({ kind }) => kind === 'photo' || kind === 'video');
 }
 

@@ -7,6 +7,7 @@ import {
   restartQueries,
 } from '../../services/chats/chatCache';
 import { openNotification } from '../../services/notifications/openNotification';
+import { useCallStore } from '../../stores/callStore';
 import { useChatStore } from '../../stores/chatStore';
 import { showToast } from '../../stores/toastStore';
 import { describeContent } from './chatText';
@@ -25,6 +26,12 @@ function announceMessage(message) {
   });
 }
 
+/** The call screen itself reports a missed call that rang on this phone. */
+function isHandledCall({ call }) {
+  if (!call) return false;
+  return call.outcome !== 'missed' || call.id === useCallStore.getState().call?.id;
+}
+
 /** Keeps the chat lists, unread counts and read state current. */
 export function ChatHost({ userId }) {
   const timerIdRef = useRef(null);
@@ -41,8 +48,8 @@ export function ChatHost({ userId }) {
   useSocketFrames('message.new', (message) => {
     scheduleRefresh();
     const isOnScreen = message.chatId === useChatStore.getState().focusedChatId;
-    const isHandledCall = Boolean(message.call) && message.call.outcome !== 'missed';
-    if (message.senderId !== userId && !isOnScreen && !isHandledCall) announceMessage(message);
+    if (message.senderId !== userId && !isOnScreen && !isHandledCall(message))
+      announceMessage(message);
   });
 
   useSocketFrames('read', (receipt) => {

@@ -5,7 +5,6 @@ import { CheckRow } from '../ui/CheckRow';
 import { FieldMessage } from '../ui/FieldMessage';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListCard } from '../ui/ListCard';
-import { SectionHeader } from '../ui/SectionHeader';
 
 export function MemberIdsField({ control, contacts }) {
   const { field, fieldState } = useController({ control, name: 'memberIds' });
@@ -14,7 +13,6 @@ export function MemberIdsField({ control, contacts }) {
 
   return (
     <>
-      <SectionHeader title="Colleagues" />
       <FieldMessage error={fieldState.error?.message} />
       <ListCard>
         {contacts.map(({ id, name, role }) => (

@@ -62,7 +62,7 @@ export function MessageBubble({ message, isOwn, showsSender, readSequence }) {
         align="right"
         style={[styles.time, isVisual && styles.visualCaption]}
       >
-        {isOwn ? `${time} · ${describeDelivery(message, readSequence)}` : time}
+        {isOwn && !message.call ? `${time} · ${describeDelivery(message, readSequence)}` : time}
       </Typography>
     </Container>
   );

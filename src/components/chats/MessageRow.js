@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { deletePendingMessage, retryMessage } from '../../services/chats/chatSession';
+import { needsUpload } from '../../services/chats/Outbox';
 import { PAGE_MARGIN, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { Row } from '../ui/Row';
@@ -32,6 +33,16 @@ export function MessageRow({ message, startsDay, startsGroup, userId, readSequen
         readSequence={readSequence}
       />
       {message.status === 'failed' ? <FailureActions message={message} /> : null}
+      {message.status === 'sending' && needsUpload(message) ? (
+        <Row justify="flex-end">
+          <TextButton
+            label="Cancel sending"
+            icon="close"
+            color="mutedText"
+            onPress={() => deletePendingMessage(message.id)}
+          />
+        </Row>
+      ) : null}
     </View>
   );
 }

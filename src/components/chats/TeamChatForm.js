@@ -3,14 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useChatContacts } from '../../hooks/useChats';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { CHAT_OVERVIEW_KEY, getOrCreateChat, restartQueries } from '../../services/chats/chatCache';
-import { createOptionalTextSchema, MAX_NAME_LENGTH } from '../../utils/fieldSchemas';
 import { DiscardChangesSheet } from '../forms/DiscardChangesSheet';
 import { FormError } from '../forms/FormError';
 import { FormTextField } from '../forms/FormTextField';
@@ -21,12 +19,9 @@ import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { ScreenFooter } from '../ui/ScreenFooter';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionHeader } from '../ui/SectionHeader';
 import { MemberIdsField } from './MemberIdsField';
-
-const teamChatSchema = z.object({
-  name: createOptionalTextSchema(MAX_NAME_LENGTH),
-  memberIds: z.array(z.string()).min(1, 'Choose at least one colleague'),
-});
+import { teamChatSchema } from './teamChatSchema';
 
 export function TeamChatForm() {
   const query = useChatContacts();
@@ -86,6 +81,7 @@ function TeamChatFields({ control, contacts }) {
   return (
     <>
       <FormTextField control={control} name="name" label="Chat name (optional)" />
+      <SectionHeader title="Colleagues" />
       <MemberIdsField control={control} contacts={contacts} />
     </>
   );

@@ -18,6 +18,7 @@ export function Thread({ chat, user, isTab }) {
 
   return (
     <KeyboardAvoidingView
+      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={styles.thread}
@@ -26,7 +27,7 @@ export function Thread({ chat, user, isTab }) {
         scroll={false}
         header={
           <>
-            <ThreadHeader chat={chat} isTab={isTab} />
+            <ThreadHeader chat={chat} user={user} isTab={isTab} />
             {chat.order ? <PinnedOrder order={chat.order} /> : null}
             <SocketBanner />
             <JoinCallBanner chatId={chat.id} />

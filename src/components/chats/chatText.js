@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '../../constants/roles';
 import {
   formatRecentDay,
   formatTime,
@@ -50,10 +51,13 @@ export function describeMessage(message, chat, userId) {
   return `${message.senderId === userId ? 'You' : getFirstName(message.senderName)}: ${content}`;
 }
 
-export function describeAudience({ kind, members }, isClient) {
+export function describeAudience({ kind, name, branchId, members }, user) {
   if (kind === 'order') return 'Staff only';
-  if (kind === 'team') return formatCount(members.length, 'member');
-  return isClient ? 'Your workshop' : 'Client';
+  if (kind === 'client') return user.role === 'client' ? 'Your workshop' : 'Client';
+
+  const colleagues = members.filter(({ id }) => id !== user.id);
+  const isDirectChat = !name && !branchId && colleagues.length === 1;
+  return isDirectChat ? ROLE_LABELS[colleagues[0].role] : formatCount(members.length, 'member');
 }
 
 export function describeTyping(names) {

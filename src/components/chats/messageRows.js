@@ -14,10 +14,14 @@ function continuesGroup(message, previousMessage) {
   );
 }
 
-/** Returns the list's rows, oldest first. A fetch can return a message before its acknowledgement. */
-export function buildMessageRows(storedMessages, pendingMessages) {
+/** Returns all messages, oldest first. A fetch can return a message before its acknowledgement. */
+export function mergeMessages(storedMessages, pendingMessages) {
   const storedIds = new Set(storedMessages.map(({ id }) => id));
-  const messages = [...storedMessages, ...pendingMessages.filter(({ id }) => !storedIds.has(id))];
+  return [...storedMessages, ...pendingMessages.filter(({ id }) => !storedIds.has(id))];
+}
+
+export function buildMessageRows(storedMessages, pendingMessages) {
+  const messages = mergeMessages(storedMessages, pendingMessages);
 
   return messages.map((message, index) => {
     const previousMessage = messages[index - 1];

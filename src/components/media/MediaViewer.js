@@ -57,6 +57,7 @@ export function MediaViewer({ items, initialId, renderPage, renderHeader, render
       <FlatList
         ref={listRef}
         horizontal
+        tabIndex={0}
         pagingEnabled
         data={items}
         renderItem={renderItem}

@@ -1,4 +1,3 @@
-import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { pickImages } from '../../services/media/images';
 import { showToast } from '../../stores/toastStore';
 import { PAGE_MARGIN, radius } from '../../theme';
 import { formatCount } from '../../utils/plural';
+import { CameraPreview } from '../media/CameraPreview';
 import { MediaButton } from '../media/MediaButton';
 import { MediaHeader } from '../media/MediaHeader';
 import { MediaScreen } from '../media/MediaScreen';
@@ -40,7 +40,7 @@ export function OrderCamera({ order }) {
   const { addedPhotos, savingCount, addImages } = usePhotoCapture(order);
   const hasPreview = access === 'granted' && cameraStatus !== 'failed';
 
-  // CameraView unmounts under the viewer, and cannot capture until onCameraReady fires again.
+  // The preview unmounts under the viewer, and cannot capture until onCameraReady fires again.
   if (!isFocused && cameraStatus === 'ready') setCameraStatus('starting');
 
   // The shutter does not wait for addImages, so the next shot can follow at once.
@@ -81,14 +81,11 @@ export function OrderCamera({ order }) {
       />
       <View style={styles.preview}>
         {hasPreview && isFocused ? (
-          <CameraView
+          <CameraPreview
             ref={cameraRef}
             facing="back"
             flash={isFlashOn ? 'on' : 'off'}
-            responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setCameraStatus('ready')}
-            onMountError={() => setCameraStatus('failed')}
-            style={StyleSheet.absoluteFill}
+            onStatusChange={setCameraStatus}
           />
         ) : null}
         {!hasPreview && access !== 'pending' ? (

@@ -13,10 +13,29 @@ export async function fetchChat(chatId, { signal }) {
   return response.data;
 }
 
-/** Returns the chat that `fields` identify, and creates it if there is none. */
+/**
+ * Returns the chat that `fields` identify, and creates it if there is none.
+ * @returns {Promise<import('./schema').ChatResponse>}
+ */
 export async function postChat(fields) {
   const response = await httpClient.post('/chats', fields);
   return response.data;
+}
+
+/** @returns {Promise<import('./schema').ChatResponse>} */
+export async function renameChat(chatId, name) {
+  const response = await httpClient.patch(`/chats/${chatId}`, { name });
+  return response.data;
+}
+
+/** @returns {Promise<import('./schema').ChatResponse>} */
+export async function addChatMembers(chatId, memberIds) {
+  const response = await httpClient.post(`/chats/${chatId}/members`, { memberIds });
+  return response.data;
+}
+
+export async function leaveChat(chatId) {
+  await httpClient.post(`/chats/${chatId}/leave`);
 }
 
 /** @returns {Promise<import('./schema').PageMessageResponse>} Newest first. */

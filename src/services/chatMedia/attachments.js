@@ -10,7 +10,7 @@ export function getMessageMedia(message) {
 }
 
 /** The attachment takes the message's id, so a repeated upload stores nothing twice. */
-export function uploadAttachment(chatId, { id, kind, file }) {
+export function uploadAttachment(chatId, { id, kind, file }, signal) {
   const { fileName, contentType, width, height, durationMs, waveform } = file;
   const fields = { id, kind, width, height, durationMs, waveform: waveform?.join(',') };
   const knownFields = Object.entries(fields).filter(([, value]) => value);
@@ -20,6 +20,7 @@ export function uploadAttachment(chatId, { id, kind, file }) {
     mimeType: contentType,
     fields: Object.fromEntries(knownFields),
     timeoutMs: kind === 'video' ? VIDEO_UPLOAD_TIMEOUT_MS : undefined,
+    signal,
   });
 }
 

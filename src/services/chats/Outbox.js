@@ -1,22 +1,22 @@
 import { useChatStore } from '../../stores/chatStore';
 import { useSocketStore } from '../../stores/socketStore';
-import { showToast } from '../../stores/toastStore';
-import { ApiError, getErrorMessage } from '../../utils/errors';
+import { showErrorToast } from '../../stores/toastStore';
 import { releaseAttachmentFile, uploadAttachment } from '../chatMedia/attachments';
-import { reportError } from '../crashReports';
+import { reportError, reportUnlessApiError } from '../crashReports';
 import { sendFrame, subscribeToFrames } from '../socket/socket';
 import { addToHistory } from './history';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 3000;
+// A `timeout` is left out: repeating a slow upload indefinitely would block the later ones.
 const TRANSIENT_ERROR_CODES = ['network', 'rate_limited', 'unavailable'];
 
 export function reportStorageError(error) {
   reportError(error);
-  showToast(getErrorMessage({ code: 'storage_failed' }), { tone: 'danger' });
+  showErrorToast({ code: 'storage_failed' });
 }
 
-function needsUpload(message) {
+export function needsUpload(message) {
   return Boolean(message.file) && !message.attachmentId;
 }
 
@@ -27,7 +27,7 @@ function needsUpload(message) {
 export class Outbox {
   messages = [];
   isOpen = false;
-  isUploading = false;
+  upload = null;
   inFlightId = null;
   resendTimerId = null;
   uploadTimerId = null;
@@ -75,6 +75,7 @@ export class Outbox {
     const message = this.findMessage(messageId);
     if (!message) return;
 
+    if (this.upload?.messageId === messageId) this.upload.controller.abort();
     this.setMessages(this.messages.filter((other) => other !== message));
     await this.storage.deleteEntry(message);
     if (message.file) await releaseAttachmentFile(message, attachment);
@@ -124,7 +125,7 @@ export class Outbox {
 
     const unsentMessages = this.messages.filter(({ status }) => status === 'sending');
     const uploadMessage = unsentMessages.find(needsUpload);
-    if (uploadMessage && !this.isUploading) this.uploadFile(uploadMessage);
+    if (uploadMessage && !this.upload) this.uploadFile(uploadMessage);
     if (unsentMessages.some(({ id }) => id === this.inFlightId)) return;
 
     clearTimeout(this.resendTimerId);
@@ -140,23 +141,28 @@ export class Outbox {
   }
 
   async uploadFile(message) {
-    this.isUploading = true;
+    const controller = new AbortController();
+    this.upload = { messageId: message.id, controller };
     try {
-      const attachment = await uploadAttachment(message.chatId, message);
+      const attachment = await uploadAttachment(message.chatId, message, controller.signal);
       this.updateMessage(message.id, { attachmentId: attachment.id });
     } catch (error) {
+      if (controller.signal.aborted) {
+        this.startNextUpload();
+        return;
+      }
       if (TRANSIENT_ERROR_CODES.includes(error.code)) {
         this.uploadTimerId = setTimeout(() => this.startNextUpload(), RETRY_DELAY_MS);
         return;
       }
-      if (!(error instanceof ApiError)) reportError(error);
+      reportUnlessApiError(error);
       this.updateMessage(message.id, { status: 'failed', errorCode: error.code });
     }
     this.startNextUpload();
   }
 
   startNextUpload() {
-    this.isUploading = false;
+    this.upload = null;
     this.processMessages();
   }
 }

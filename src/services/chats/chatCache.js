@@ -32,6 +32,11 @@ export async function getOrCreateChat(fields) {
   return chat;
 }
 
+export function cacheChangedChat(chat) {
+  queryClient.setQueryData(getChatKey(chat.id), chat);
+  restartQueries(CHAT_OVERVIEW_KEY);
+}
+
 /** Resolves an order or a client to the id of its chat, which never changes. */
 export function getChatIdQueryOptions(subject) {
   return {

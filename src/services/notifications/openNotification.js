@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 
 import { useChatStore } from '../../stores/chatStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { hideActionToast, showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/errors';
+import { hideActionToast, showErrorToast } from '../../stores/toastStore';
 import { hideCallScreen, openIncomingCall } from '../calls';
 import { reportUnlessApiError } from '../crashReports';
 import { markNotificationRead } from './inbox';
@@ -32,7 +31,7 @@ async function openCall(callId) {
     openRecord('chat', chatId);
   } catch (error) {
     reportUnlessApiError(error);
-    showToast(getErrorMessage(error), { tone: 'danger' });
+    showErrorToast(error);
   }
 }
 

@@ -1,7 +1,6 @@
 import { usePushStore } from '../../stores/pushStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
-import { getErrorMessage } from '../../utils/errors';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import { switchCompany } from '../api/account';
 import { startSession } from '../session';
 
@@ -22,6 +21,6 @@ export async function handlePushTap(data) {
   try {
     if (await enterMembership(data)) usePushStore.setState({ tappedPush: data });
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'danger' });
+    showErrorToast(error);
   }
 }
