@@ -1,4 +1,4 @@
-import { getLocale } from './locale';
+import { formatNumber } from './numbers';
 
 const MAX_AMOUNT = 99_999_999_999;
 
@@ -7,18 +7,6 @@ const EDGE_CURRENCY_SYMBOLS = /^\p{Sc}\s*|\s*\p{Sc}$/gu;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([ .,])(\d{3}\1)*\d{3}$|^[1-9]\d?(,\d{2})+,\d{3}$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUP_SIZE = 3;
-
-// Constructing an Intl.NumberFormat is slow on Hermes, and every list row formats an amount.
-const numberFormats = new Map();
-
-function formatNumber(value, options = {}) {
-  const locale = getLocale();
-  const cacheKey = JSON.stringify([locale, options]);
-  if (!numberFormats.has(cacheKey)) {
-    numberFormats.set(cacheKey, new Intl.NumberFormat(locale, options));
-  }
-  return numberFormats.get(cacheKey).format(value);
-}
 
 function getDecimalSeparator() {
   return formatNumber(1.5).includes(',') ? ',' : '.';

@@ -1,4 +1,6 @@
-/** Returns the count with its English noun: "1 wheel", "4 wheels". */
+import { formatNumber } from './numbers';
+
+/** Returns the count with its English noun: "1 wheel", "1,250 points". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${Math.abs(count) === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${Math.abs(count) === 1 ? singular : plural}`;
 }
