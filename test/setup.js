@@ -31,6 +31,11 @@ jest.mock('react-native-reanimated/mock', () => {
 
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
+// The test renderer has no native view tags, and the bottom sheet warns when it finds none.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 // FlashList renders no rows until it has a size, and its packaged jestSetup removes the component.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewportLayout = { x: 0, y: 0, width: 390, height: 844 };
