@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createQueueStorage } from '../../src/services/offlineQueue/queueStorage';
 import { getOrderKey } from '../../src/services/orders/orderCache';
 import { queryClient } from '../../src/services/queryClient';
 import { startSession } from '../../src/services/session';
+import { pressText } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { createHome } from '../support/home';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
@@ -61,11 +62,6 @@ async function storeEntries(...entries) {
   for (const [sequence, entry] of entries.entries()) {
     await createQueueStorage('user-owner').saveEntry({ ...defaults, ...entry, sequence });
   }
-}
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
 }
 
 function signInAs(role) {

@@ -7,6 +7,7 @@ import { endSession, startSession } from '../../src/services/session';
 import { sendFrame, subscribeToFrames } from '../../src/services/socket/socket';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { fakeSocket } from '../support/fakeSocket';
+import { advanceTimers } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
@@ -22,10 +23,6 @@ function ProbeScreen() {
   );
 }
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function setFocused(isFocused) {
   return act(async () => focusManager.setFocused(isFocused));
 }
@@ -37,7 +34,7 @@ function renderProbe(options) {
 async function renderConnectedProbe() {
   await renderProbe();
   await fakeSocket.open();
-  await advanceTime(100);
+  await advanceTimers(100);
   fetchStage.mockReset().mockResolvedValue('ready');
 }
 
@@ -45,7 +42,7 @@ async function emitChanges(...resources) {
   await fakeSocket.replayFrames(
     resources.map((resource) => ({ type: 'resource.changed', data: { resource } })),
   );
-  await advanceTime(100);
+  await advanceTimers(100);
 }
 
 beforeEach(() => {
@@ -64,7 +61,7 @@ describe('connection', () => {
 
   test('is not opened while signed out', async () => {
     await renderProbe({ role: null });
-    await advanceTime(1000);
+    await advanceTimers(1000);
 
     expect(fakeSocket.connections).toEqual([]);
   });
@@ -73,7 +70,7 @@ describe('connection', () => {
     await renderConnectedProbe();
 
     await act(endSession);
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(fakeSocket.connections).toMatchObject([{ isClosed: true }]);
   });
@@ -93,7 +90,7 @@ describe('connection', () => {
     await renderConnectedProbe();
     fakeSocket.answersPings = answersPings;
 
-    await advanceTime(30_000);
+    await advanceTimers(30_000);
 
     expect(screen.getByTestId('status')).toHaveTextContent(expectedStatus);
   });
@@ -103,9 +100,9 @@ describe('connection', () => {
 
     for (const maxDelayMs of [1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]) {
       await fakeSocket.close();
-      await advanceTime(maxDelayMs / 2 - 1);
+      await advanceTimers(maxDelayMs / 2 - 1);
       expect(fakeSocket.connections.at(-1).isClosed).toBe(true);
-      await advanceTime(maxDelayMs / 2);
+      await advanceTimers(maxDelayMs / 2);
       expect(fakeSocket.connections.at(-1).isClosed).toBe(false);
     }
   });
@@ -127,7 +124,7 @@ describe('connection', () => {
     await renderConnectedProbe();
 
     await setFocused(false);
-    await advanceTime(durationMs);
+    await advanceTimers(durationMs);
     await setFocused(true);
 
     expect(fakeSocket.connections).toMatchObject(expectedConnections);
@@ -190,7 +187,7 @@ describe('live updates', () => {
     await renderConnectedProbe();
 
     await fakeSocket.close();
-    await advanceTime(1000);
+    await advanceTimers(1000);
     await fakeSocket.open();
 
     expect(await screen.findByText('ready')).toBeOnTheScreen();
