@@ -11,6 +11,7 @@ from rimsmith.core.time_zones import convert_to_local, resolve_local_time
 SLOT_STEP = timedelta(minutes=30)
 BOOKING_WINDOW = timedelta(days=90)
 CANCELLATION_NOTICE = timedelta(hours=2)
+REMINDER_LEAD_TIME = timedelta(hours=24)
 MAX_UPCOMING_BOOKINGS = 5
 # An appointment lies within one local day, and the longest day has 25 hours.
 MAX_DURATION = timedelta(hours=25)

@@ -14,7 +14,7 @@ from rimsmith.appointments.checks import (
     check_staff_start,
 )
 from rimsmith.appointments.models import OPEN_STATUSES, Appointment, AppointmentStatus
-from rimsmith.appointments.rules import Interval
+from rimsmith.appointments.rules import REMINDER_LEAD_TIME, Interval
 from rimsmith.appointments.schemas import AppointmentCreate, AppointmentUpdate
 from rimsmith.appointments.scope import select_appointments
 from rimsmith.branches.models import Branch
@@ -122,8 +122,16 @@ async def update_appointment(
         return
     if previous_status == AppointmentStatus.CANCELLED:
         await notify_booking_restored(context, appointment)
+        skip_due_reminder(context, appointment)
     elif appointment.start != previous_start:
         await notify_booking_moved(context, appointment)
+        skip_due_reminder(context, appointment)
+
+
+def skip_due_reminder(context: Context, appointment: Appointment) -> None:
+    """Prevent a reminder from directly following a notification that has the same start."""
+    if appointment.start <= context.now + REMINDER_LEAD_TIME:
+        appointment.reminded_at = context.now
 
 
 async def update_services(
@@ -173,10 +181,9 @@ async def convert_appointment(context: Context, appointment_id: str, order: Orde
     """Link the appointment to its inserted order. Needs the lock of the order's client."""
     appointments = select_appointments(context.caller).filter_by(client_id=order.client_id)
     appointment = await get_by_id(context.session, appointments, appointment_id)
-    check_not_converted(appointment)
     if appointment.status not in OPEN_STATUSES:
-        # An order queued offline can arrive after a cancellation or no-show. It stays unlinked,
-        # because status=converted would occupy a slot that may have been booked again.
+        # An order queued offline can arrive after another conversion, a cancellation or a no-show.
+        # Linking it would replace order_id, or occupy a slot that may have been booked again.
         return
     appointment.status = AppointmentStatus.CONVERTED
     appointment.order_id = order.id

@@ -5,11 +5,11 @@ from sqlalchemy import select
 from rimsmith.access.callers import select_callers
 from rimsmith.access.context import Caller, Context
 from rimsmith.appointments.models import Appointment, AppointmentStatus
+from rimsmith.appointments.rules import REMINDER_LEAD_TIME
 from rimsmith.clients.models import Client
 from rimsmith.core.runtime import Runtime
 from rimsmith.notifications.triggers import notify_booking_upcoming
 
-REMINDER_LEAD_TIME = timedelta(hours=24)
 # Keeps a reminder from directly following a booking made at short notice.
 MIN_BOOKING_AGE = timedelta(hours=1)
 

@@ -47,7 +47,9 @@ async def notify_order_assigned(context: Context, order: Order) -> None:
 
 
 async def notify_booking_created(context: Context, appointment: Appointment) -> None:
-    await notify_booking_managers(context, appointment, Kind.BOOKING_CREATED, "New booking")
+    kind = Kind.BOOKING_CREATED
+    await notify_booking_managers(context, appointment, kind, "New booking")
+    await notify_booking_client(context, appointment, kind, "Your visit is booked")
 
 
 async def notify_booking_moved(context: Context, appointment: Appointment) -> None:

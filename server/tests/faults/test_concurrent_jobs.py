@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 from tests.faults.servers import ApiServer, wait_until
 
+DELETE_BOOKING_CONFIRMATIONS = "DELETE FROM push_outbox"
 MAKE_REMINDERS_DUE = """
     UPDATE appointments
     SET start = UTC_TIMESTAMP() + INTERVAL 2 HOUR, created_at = UTC_TIMESTAMP() - INTERVAL 2 HOUR
@@ -22,6 +23,7 @@ def test_two_processes_push_each_reminder_once(
     ]
     client_api.post("/push-tokens", token="device", platform="ios").raise_for_status()
     api_server.kill_process()
+    mysql_server.execute_sql(DELETE_BOOKING_CONFIRMATIONS)
     mysql_server.execute_sql(MAKE_REMINDERS_DUE)
     environment = api_environment | {
         "PUSH_WEBHOOK_URL": f"http://127.0.0.1:{webhook_server.server_port}",

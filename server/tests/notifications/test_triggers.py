@@ -73,6 +73,12 @@ def test_client_booking_and_cancellation_notify_managers(manager_api, client_api
     assert list_titles(client_api) == []
 
 
+def test_staff_booking_notifies_the_client(client_api, create_appointment):
+    create_appointment()
+
+    assert list_titles(client_api) == ["Your visit is booked"]
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_title"),
     [
@@ -100,6 +106,17 @@ def test_concurrent_jobs_remind_once_within_a_day_of_the_start(
     run_async(run_jobs)
 
     assert list_titles(client_api).count("Your visit is coming up") == expected_count
+
+
+def test_move_to_within_a_day_replaces_the_reminder(
+    owner_api, client_api, booking_path, clock, run_async
+):
+    clock.advance_time(timedelta(minutes=90))
+    read_body(owner_api.patch(booking_path, start="2027-03-01T15:00:00+01:00"))
+
+    run_async(send_reminders)
+
+    assert list_titles(client_api) == ["Your visit has a new time"]
 
 
 def test_cancelled_booking_gets_no_reminder(client_api, booking_path, clock, run_async):
