@@ -8,6 +8,7 @@ import * as pagedListModule from '../../src/components/ui/PagedList';
 import { queryClient } from '../../src/services/queryClient';
 import { fakeSocket } from '../support/fakeSocket';
 import { createHome } from '../support/home';
+import { advanceTimers } from '../support/interactions';
 import { mockApi, renderApp } from '../support/renderApp';
 
 const PAGE_SIZE = 50;
@@ -70,10 +71,6 @@ function createMessagePage(messageCount) {
   return { items, nextCursor: null };
 }
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function countRequests(path) {
   return mockApi.history.get.filter(({ url }) => url === path).length;
 }
@@ -81,7 +78,7 @@ function countRequests(path) {
 async function renderConnectedApp(url) {
   await renderApp({ url });
   await fakeSocket.open();
-  await advanceTime(1000);
+  await advanceTimers(1000);
 }
 
 async function renderOrderPages(pageCount) {
@@ -89,7 +86,7 @@ async function renderOrderPages(pageCount) {
   const pages = Array.from({ length: pageCount }, (_, index) => createOrderPage(index));
   const pageParams = [null, ...pages.slice(0, -1).map(({ nextCursor }) => nextCursor)];
   queryClient.setQueriesData({ queryKey: ['orders', 'list'] }, { pages, pageParams });
-  await advanceTime(100);
+  await advanceTimers(100);
   mockApi.resetHistory();
 }
 
@@ -101,12 +98,12 @@ async function scrollOrderList(offset) {
       layoutMeasurement: { width: 390, height: 844 },
     },
   });
-  await advanceTime(1000);
+  await advanceTimers(1000);
 }
 
 async function emitOrderChange() {
   await fakeSocket.emitFrame('resource.changed', { resource: 'orders' });
-  await advanceTime(1000);
+  await advanceTimers(1000);
 }
 
 beforeEach(() => {
@@ -130,11 +127,11 @@ describe('requests', () => {
 
   test('Home loads without a slow socket, and again when it opens', async () => {
     await renderApp();
-    await advanceTime(750);
+    await advanceTimers(750);
     expect(countRequests('/home')).toBe(1);
 
     await fakeSocket.open();
-    await advanceTime(1000);
+    await advanceTimers(1000);
 
     expect(countRequests('/home')).toBe(2);
   });
@@ -148,7 +145,7 @@ describe('requests', () => {
   ])('a second visit to %s renders before any response', async (url, expectedText) => {
     await renderConnectedApp(url);
     await act(async () => router.replace('/notifications'));
-    await advanceTime(16_000);
+    await advanceTimers(16_000);
     mockApi.reset();
     mockApi.onAny().reply(() => new Promise(() => {}));
 
@@ -206,7 +203,7 @@ describe('a keystroke', () => {
     const formSpy = jest.spyOn(orderFormModule, 'OrderForm');
     await renderConnectedApp('/orders/new?clientId=client-1');
     fireEvent.press(screen.getByRole('button', { name: /Staff note/ }));
-    await advanceTime(1000);
+    await advanceTimers(1000);
 
     expect(await countRendersWhileTyping('Staff note', formSpy)).toBe(0);
   });
@@ -239,6 +236,31 @@ describe('long lists', () => {
     await emitOrderChange();
 
     expect(countRequests('/orders')).toBe(expectedCount);
+  });
+
+  test('100 pages offer "Show latest" only after a change', async () => {
+    await renderOrderPages(100);
+    await scrollOrderList(150_000);
+    expect(screen.queryByText('Show latest')).toBeNull();
+
+    await emitOrderChange();
+
+    expect(screen.getByText('Show latest')).toBeOnTheScreen();
+  });
+
+  test('"Show latest" refetches the first of 100 pages', async () => {
+    await renderOrderPages(100);
+    await scrollOrderList(150_000);
+    await emitOrderChange();
+    // Jest emits no scroll event for scrollToOffset, so a cursor would load further pages.
+    mockApi.onGet('/orders').reply(200, { items: [createOrder(5001)], nextCursor: null });
+
+    fireEvent.press(screen.getByText('Show latest'));
+    await advanceTimers(1000);
+
+    expect(countRequests('/orders')).toBe(1);
+    expect(screen.getByText('#5001 Eva Rossi')).toBeOnTheScreen();
+    expect(screen.queryByText('Show latest')).toBeNull();
   });
 
   test('scrolling back to the start of 100 pages refetches one', async () => {
