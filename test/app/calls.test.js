@@ -1,17 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { openIncomingCall } from '../../src/services/calls';
-import {
-  createCall,
-  emitCall,
-  openApp,
-  pressControl,
-  RINGING,
-  startOutgoingCall,
-} from '../support/calls';
+import { createCall, emitCall, openApp, RINGING, startOutgoingCall } from '../support/calls';
 import { createMessage } from '../support/chats';
 import { fakeSocket } from '../support/fakeSocket';
-import { advanceTimers, listSentFrames } from '../support/interactions';
+import { advanceTimers, listSentFrames, pressControl } from '../support/interactions';
 import { mockApi } from '../support/renderApp';
 
 describe('outgoing call', () => {

@@ -13,6 +13,7 @@ import { useVoicePlaybackScope } from '../../src/hooks/useVoicePlayback';
 import { useCallStore } from '../../src/stores/callStore';
 import { resampleLevels } from '../../src/utils/waveform';
 import { fakeMicrophone } from '../support/fakeAudio';
+import { advanceTimers } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -41,9 +42,8 @@ function MediaHarness() {
 
 const renderHarness = () =>
   renderApp({ url: '/harness', routeOverrides: { harness: MediaHarness } });
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-async function pressButton(name) {
+async function pressFirstButton(name) {
   const [button] = await screen.findAllByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
@@ -55,7 +55,7 @@ function fireRecordEvent(eventName, pageX = 350) {
 
 async function holdRecordButton(durationMs) {
   await fireRecordEvent('responderGrant');
-  await advanceTime(durationMs);
+  await advanceTimers(durationMs);
 }
 
 function setCallStatus(status) {
@@ -64,7 +64,7 @@ function setCallStatus(status) {
 }
 
 async function playNextMessage() {
-  await pressButton('Play voice message');
+  await pressFirstButton('Play voice message');
   const player = createAudioPlayer.mock.results.at(-1).value;
   act(() => player.emitStatus({ isLoaded: true }));
   act(() => player.emitStatus({ isLoaded: true, playing: true, currentTime: 3 }));
@@ -113,9 +113,9 @@ describe('voice recording', () => {
     await renderHarness();
 
     await fireRecordEvent('accessibilityTap');
-    await advanceTime(301_000);
+    await advanceTimers(301_000);
     expect(fakeMicrophone.isRecording).toBe(false);
-    await pressButton('Send voice message');
+    await pressFirstButton('Send voice message');
 
     expect(onSend.mock.calls).toMatchObject([[{ file: { durationMs: 300_000 } }]]);
   });
@@ -127,7 +127,7 @@ describe('voice recording', () => {
     await setCallStatus('incoming');
     expect(fakeMicrophone.isRecording).toBe(false);
     await setCallStatus(null);
-    await pressButton('Send voice message');
+    await pressFirstButton('Send voice message');
 
     expect(onSend.mock.calls).toMatchObject([[{ file: { durationMs: 2000 } }]]);
   });
@@ -137,7 +137,7 @@ describe('voice recording', () => {
     await holdRecordButton(2000);
 
     screen.unmount();
-    await advanceTime(0);
+    await advanceTimers(0);
 
     expect(fakeMicrophone.isRecording).toBe(false);
   });
@@ -157,7 +157,7 @@ describe('voice recording', () => {
     const { adapters } = await renderHarness();
 
     await holdRecordButton(1000);
-    await pressButton('Open settings');
+    await pressFirstButton('Open settings');
 
     expect(adapters.systemSettings.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -211,8 +211,8 @@ test('a video over 100 MB is refused, and the rest of the selection is sent', as
   });
   await renderHarness();
 
-  await pressButton('Attach photo or video');
-  await pressButton(/^Library/);
+  await pressFirstButton('Attach photo or video');
+  await pressFirstButton(/^Library/);
 
   expect(await screen.findByText(/This video is over 100 MB/)).toBeOnTheScreen();
   expect(onSend.mock.calls).toMatchObject([

@@ -12,12 +12,11 @@ import {
   listDescriptions,
   OFFERER_ID,
   openApp,
-  pressControl,
   reopenSocket,
   startOutgoingCall,
 } from '../support/calls';
 import { fakeSocket } from '../support/fakeSocket';
-import { advanceTimers, listSentFrames } from '../support/interactions';
+import { advanceTimers, listSentFrames, pressControl } from '../support/interactions';
 
 describe('signalling', () => {
   test('the higher id waits for the offer and holds earlier candidates', async () => {
@@ -114,7 +113,7 @@ describe('connected call', () => {
   test('Mute disables the sent audio track', async () => {
     const { connection } = await connectCall();
 
-    await pressControl('Mute');
+    await pressControl('Mute', 'switch');
 
     expect(connection.transceivers[0].sender.track.enabled).toBe(false);
   });
@@ -122,7 +121,7 @@ describe('connected call', () => {
   test('an audio call can send the back camera', async () => {
     const { connection, webRtc } = await connectCall();
 
-    await pressControl('Camera');
+    await pressControl('Camera', 'switch');
     await pressControl('Flip camera');
 
     expect(connection.transceivers[1].sender.track.facingMode).toBe('environment');
@@ -133,7 +132,7 @@ describe('connected call', () => {
     const { webRtc } = await connectCall();
     webRtc.getUserMedia = jest.fn().mockRejectedValue({ name: 'SecurityError' });
 
-    await pressControl('Camera');
+    await pressControl('Camera', 'switch');
 
     expect(screen.getByText('Camera access is off')).toBeTruthy();
     expect(webRtc.listOpenDevices()).toEqual(['audio']);
@@ -142,7 +141,7 @@ describe('connected call', () => {
   test('Speaker routes audio to the loudspeaker', async () => {
     const { callAudio } = await connectCall();
 
-    await pressControl('Speaker');
+    await pressControl('Speaker', 'switch');
 
     expect(callAudio.setSpeakerOn).toHaveBeenCalledWith(true);
   });

@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { deleteStoredQueues } from '../../src/services/offlineQueue';
 import { endSession } from '../../src/services/session';
+import { pressButtons } from '../support/interactions';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 jest.mock('expo-camera', () => {
@@ -62,13 +63,6 @@ const ORDER = {
 function renderOrder(orderFields, options) {
   mockApi.onGet('/orders/order-1').reply(200, { ...ORDER, ...orderFields });
   return renderApp({ url: '/orders/order-1', ...options });
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-  }
 }
 
 async function renderOfflineCamera() {

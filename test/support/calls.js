@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { startCall } from '../../src/services/calls';
 import { useCallStore } from '../../src/stores/callStore';
@@ -34,8 +34,6 @@ export const emitSignal = (fromUserId, signal) =>
   fakeSocket.emitFrame('call.signal', { callId: createCall().id, fromUserId, signal });
 export const listDescriptions = () =>
   listSentFrames('call.signal').flatMap(({ signal }) => signal.description?.sdp ?? []);
-export const pressControl = (label) =>
-  act(async () => fireEvent.press(screen.getByLabelText(label)));
 export const startOutgoingCall = (isVideo = false) =>
   act(async () => startCall({ chatId: 'chat-1', title: 'Daniel Kim', isVideo }));
 

@@ -8,6 +8,7 @@ import { requestMicrophoneAccess } from '../../services/chatMedia/voiceRecording
 import { PAGE_MARGIN, radius } from '../../theme';
 import { formatMediaTime } from '../../utils/mediaTime';
 import { CameraPreview } from '../media/CameraPreview';
+import { CameraSpinner } from '../media/CameraSpinner';
 import { MediaButton } from '../media/MediaButton';
 import { MediaHeader } from '../media/MediaHeader';
 import { ShutterButton } from '../media/ShutterButton';
@@ -77,6 +78,7 @@ export function ChatCamera({ onCapture, onOpenLibrary, onMicrophoneDenied, onClo
         onClose={closeCamera}
       />
       <View style={styles.viewfinder}>
+        {access === 'pending' ? <CameraSpinner /> : null}
         {hasFallback ? (
           <CameraFallback isDenied={access === 'denied'} onRetry={restartCamera} />
         ) : null}

@@ -36,7 +36,13 @@ export function ChatMediaScreen() {
     return (
       <Screen header={<ScreenHeader title="Photos and videos" />}>
         <QueryView query={query}>
-          {() => <EmptyView icon="images-outline" title="No recent photos or videos" />}
+          {() => (
+            <EmptyView
+              icon="images-outline"
+              title="No photos or videos"
+              message="Go back to the chat to send one, or scroll up there for older ones."
+            />
+          )}
         </QueryView>
       </Screen>
     );

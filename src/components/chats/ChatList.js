@@ -33,12 +33,16 @@ export function ChatList() {
   const [{ kind, hint }, setFilter] = useState(ALL_FILTER);
   const query = useChatList(kind);
   const filters = FILTERS.filter((filter) => isManager || filter.kind !== 'client');
+  // On a small phone the floating button would cover Retry.
+  const hasLoadFailed = !query.data && (query.isError || query.isPaused);
 
   return (
     <Screen
       scroll={false}
       header={<TabHeader title="Chats" eyebrow={company?.name} />}
-      floatingButton={<FloatingButton label="New team chat" onPress={openNewTeamChat} />}
+      floatingButton={
+        hasLoadFailed ? null : <FloatingButton label="New team chat" onPress={openNewTeamChat} />
+      }
     >
       <SocketBanner />
       <ChipRow>

@@ -7,6 +7,7 @@ import {
 } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/plural';
+import { capitalizeFirstLetter } from '../../utils/text';
 
 const MAX_PREVIEW_LENGTH = 100;
 const ATTACHMENT_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice message' };
@@ -22,8 +23,7 @@ export function formatMessageTime({ at }) {
 }
 
 export function formatMessageDay({ at }) {
-  const day = formatRecentDay(toPhoneTime(at));
-  return day[0].toUpperCase() + day.slice(1);
+  return capitalizeFirstLetter(formatRecentDay(toPhoneTime(at)));
 }
 
 /** Returns the time of today's message, and the day of an older one. */

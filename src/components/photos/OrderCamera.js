@@ -11,6 +11,7 @@ import { showToast } from '../../stores/toastStore';
 import { PAGE_MARGIN, radius } from '../../theme';
 import { formatCount } from '../../utils/plural';
 import { CameraPreview } from '../media/CameraPreview';
+import { CameraSpinner } from '../media/CameraSpinner';
 import { MediaButton } from '../media/MediaButton';
 import { MediaHeader } from '../media/MediaHeader';
 import { MediaScreen } from '../media/MediaScreen';
@@ -80,6 +81,7 @@ export function OrderCamera({ order }) {
         }
       />
       <View style={styles.preview}>
+        {access === 'pending' ? <CameraSpinner /> : null}
         {hasPreview && isFocused ? (
           <CameraPreview
             ref={cameraRef}

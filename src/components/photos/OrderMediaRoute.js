@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useOrder } from '../../hooks/useOrders';
 import { AccessGuard } from '../shell/AccessGuard';
+import { Column } from '../ui/Column';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -22,7 +23,14 @@ function OrderLoader({ renderOrder }) {
 
   return (
     <Screen header={<ScreenHeader title="Photos" />}>
-      <QueryView query={query} skeleton={<Skeleton height={360} shape="control" />} />
+      <QueryView
+        query={query}
+        skeleton={
+          <Column accessible accessibilityRole="progressbar" accessibilityLabel="Loading">
+            <Skeleton height={360} shape="control" />
+          </Column>
+        }
+      />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import { resolveRecordLink } from '../../services/documents/recordLinks';
 import { playLightHaptic } from '../../services/haptics';
 import { PAGE_MARGIN, radius } from '../../theme';
+import { CameraSpinner } from '../media/CameraSpinner';
 import { MediaButton } from '../media/MediaButton';
 import { MediaHeader } from '../media/MediaHeader';
 import { MediaScreen } from '../media/MediaScreen';
@@ -30,6 +31,7 @@ export function ScannerScreen() {
         subtitle="On a label, ticket or receipt"
         onClose={navigateBack}
       />
+      {access === 'pending' ? <CameraSpinner /> : null}
       {isUnavailable ? (
         <View style={styles.preview}>
           <CameraFallback
