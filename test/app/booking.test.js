@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const SERVICES = [
@@ -57,6 +58,9 @@ function getBookingRequests() {
     .map(({ data }) => JSON.parse(data));
 }
 
+// The fake clock keeps its value between tests.
+afterEach(() => jest.setSystemTime(jest.getRealSystemTime()));
+
 describe('Book a visit', () => {
   test('books the chosen service, day and time', async () => {
     mockApi.onPost('/appointments').reply(201, VISIT);
@@ -77,6 +81,24 @@ describe('Book a visit', () => {
     await renderBooking({ services: [{ ...SERVICES[0], priceBands }] });
 
     expect(await screen.findByTestId('footer-amount')).toHaveTextContent('Per wheel, from€90');
+  });
+
+  test('warns that a slot within two hours cannot be cancelled in the app', async () => {
+    await renderBooking();
+    await pressButtons('10:30');
+
+    jest.setSystemTime(new Date('2038-01-12T07:30:00Z'));
+    await act(async () => jest.advanceTimersByTime(30_000));
+
+    expect(screen.getByText(/This visit starts soon/)).toBeOnTheScreen();
+  });
+
+  test('is unavailable without the schedule section', async () => {
+    const profile = createProfile({ role: 'client', sections: ['orders'] });
+
+    await renderApp({ profile, url: '/my/book' });
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
   test('disables a full day', async () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { recordPayment } from '../../src/services/orders/orderWrites';
 import { formatRecentDay } from '../../src/utils/dates';
 import { createCash, createHome } from '../support/home';
+import { pressButton } from '../support/interactions';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const TUESDAY = '2027-01-05T10:00:00+01:00';
@@ -15,11 +16,6 @@ const HANDOVER = {
   at: TUESDAY,
   countedAmount: null,
 };
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function listRequestBodies() {
   return mockApi.history.post.map(({ data }) => JSON.parse(data));

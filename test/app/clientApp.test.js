@@ -104,16 +104,16 @@ describe('Home', () => {
   });
 
   test.each([
-    [4500, 'You owe €45'],
-    [-4500, 'You have prepaid €45'],
-  ])('a balance of %i opens the statement', async (balance, title) => {
+    [4500, 'You owe €45', 'Order issued'],
+    [-4500, 'You have prepaid €45', 'Order overpaid'],
+  ])('a balance of %i opens the statement', async (balance, title, expectedEntryTitle) => {
     const entry = { sequence: 1, kind: 'orderIssued', amount: balance, balance, at: TIMESTAMP };
     mockApi.onGet('/clients/client-1/statement').reply(200, { items: [entry], nextCursor: null });
     await renderClientApp({ home: { balance } });
 
     fireEvent.press(await screen.findByText(title));
 
-    expect(await screen.findByText('Order issued')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedEntryTitle)).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { html } from '../../src/services/documents/html';
@@ -6,6 +6,7 @@ import { createIntakeTicket } from '../../src/components/documents/intakeTicket'
 import { createStorageLabel, createWheelLabels } from '../../src/components/documents/labels';
 import { createReceipt } from '../../src/components/documents/receipt';
 import { resolveRecordLink } from '../../src/services/documents/recordLinks';
+import { pressButton } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
@@ -65,11 +66,6 @@ function renderText(createDocument, orderFields) {
     .replace(/<[^>]+>/g, ' ')
     .replace(/(4 Jan|Jan 4,) 2027, 10:00(\sAM)?/g, '')
     .replace(/\s+/g, ' ');
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('documents', () => {

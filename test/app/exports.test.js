@@ -1,14 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const FILE_BYTES = new Uint8Array([80, 75, 3, 4]);
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function openExportSheet(options) {
   const view = await renderApp({ url: '/money', ...options });

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { groupDaysIntoBars } from '../../src/components/money/chartBars';
 import { addDaysToIsoDate, getBranchToday } from '../../src/utils/dates';
 import { getPeriodError } from '../../src/utils/periods';
+import { pressButton } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
@@ -30,10 +31,6 @@ function renderMoney(options) {
     days: [],
   });
   return renderApp({ url: '/money?tab=payments', ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../support/interactions';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const DRAFT = {
@@ -47,11 +48,6 @@ function renderDetails() {
     .onGet('/salary-periods/period-1/orders')
     .reply(200, { items: [CARRIED_ORDER], nextCursor: null });
   return renderApp({ url: '/salaries/period-1', role: 'manager' });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('Left to pay sums the drafts only', async () => {

@@ -4,7 +4,7 @@ import { QueryView } from '../ui/QueryView';
 import { SectionHeader } from '../ui/SectionHeader';
 import { CallWorkshopView } from './CallWorkshopView';
 import { DayStrip } from './DayStrip';
-import { InfoNote } from './InfoNote';
+import { CancellationNote } from './CancellationNote';
 import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
 
 /** `selection` is the result of `useSlotSelection`, with its days loaded. */
@@ -36,7 +36,7 @@ export function SlotPicker({ selection, branchPhone }) {
           ) : (
             <>
               <SlotGrid starts={starts} selectedStart={start} onSelect={selection.selectStart} />
-              <InfoNote>You can cancel up to 2 hours before the start.</InfoNote>
+              <CancellationNote start={start} />
             </>
           )
         }

@@ -36,7 +36,11 @@ export function MoneyOverview({ requestedTab, onChangeTab }) {
     <>
       <MoneyConnectionBanner />
       <PeriodChips {...periodProps} />
-      <ReceivedCard query={summaryQuery} period={period} today={today} />
+      <ReceivedCard
+        query={{ ...summaryQuery, refetch: refetchMoney }}
+        period={period}
+        today={today}
+      />
       {isManager ? <FlaggedPaymentsBanner /> : null}
       <SegmentedControl options={tabs} value={tab} onChange={onChangeTab} />
     </>

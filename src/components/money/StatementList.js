@@ -12,7 +12,7 @@ export function StatementList({ query, ...listProps }) {
         <EmptyView
           icon="receipt-outline"
           title="No entries yet"
-          message="Debts, prepayments and refunds appear here."
+          message="Debts, prepayments and refunds appear here. Orders paid in full don’t change the balance."
         />
       }
       {...listProps}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
@@ -13,13 +14,13 @@ import { AdjustmentForm } from './AdjustmentForm';
 import { SalaryBreakdown } from './SalaryBreakdown';
 import { describePeriod } from './salaryText';
 
-/** The owner's actions on a draft. Without `compact`, the buttons share the whole width. */
+/** The owner's actions on a draft. */
 export function SalaryActions({ period, compact = false }) {
   const { formatAmount } = useMoney();
   const isOnline = useIsOnline();
   const [activeSheet, setActiveSheet] = useState(null);
   const closeSheet = () => setActiveSheet(null);
-  const buttonProps = { compact, flex: !compact, disabled: !isOnline };
+  const buttonProps = { compact, disabled: !isOnline, style: styles.grow };
 
   async function markPaid() {
     await paySalary(period);
@@ -27,7 +28,7 @@ export function SalaryActions({ period, compact = false }) {
   }
 
   return (
-    <Row>
+    <Row style={styles.grow}>
       <ActionButton
         {...buttonProps}
         label="Adjust"
@@ -61,3 +62,7 @@ export function SalaryActions({ period, compact = false }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -51,10 +51,15 @@ function ExpandedContent({ period }) {
         />
       </Row>
       <Divider />
-      <Row wrap justify="space-between" style={styles.footer}>
-        <Typography variant="heading" accessibilityLabel={`Total ${formatAmount(period.total)}`}>
-          {formatAmount(period.total)}
-        </Typography>
+      <Row wrap gap="lg" justify="space-between" style={styles.footer}>
+        <Column>
+          <Typography aria-hidden variant="caption" color="mutedText">
+            Total
+          </Typography>
+          <Typography variant="heading" accessibilityLabel={`Total ${formatAmount(period.total)}`}>
+            {formatAmount(period.total)}
+          </Typography>
+        </Column>
         {isOwner && period.status === 'draft' ? <SalaryActions compact period={period} /> : null}
         {period.paidAt ? (
           <Typography color="mutedText">{`Paid on ${formatDate(period.paidAt)}`}</Typography>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { BookingForm } from '../../../components/booking/BookingForm';
 import { BookingFrame } from '../../../components/booking/BookingFrame';
 import { CallWorkshopView } from '../../../components/booking/CallWorkshopView';
+import { AccessGuard } from '../../../components/shell/AccessGuard';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { QueryView } from '../../../components/ui/QueryView';
 import { useAppointments } from '../../../hooks/useAppointments';
@@ -14,6 +15,14 @@ import { usePriceList } from '../../../hooks/usePriceList';
 const MAX_UPCOMING_VISITS = 5;
 
 export default function BookScreen() {
+  return (
+    <AccessGuard section="schedule">
+      <VisitBooking />
+    </AccessGuard>
+  );
+}
+
+function VisitBooking() {
   // Every attempt sends the same id, so a retry cannot create a second appointment.
   const [appointmentId] = useState(randomUUID);
   const { branch } = useCurrentBranch();

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { BookVisitFooter } from '../../../../components/booking/BookVisitFooter';
 import { VisitDetails } from '../../../../components/booking/VisitDetails';
 import { VisitFooter } from '../../../../components/booking/VisitFooter';
+import { AccessGuard } from '../../../../components/shell/AccessGuard';
 import { ConnectionBanner } from '../../../../components/shell/ConnectionBanner';
 import { QueryView } from '../../../../components/ui/QueryView';
 import { Screen } from '../../../../components/ui/Screen';
@@ -16,6 +17,14 @@ function renderFooter(appointment) {
 }
 
 export default function VisitScreen() {
+  return (
+    <AccessGuard section="schedule">
+      <OwnVisit />
+    </AccessGuard>
+  );
+}
+
+function OwnVisit() {
   const { id } = useLocalSearchParams();
   const query = useAppointment(id);
 

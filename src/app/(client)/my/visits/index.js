@@ -1,5 +1,6 @@
 import { BookVisitFooter } from '../../../../components/booking/BookVisitFooter';
 import { VisitRow } from '../../../../components/booking/VisitRow';
+import { AccessGuard } from '../../../../components/shell/AccessGuard';
 import { ConnectionBanner } from '../../../../components/shell/ConnectionBanner';
 import { EmptyView } from '../../../../components/ui/EmptyView';
 import { PagedList } from '../../../../components/ui/PagedList';
@@ -8,6 +9,14 @@ import { ScreenHeader } from '../../../../components/ui/ScreenHeader';
 import { useAppointments } from '../../../../hooks/useAppointments';
 
 export default function VisitsScreen() {
+  return (
+    <AccessGuard section="schedule">
+      <OwnVisits />
+    </AccessGuard>
+  );
+}
+
+function OwnVisits() {
   const query = useAppointments({ upcoming: true });
 
   return (
