@@ -53,7 +53,7 @@ export const GRANTABLE_SECTIONS = [
   {
     section: 'salaries',
     title: 'Salaries',
-    icon: 'cash-outline',
+    icon: 'ribbon-outline',
     descriptions: {
       manager: 'See the pay of their branches’ employees',
       technician: 'See their own pay',
