@@ -23,6 +23,7 @@ export function Skeleton({ width = '100%', height = 14, shape = 'pill' }) {
 
   return (
     <Animated.View
+      testID="skeleton"
       style={[
         { width, height, borderRadius: radius[shape], backgroundColor: colors.border },
         pulseStyle,
