@@ -12,7 +12,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
+        <View aria-hidden inert style={styles.indicator}>
           <Switch
             value={value}
             trackColor={{ false: colors.switchTrack, true: colors.primary }}
