@@ -32,6 +32,8 @@ export function ToastHost() {
     hideToast();
     action?.onPress();
   };
+  // A success toast covers the header, which stays tappable, instead of the result that it announces.
+  const headerOffset = tone === 'success' && !action ? 0 : CONTROL_HEIGHT;
   return (
     <Animated.View
       entering={FadeInUp}
@@ -39,7 +41,7 @@ export function ToastHost() {
       style={[
         styles.host,
         !action && styles.passive,
-        { top: insets.top + CONTROL_HEIGHT + spacing.sm },
+        { top: insets.top + headerOffset + spacing.xs },
       ]}
     >
       <Banner
