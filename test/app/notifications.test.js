@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession } from '../../src/services/session';
 import { usePushPromptStore, usePushStore } from '../../src/stores/pushStore';
 import { createFakeNotifications } from '../support/fakeAdapters';
 import { fakeSocket } from '../support/fakeSocket';
+import { pressButton } from '../support/interactions';
 import { createProfile } from '../support/profiles';
 import { mockApi, renderApp } from '../support/renderApp';
 
@@ -22,11 +23,6 @@ beforeEach(() => {
   usePushStore.setState(usePushStore.getInitialState());
   usePushPromptStore.setState({ isDismissed: false });
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function listPostedUrls() {
   return mockApi.history.post.map(({ url }) => url);
@@ -66,6 +62,14 @@ describe('inbox', () => {
     await pressButton('Mark all as read');
 
     await waitFor(() => expect(notifications.setBadgeCount).toHaveBeenLastCalledWith(0));
+  });
+
+  test('the app icon badge adds unread chats to unread notifications', async () => {
+    mockApi.onGet('/chat-unread-count').reply(200, { count: 2 });
+
+    const { notifications } = await renderInbox();
+
+    await waitFor(() => expect(notifications.setBadgeCount).toHaveBeenLastCalledWith(3));
   });
 
   test('the toast of a live notification opens its record', async () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAdapters } from '../../context/AdaptersContext';
+import { useChatUnreadCount } from '../../hooks/useChats';
 import { useUnreadCount } from '../../hooks/useNotifications';
 import { usePushRegistration, usePushTaps } from '../../hooks/usePush';
 import { useSocketFrames } from '../../hooks/useSocketFrames';
@@ -22,13 +23,15 @@ function announceNotification(notification) {
 export function NotificationHost() {
   const { notifications } = useAdapters();
   const unreadCount = useUnreadCount();
+  const chatUnreadCount = useChatUnreadCount();
   usePushRegistration();
   usePushTaps();
   useSocketFrames('notification.new', announceNotification);
 
   useEffect(() => {
-    if (unreadCount !== undefined) notifications.setBadgeCount(unreadCount).catch(reportError);
-  }, [notifications, unreadCount]);
+    if (unreadCount === undefined) return;
+    notifications.setBadgeCount(unreadCount + chatUnreadCount).catch(reportError);
+  }, [notifications, unreadCount, chatUnreadCount]);
 
   // The toast's action opens a record of this membership.
   useEffect(() => hideActionToast, []);
