@@ -3,15 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/services/queryClient';
 import { refreshProfile } from '../../src/services/session';
+import { pressText } from '../support/interactions';
 import { createBranch, createProfile, createProfileWithoutCompany } from '../support/profiles';
 import { mockApi, renderApp } from '../support/renderApp';
 
 const MANAGER = createProfile({ role: 'manager' });
 const MEMBERSHIP = { companyId: 'company-1', companyName: 'Apex Wheels', role: 'owner' };
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
 
 function mockMemberships(items) {
   mockApi.onGet('/me/memberships').reply(200, { items, nextCursor: null });
@@ -42,7 +39,7 @@ describe('Account', () => {
     await pressText('Send code');
     fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123456');
 
-    await waitFor(() => expect(screen.getAllByText('Verified')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByLabelText('Verified')).toHaveLength(2));
   });
 
   test('a last owner is warned that deletion closes the company', async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatOpenDays } from '../../src/components/branches/branchText';
+import { pressControl } from '../support/interactions';
 import { createCompany, createProfile } from '../support/profiles';
 import { mockApi, renderApp } from '../support/renderApp';
 
@@ -45,11 +46,6 @@ function renderSettings(path, { employees = [OWNER, TECHNICIAN], ...options } = 
     profile: createProfile({ company: COMPANY }),
     ...options,
   });
-}
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function getPatchBodies() {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '../support/interactions';
 import { createProfile, createProfileWithoutCompany } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
@@ -8,11 +9,6 @@ const SESSION = { token: 'new-token', ...createProfile() };
 async function fillField(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
-}
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function getRequestBodies(url) {

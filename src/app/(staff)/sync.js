@@ -23,7 +23,7 @@ export default function SyncScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title="Waiting to sync" />}>
+    <Screen header={<ScreenHeader title="Sync" />}>
       <ConnectionBanner message="Reconnect to send or retry" />
       {entries.length === 0 ? (
         <EmptyView

@@ -5,11 +5,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignInMethods } from '../../hooks/useSignInMethods';
 import { formatPhone } from '../../utils/phone';
 import { Column } from '../ui/Column';
+import { Icon } from '../ui/Icon';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { StatusPill } from '../ui/StatusPill';
 import { NameForm } from './NameForm';
 
 /** `user` is null for an account without a workshop. */
@@ -48,7 +48,12 @@ export function ProfileSection({ account, user }) {
 }
 
 function ContactRow(rowProps) {
-  return <ListRow trailing={<StatusPill tone="success" label="Verified" />} {...rowProps} />;
+  const verifiedIcon = (
+    <Column accessible accessibilityRole="image" accessibilityLabel="Verified">
+      <Icon name="shield-checkmark" size={18} color="success" />
+    </Column>
+  );
+  return <ListRow trailing={verifiedIcon} {...rowProps} />;
 }
 
 function NameRow({ name, disabled }) {

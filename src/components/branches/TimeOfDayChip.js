@@ -24,20 +24,17 @@ export function TimeOfDayChip({ label, value, onChange }) {
         accessibilityLabel={`${label} ${formattedTime}`}
         onPress={() => setIsPickerOpen(true)}
       />
-      {/* Mounted only while open: each picker removes the native listeners of all the others. */}
-      {isPickerOpen ? (
-        <DatePicker
-          modal
-          open
-          mode="time"
-          title={label}
-          date={date}
-          minuteInterval={15}
-          timeZoneOffsetInMinutes={0}
-          onConfirm={confirmTime}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      ) : null}
+      <DatePicker
+        modal
+        open={isPickerOpen}
+        mode="time"
+        title={label}
+        date={date}
+        minuteInterval={15}
+        timeZoneOffsetInMinutes={0}
+        onConfirm={confirmTime}
+        onCancel={() => setIsPickerOpen(false)}
+      />
     </>
   );
 }

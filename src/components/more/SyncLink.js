@@ -26,7 +26,7 @@ export function SyncLink() {
       <ListCard>
         <LinkRow
           chevron
-          title="Waiting to sync"
+          title="Sync"
           subtitle={describeQueue(entries.length, rejectedEntries.length)}
           icon="cloud-upload-outline"
           href="/sync"

@@ -4,6 +4,7 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { openNotification } from '../../services/notifications/openNotification';
 import { radius } from '../../theme';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { capitalizeFirstLetter } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { IconCircle } from '../ui/IconCircle';
@@ -26,7 +27,7 @@ const KIND_ICONS = {
 export function NotificationRow({ notification }) {
   const colors = useThemeColors();
   const { kind, title, body, isRead, createdAt } = notification;
-  const timeText = formatRelativeDateTime(createdAt);
+  const timeText = capitalizeFirstLetter(formatRelativeDateTime(createdAt));
 
   return (
     <Card

@@ -20,7 +20,7 @@ export function CompanyCodeSection({ company }) {
 
   return (
     <>
-      <SectionHeader title="Company code" />
+      <SectionHeader title="Workshop code" />
       <JoinCodeCard
         code={company.code}
         caption="Clients enter this code to join your workshop. Employees need an invite instead."
@@ -35,7 +35,7 @@ export function CompanyCodeSection({ company }) {
       <ConfirmSheet
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title="Replace the company code?"
+        title="Replace the workshop code?"
         message="The current code stops working at once. Clients who have already joined stay."
         confirmLabel="Replace"
         variant="danger"

@@ -16,7 +16,7 @@ export function SettingsMenu({ company, branches }) {
       <ListCard>
         <LinkRow
           title="Company"
-          subtitle={`${company.name} · ${company.currency}`}
+          subtitle="Name, currency and code for clients"
           icon="business-outline"
           href="/settings/company"
         />

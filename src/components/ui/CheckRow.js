@@ -16,7 +16,7 @@ export function CheckRow({ checked, onChange, ...rowProps }) {
         <Icon
           name={checked ? 'checkbox' : 'square-outline'}
           size={24}
-          color={checked ? 'success' : 'mutedText'}
+          color={checked ? 'accent' : 'mutedText'}
         />
       }
       {...rowProps}
