@@ -92,7 +92,7 @@ def test_order_converts_appointment(owner_api, send_conversion):
     assert (converted["status"], converted["orderNumber"]) == ("converted", 1)
 
 
-def test_simultaneous_conversions_link_only_the_first_order(owner_api, send_conversion, run_concurrently):
+def test_simultaneous_conversions_link_one_order(owner_api, send_conversion, run_concurrently):
     responses = run_concurrently(send_conversion, send_conversion)
 
     assert [response.status_code for response in responses] == [201, 201]
