@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import * as calls from '../../src/services/calls';
 import { setLastPaymentMethod } from '../../src/stores/paymentMethodStore';
 import { fakeSocket } from '../support/fakeSocket';
-import { createProfile } from '../support/profiles';
+import { createBranch, createProfile } from '../support/profiles';
 import { mockApi, renderApp, setOnline } from '../support/renderApp';
 
 const AT = '2027-01-04T10:00:00+01:00';
@@ -78,6 +78,14 @@ test.each(['Payment', 'Technician: Not assigned', 'Edit', 'More actions'])(
     expect(screen.queryByRole('button', { name })).toBeNull();
   },
 );
+
+test('an order outside the selected branch names its own branch', async () => {
+  const branches = [createBranch(), createBranch({ id: 'branch-2', name: 'Airport' })];
+
+  await renderCard({ branchId: 'branch-2' }, { profile: createProfile({ branches }) });
+
+  expect(screen.getByText('Airport')).toBeOnTheScreen();
+});
 
 test('a technician with the money section can record a payment', async () => {
   await renderCard(

@@ -158,6 +158,16 @@ test('changing the client keeps the lines and drops the vehicle', async () => {
   expect(screen.queryByText(/BMW 330i/)).toBeNull();
 });
 
+test('a percentage sets the discount from the subtotal', async () => {
+  await renderOrderWithLine();
+
+  await pressButton(/Discount and points/);
+  await pressButton('15% off');
+  await pressButton('Apply');
+
+  expect(screen.getByTestId('footer-amount')).toHaveTextContent('Total€476');
+});
+
 test('points above the limit are refused', async () => {
   await renderOrderWithLine();
 

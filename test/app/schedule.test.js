@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Button } from 'react-native';
 
+import { getClosedHoursMessage } from '../../src/components/appointments/appointmentSchema';
 import { buildDaySchedule, listWeekDates } from '../../src/utils/schedule';
 import { createHome } from '../support/home';
 import { createBranch } from '../support/profiles';
@@ -164,6 +165,17 @@ describe('an appointment', () => {
     expect(await screen.findByText('Open order')).toBeOnTheScreen();
     expect(screen.queryByText('Create order')).toBeNull();
   });
+});
+
+test.each([
+  ['08:30', 'Riverside is only open 09:00–18:00 on Friday'],
+  ['17:00', null],
+  ['17:30', 'Ends 30 min after closing. Start earlier or shorten it.'],
+])('a one-hour booking at %s has the open hours message %s', (time, expectedMessage) => {
+  const branch = createBranch({ openHours: { fri: ['09:00', '18:00'] } });
+  const slot = { start: `2027-03-26T${time}:00`, durationMin: 60 };
+
+  expect(getClosedHoursMessage(branch, slot)).toBe(expectedMessage);
 });
 
 test('a branch edit is saved after confirming the named affected bookings', async () => {

@@ -163,9 +163,17 @@ describe('due dates', () => {
     dueAt: new Date(Date.now() + delayMs).toISOString(),
   });
 
-  test('Home shows how many days an order is late', async () => {
-    mockHome([createOrderDueIn(-48 * 3_600_000)]);
+  test('the Late counter on Home opens the late orders with their delay', async () => {
+    const order = createOrderDueIn(-48 * 3_600_000);
+    mockHome([order]);
+    mockApi
+      .onGet('/orders')
+      .reply(({ params }) => [
+        200,
+        { items: params.due === 'late' ? [order] : [], nextCursor: null },
+      ]);
     await renderApp();
+    await pressButton('Late, 1 order');
 
     expect(await screen.findByText('2 days late')).toBeOnTheScreen();
   });

@@ -5,7 +5,6 @@ import { OPEN_STATUSES } from '../../constants/appointmentStatuses';
 import { useAccess } from '../../hooks/useAccess';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { updateAppointment } from '../../services/appointmentWrites';
-import { openDialer } from '../../services/contactLinks';
 import { showToast } from '../../stores/toastStore';
 import { ActionTile } from '../ui/ActionTile';
 import { ActionTileRow } from '../ui/ActionTileRow';
@@ -29,7 +28,7 @@ const CONFIRMATIONS = [
 ];
 
 export function AppointmentActions({ appointment, isSaving, onMove }) {
-  const { id, status, start, clientName, clientPhone } = appointment;
+  const { id, status, start, clientName } = appointment;
   const { isManager } = useAccess();
   const isOnline = useIsOnline();
   const [sheetName, setSheetName] = useState(null);
@@ -58,9 +57,6 @@ export function AppointmentActions({ appointment, isSaving, onMove }) {
   return (
     <>
       <ActionTileRow>
-        {clientPhone ? (
-          <ActionTile icon="call-outline" label="Call" onPress={() => openDialer(clientPhone)} />
-        ) : null}
         {actions.map((action) => (
           <ActionTile key={action.label} disabled={!isOnline || isSaving} {...action} />
         ))}

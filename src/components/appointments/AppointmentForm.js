@@ -6,7 +6,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { DiscardChangesSheet } from '../forms/DiscardChangesSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { SaveErrorBanner } from '../orderForm/SaveErrorBanner';
-import { OnlineAction } from '../storage/OnlineAction';
+import { OnlineAction } from '../ui/OnlineAction';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';

@@ -12,10 +12,11 @@ export function AppointmentRow({ appointment }) {
   const { clientName, serviceNames, workstation, start, status, orderNumber } = appointment;
   const { label, tone } = APPOINTMENT_STATUSES[status];
   const statusLabel = orderNumber ? `#${orderNumber}` : label;
+  const workstationLabel = formatWorkstation(workstation).replace(' ', '\u00a0');
   return (
     <ListRow
       title={clientName}
-      subtitle={`${serviceNames.join(', ')} · ${formatWorkstation(workstation)}`}
+      subtitle={`${serviceNames.join(', ')} · ${workstationLabel}`}
       leading={
         <Typography variant="bodyStrong" style={styles.time}>
           {formatTime(start)}

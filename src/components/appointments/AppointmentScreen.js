@@ -5,7 +5,7 @@ import { updateAppointment } from '../../services/appointmentWrites';
 import { showToast } from '../../stores/toastStore';
 import { getErrorMessage, getFieldErrorMessage } from '../../utils/errors';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
-import { LoadingScreen } from '../storage/LoadingScreen';
+import { LoadingScreen } from '../ui/LoadingScreen';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';

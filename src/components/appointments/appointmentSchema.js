@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { formatWeekday, getIsoDate } from '../../utils/dates';
+import { formatDuration, formatWeekday, getIsoDate } from '../../utils/dates';
 import { createOptionalTextSchema, MAX_NOTE_LENGTH } from '../../utils/fieldSchemas';
-import { getAppointmentRange, getOpenRange } from '../../utils/schedule';
+import { getAppointmentRange, getOpenRange, includesMinute } from '../../utils/schedule';
 import { formatMinuteRange } from './appointmentText';
 
 export const slotParamsSchema = z.object({
@@ -24,6 +24,9 @@ export function getClosedHoursMessage(branch, slot) {
   if (!openRange) return `${branch.name} is closed on ${weekday}`;
 
   const { start, end } = getAppointmentRange(slot);
-  if (start >= openRange.start && end <= openRange.end) return null;
-  return `${branch.name} is only open ${formatMinuteRange(date, openRange)} on ${weekday}`;
+  if (!includesMinute(openRange, start)) {
+    return `${branch.name} is only open ${formatMinuteRange(date, openRange)} on ${weekday}`;
+  }
+  if (end <= openRange.end) return null;
+  return `Ends ${formatDuration(end - openRange.end)} after closing. Start earlier or shorten it.`;
 }

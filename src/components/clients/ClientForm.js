@@ -31,7 +31,13 @@ export function ClientForm({ defaultValues, onSubmit, duplicateVerb, onSelectDup
 
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus={!defaultValues.name}
+      />
       <FormPhoneField control={control} name="phone" />
       <FormTextField
         control={control}

@@ -51,7 +51,6 @@ export function ClientList() {
           <EmptyClientList
             isSearching={searchText !== ''}
             onClearSearch={() => setSearchText('')}
-            onCreate={isManager ? openSheet : undefined}
           />
         }
       />

@@ -1,7 +1,6 @@
 import { EmptyView } from '../ui/EmptyView';
 
-/** `onCreate` is omitted for a user who can only read. */
-export function EmptyClientList({ isSearching, onClearSearch, onCreate }) {
+export function EmptyClientList({ isSearching, onClearSearch }) {
   if (isSearching) {
     return (
       <EmptyView
@@ -17,9 +16,6 @@ export function EmptyClientList({ isSearching, onClearSearch, onCreate }) {
     <EmptyView
       title="No clients yet"
       message="Their contacts, vehicles and orders will be kept here."
-      actionLabel="Add client"
-      actionIcon="add"
-      onAction={onCreate}
     />
   );
 }

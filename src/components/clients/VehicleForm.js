@@ -32,6 +32,7 @@ export function VehicleForm({ client, defaultValues, onSubmit, getMatchAction })
         control={control}
         name="make"
         label="Make and model"
+        autoFocus={!defaultValues.make}
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -1,7 +1,7 @@
 import { NoOrdersView } from '../orders/NoOrdersView';
+import { openNewOrder } from '../orders/orderNavigation';
 import { EmptyView } from '../ui/EmptyView';
 import { AssignedSection } from './AssignedSection';
-import { DueSection } from './DueSection';
 import { ReadySection } from './ReadySection';
 import { StageSection } from './StageSection';
 
@@ -16,11 +16,10 @@ export function OrderSections({ orders }) {
       />
     );
   }
-  if (!orders.hasOrders) return <NoOrdersView />;
+  if (!orders.hasOrders) return <NoOrdersView onCreate={openNewOrder} />;
   return (
     <>
       <StageSection openOrders={orders.openOrders} />
-      <DueSection openOrders={orders.openOrders} />
       <AssignedSection openOrders={orders.openOrders} />
       <ReadySection openOrders={orders.openOrders} />
     </>

@@ -1,24 +1,26 @@
 import { useMoney } from '../../hooks/useMoney';
 import { hasUnpaidBalance } from '../../utils/orderRules';
-import { openOrderList } from '../orders/orderNavigation';
-import { describeWheels } from '../orders/orderText';
+import { openOrder, openOrderList } from '../orders/orderNavigation';
+import { describeWheels, formatOrderNumber } from '../orders/orderText';
+import { OrderThumbnail } from '../orders/OrderThumbnail';
 import { Column } from '../ui/Column';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusPill } from '../ui/StatusPill';
-import { HomeOrderRow } from './HomeOrderRow';
 
 const MAX_ROW_COUNT = 5;
 
 export function ReadySection({ openOrders }) {
   const readyOrders = openOrders.filter(({ stage }) => stage === 'ready');
   const isEmpty = readyOrders.length === 0;
+  const linkLabel =
+    readyOrders.length > MAX_ROW_COUNT ? `See all ${readyOrders.length}` : 'See all';
   return (
     <Column gap="md">
       <SectionHeader
         title="Ready for pickup"
-        actionLabel={isEmpty ? null : `See all ${readyOrders.length}`}
+        actionLabel={isEmpty ? null : linkLabel}
         onAction={() => openOrderList('ready')}
       />
       <ListCard>
@@ -42,11 +44,18 @@ function ReadyRow({ order }) {
   const paymentStatus = hasUnpaidBalance(order)
     ? { tone: 'danger', label: `${formatAmount(order.balance)} due` }
     : { tone: 'success', label: 'Paid' };
+  const details = [
+    formatOrderNumber(order),
+    order.vehicleMake ?? describeWheels(order),
+    order.isPending && 'waiting to send',
+  ];
   return (
-    <HomeOrderRow
-      order={order}
-      detail={order.vehicleMake ?? describeWheels(order)}
+    <ListRow
+      title={order.clientName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<OrderThumbnail order={order} size={44} />}
       trailing={<StatusPill {...paymentStatus} />}
+      onPress={() => openOrder(order)}
     />
   );
 }

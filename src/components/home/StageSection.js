@@ -10,6 +10,7 @@ import { Row } from '../ui/Row';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+import { DueCounters } from './DueCounters';
 
 const WORK_STAGES = OPEN_STAGES.filter((stage) => stage !== 'ready');
 
@@ -21,15 +22,18 @@ export function StageSection({ openOrders }) {
         actionLabel="All orders"
         onAction={() => openOrderList('active')}
       />
-      <Row align="stretch">
-        {WORK_STAGES.map((stage) => (
-          <StageTile
-            key={stage}
-            stage={stage}
-            orderCount={openOrders.filter((order) => order.stage === stage).length}
-          />
-        ))}
-      </Row>
+      <Column gap="sm">
+        <Row align="stretch">
+          {WORK_STAGES.map((stage) => (
+            <StageTile
+              key={stage}
+              stage={stage}
+              orderCount={openOrders.filter((order) => order.stage === stage).length}
+            />
+          ))}
+        </Row>
+        <DueCounters openOrders={openOrders} />
+      </Column>
     </Column>
   );
 }

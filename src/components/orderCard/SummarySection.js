@@ -29,7 +29,7 @@ export function SummarySection({ order, onOpenSheet }) {
   return (
     <Card gap="md" testID="order-summary">
       <Row>
-        <Typography flex variant="heading">
+        <Typography flex variant="heading" numberOfLines={2}>
           {order.clientName}
         </Typography>
         <StagePill stage={order.stage} />

@@ -5,7 +5,7 @@ import { OPEN_STATUSES } from '../../constants/appointmentStatuses';
 import { useAppointment } from '../../hooks/useAppointments';
 import { useClient } from '../../hooks/useClients';
 import { usePriceList } from '../../hooks/usePriceList';
-import { LoadingScreen } from '../storage/LoadingScreen';
+import { LoadingScreen } from '../ui/LoadingScreen';
 import { NewOrderForm } from './NewOrderForm';
 import { getAppointmentValues } from './orderValues';
 

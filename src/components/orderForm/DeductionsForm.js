@@ -9,7 +9,14 @@ import { FormAmountField } from '../forms/FormAmountField';
 import { FormTextField } from '../forms/FormTextField';
 import { ActionButton } from '../ui/ActionButton';
 import { TextButton } from '../ui/TextButton';
+import { DiscountChips } from './DiscountChips';
 import { createDeductionsSchema } from './orderSchema';
+
+function describePoints({ availablePoints, isOnline }, pointsLimit) {
+  if (!isOnline) return 'Points need a connection';
+  if (availablePoints <= 0) return 'This client has no points to spend';
+  return `${formatCount(availablePoints, 'point')} available, up to ${pointsLimit} on this order`;
+}
 
 export function DeductionsForm({ subtotal, discount, pointsUsed, pricingRules, onSubmit }) {
   const { currency, formatAmountInput, parseAmount } = useMoney();
@@ -23,10 +30,16 @@ export function DeductionsForm({ subtotal, discount, pointsUsed, pricingRules, o
   const { control } = form;
   const submitForm = useFormSubmit(form, onSubmit);
 
-  const { availablePoints, savedPoints, isOnline } = pricingRules;
+  const { savedPoints, isOnline } = pricingRules;
   const typedDiscount = parseAmount(useWatch({ control, name: 'discount' })) ?? 0;
   const pointsLimit = calculatePointsLimit({ ...pricingRules, subtotal, discount: typedDiscount });
-  const pointsHint = `${formatCount(availablePoints, 'point')} available, up to ${pointsLimit} on this order`;
+
+  function fillDiscount(amount) {
+    form.setValue('discount', formatAmountInput(amount), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
 
   function fillPointsLimit() {
     form.setValue('pointsUsed', String(pointsLimit), { shouldValidate: true });
@@ -41,6 +54,7 @@ export function DeductionsForm({ subtotal, discount, pointsUsed, pricingRules, o
         currency={currency}
         onSubmitEditing={submitForm}
       />
+      <DiscountChips subtotal={subtotal} discount={typedDiscount} onSelect={fillDiscount} />
       <FormTextField
         control={control}
         name="pointsUsed"
@@ -49,7 +63,7 @@ export function DeductionsForm({ subtotal, discount, pointsUsed, pricingRules, o
         keyboardType="number-pad"
         // Points entered before the connection dropped must remain removable.
         editable={isOnline || pointsUsed !== savedPoints}
-        hint={isOnline ? pointsHint : 'Points need a connection'}
+        hint={describePoints(pricingRules, pointsLimit)}
         suffix={
           isOnline && pointsLimit > 0 ? (
             <TextButton label={`Use ${pointsLimit}`} onPress={fillPointsLimit} />

@@ -1,8 +1,8 @@
 import { useAccess } from '../../hooks/useAccess';
 import { EmptyView } from '../ui/EmptyView';
-import { openNewOrder } from './orderNavigation';
 
-export function NoOrdersView() {
+/** `onCreate` is omitted on a screen that has a floating button for it. */
+export function NoOrdersView({ onCreate }) {
   const { isManager } = useAccess();
   if (!isManager) {
     return <EmptyView title="No orders yet" message="Orders assigned to you will appear here." />;
@@ -13,7 +13,7 @@ export function NoOrdersView() {
       message="Take in your first set of wheels and follow it to pickup."
       actionLabel="Create order"
       actionIcon="add"
-      onAction={openNewOrder}
+      onAction={onCreate}
     />
   );
 }

@@ -3,7 +3,7 @@ export function formatOrderNumber({ number }) {
   return number === null ? 'New' : `#${number}`;
 }
 
-/** Returns "BMW 330i · 4 × 19″". */
+/** Returns "BMW 330i · 4 × 19″". No-break spaces keep the count and diameter on one line. */
 export function describeWheels({ vehicleMake, wheelCount, diameter }) {
-  return [vehicleMake, `${wheelCount} × ${diameter}″`].filter(Boolean).join(' · ');
+  return [vehicleMake, `${wheelCount}\u00a0×\u00a0${diameter}″`].filter(Boolean).join(' · ');
 }

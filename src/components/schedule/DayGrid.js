@@ -1,5 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { PAGE_MARGIN, spacing } from '../../theme';
 import { getIsoDate } from '../../utils/dates';
@@ -29,7 +34,13 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
   const { date, visibleRange, columns, releasedBookings } = day;
   const scrollRef = useRef(null);
   const [initialOffset] = useState(() => getInitialOffset(day, now));
-  const [scrollX] = useState(() => new Animated.Value(0));
+  const scrollX = useSharedValue(0);
+  const handleColumnScroll = useAnimatedScrollHandler((event) => {
+    scrollX.set(event.contentOffset.x);
+  });
+  const headerOffsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrollX.get() }],
+  }));
   const viewportWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - GUTTER_WIDTH;
   const width = Math.max(MIN_COLUMN_WIDTH, viewportWidth / columns.length);
   const height = (visibleRange.end - visibleRange.start) * MINUTE_HEIGHT;
@@ -50,15 +61,7 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
         />
       ) : null}
       <View style={styles.header}>
-        <Animated.View
-          style={[
-            styles.row,
-            {
-              width: width * columns.length,
-              transform: [{ translateX: Animated.multiply(scrollX, -1) }],
-            },
-          ]}
-        >
+        <Animated.View style={[styles.row, { width: width * columns.length }, headerOffsetStyle]}>
           {columns.map(({ workstation }) => (
             <Typography
               key={workstation}
@@ -85,9 +88,7 @@ export function DayGrid({ day, now, onSelectSlot, onRefresh }) {
             horizontal
             bounces={false}
             scrollEventThrottle={16}
-            onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-              useNativeDriver: true,
-            })}
+            onScroll={handleColumnScroll}
           >
             {columns.map((column) => (
               <WorkstationColumn

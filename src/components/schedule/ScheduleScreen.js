@@ -52,6 +52,7 @@ export function ScheduleScreen({ branch }) {
     if (view === 'week') {
       return (
         <WeekOverview
+          key={`${branch.id}/${days[0].date}`}
           days={days}
           today={today}
           onSelectDate={(nextDate) => showDate(nextDate, 'day')}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -11,8 +12,19 @@ import { Typography } from '../ui/Typography';
 import { OccupancyChart } from './OccupancyChart';
 
 export function WeekOverview({ days, today, onSelectDate, onRefresh }) {
+  const scrollRef = useRef(null);
+  const hasScrolledRef = useRef(false);
+
+  // A live update lays the cards out again, and must not move the list.
+  function scrollToToday(event) {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current.scrollTo({ y: event.nativeEvent.layout.y, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={styles.content}
@@ -23,6 +35,7 @@ export function WeekOverview({ days, today, onSelectDate, onRefresh }) {
           day={day}
           isToday={day.date === today}
           onPress={() => onSelectDate(day.date)}
+          onLayout={day.date === today ? scrollToToday : undefined}
         />
       ))}
     </ScrollView>
@@ -35,10 +48,10 @@ function describeDay({ date, openRange, bookings }) {
   return openRange ? `Free · ${hours}` : hours;
 }
 
-function DayCard({ day, isToday, onPress }) {
+function DayCard({ day, isToday, onPress, onLayout }) {
   const { date, bookings, columns, visibleRange } = day;
   return (
-    <Card padding="md" gap="xs" onPress={onPress}>
+    <Card padding="md" gap="xs" onPress={onPress} onLayout={onLayout}>
       <Row wrap gap="xs" justify="space-between">
         <Typography variant="bodyStrong" color={isToday ? 'accent' : 'text'}>
           {formatDay(date)}

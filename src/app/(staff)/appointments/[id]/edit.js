@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { EditAppointmentScreen } from '../../../../components/appointments/EditAppointmentScreen';
 import { AccessGuard } from '../../../../components/shell/AccessGuard';
-import { LoadingScreen } from '../../../../components/storage/LoadingScreen';
+import { LoadingScreen } from '../../../../components/ui/LoadingScreen';
 import { useAppointment } from '../../../../hooks/useAppointments';
 import { useSession } from '../../../../hooks/useSession';
 
