@@ -7,6 +7,7 @@ import { formatMessageDay, formatMessageTime } from '../chats/chatText';
 import { mergeMessages } from '../chats/messageRows';
 import { ImagePage } from '../media/ImagePage';
 import { MediaHeader } from '../media/MediaHeader';
+import { MediaSkeleton } from '../media/MediaSkeleton';
 import { MediaViewer } from '../media/MediaViewer';
 import { VideoPage } from '../media/VideoPage';
 import { EmptyView } from '../ui/EmptyView';
@@ -35,7 +36,7 @@ export function ChatMediaScreen() {
   if (messages.length === 0) {
     return (
       <Screen header={<ScreenHeader title="Photos and videos" />}>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<MediaSkeleton />}>
           {() => (
             <EmptyView
               icon="images-outline"

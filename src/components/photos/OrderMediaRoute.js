@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { useOrder } from '../../hooks/useOrders';
+import { MediaSkeleton } from '../media/MediaSkeleton';
 import { AccessGuard } from '../shell/AccessGuard';
-import { Column } from '../ui/Column';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Skeleton } from '../ui/Skeleton';
 
 /** Loads the order of the route's `id`, and passes it to the `children` function. */
 export function OrderMediaRoute({ children }) {
@@ -23,14 +22,7 @@ function OrderLoader({ renderOrder }) {
 
   return (
     <Screen header={<ScreenHeader title="Photos" />}>
-      <QueryView
-        query={query}
-        skeleton={
-          <Column accessible accessibilityRole="progressbar" accessibilityLabel="Loading">
-            <Skeleton height={360} shape="control" />
-          </Column>
-        }
-      />
+      <QueryView query={query} skeleton={<MediaSkeleton />} />
     </Screen>
   );
 }
