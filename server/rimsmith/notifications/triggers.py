@@ -145,4 +145,6 @@ async def describe_appointment(context: Context, appointment: Appointment) -> st
 def format_amount(context: Context, amount: int) -> str:
     company = context.caller.company
     major_units = Decimal(amount).scaleb(-company.currency_digits)
-    return format_currency(major_units, company.currency, locale=TEXT_LOCALE)
+    text = format_currency(major_units, company.currency, locale=TEXT_LOCALE)
+    # The app shows whole amounts without a fraction.
+    return text.removesuffix("." + "0" * company.currency_digits)

@@ -41,7 +41,7 @@ def test_technician_is_notified_once_per_assignment(owner_api, technician_api, o
 def test_pending_handover_notifies_managers(manager_api, technician_handover):
     bodies = manager_api.list_values("/notifications", "body")
 
-    assert bodies == ["Tom Technician handed over €30.00."]
+    assert bodies == ["Tom Technician handed over €30."]
 
 
 @pytest.mark.parametrize(

@@ -24,6 +24,7 @@ export function AppointmentDetails({ appointment }) {
               title={clientName}
               subtitle={clientPhone && formatPhone(clientPhone)}
               leading={<InitialsAvatar name={clientName} />}
+              chevron={false}
               onPress={hasSection('clients') ? () => openClient({ id: clientId }) : undefined}
             />
           </Column>

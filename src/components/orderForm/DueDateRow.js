@@ -4,6 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useSession } from '../../hooks/useSession';
 import { formatRelativeDateTime, toOffsetIsoString } from '../../utils/dates';
+import { capitalizeFirstLetter } from '../../utils/text';
 import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -19,7 +20,7 @@ function getDefaultDueAt(utcOffsetMinutes) {
 
 function formatDueAt(dueAt) {
   if (!dueAt) return 'Not set';
-  return formatRelativeDateTime(dueAt).replace(/^./, (initial) => initial.toUpperCase());
+  return capitalizeFirstLetter(formatRelativeDateTime(dueAt));
 }
 
 export function DueDateRow({ control }) {

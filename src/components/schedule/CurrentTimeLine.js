@@ -16,6 +16,7 @@ export function CurrentTimeLine({ now, date, visibleRange }) {
   return (
     <View
       accessible
+      accessibilityRole="image"
       accessibilityLabel={`Now, ${formatTime(now)}`}
       style={[styles.line, { top, backgroundColor }]}
     >
