@@ -89,6 +89,12 @@ test('a draft that changed asks to confirm its new total', async () => {
   expect(screen.getByText(/This salary has changed/)).toBeOnTheScreen();
 });
 
+test('the first draft with a nonzero total starts expanded', async () => {
+  await renderSalaries([{ ...DRAFT, id: 'period-2', total: 0 }, DRAFT]);
+
+  expect(await screen.findByLabelText('Total €1,350')).toBeOnTheScreen();
+});
+
 test('paying a draft expands the next draft', async () => {
   const nextDraft = { ...DRAFT, id: 'period-2', employeeName: 'Lena Fox', total: 90_000 };
   mockApi.onPost('/salary-periods/period-1/pay').reply(200, PAID);

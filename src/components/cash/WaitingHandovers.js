@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMoney';
 import { spacing } from '../../theme';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { capitalizeFirstLetter } from '../../utils/text';
 import { ActionButton } from '../ui/ActionButton';
 import { Column } from '../ui/Column';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
@@ -48,7 +49,7 @@ function WaitingRow({ handover, onConfirm }) {
     <Column style={styles.row}>
       <ListRow
         title={title}
-        subtitle={time[0].toUpperCase() + time.slice(1)}
+        subtitle={capitalizeFirstLetter(time)}
         leading={<InitialsAvatar name={handover.employeeName} />}
         onPress={() => openHandover(handover)}
       />

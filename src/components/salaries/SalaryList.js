@@ -33,7 +33,11 @@ export function SalaryList({ periods }) {
   const { isOwner, isManager } = useAccess();
   const drafts = periods.filter(({ status }) => status === 'draft');
   const paidPeriods = periods.filter(({ status }) => status === 'paid');
-  const sortedPeriods = [...drafts, ...paidPeriods];
+  const sortedPeriods = [
+    ...drafts.filter(({ total }) => total !== 0),
+    ...paidPeriods,
+    ...drafts.filter(({ total }) => total === 0),
+  ];
   const [selectedPeriod, setSelectedPeriod] = useState(sortedPeriods[0]);
   const expandedId = getExpandedPeriod(sortedPeriods, selectedPeriod)?.id;
 

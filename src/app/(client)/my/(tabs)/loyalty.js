@@ -6,6 +6,7 @@ import { AccessGuard } from '../../../../components/shell/AccessGuard';
 import { EmptyView } from '../../../../components/ui/EmptyView';
 import { PagedList } from '../../../../components/ui/PagedList';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
+import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useClientHome } from '../../../../hooks/useClientHome';
 import { useLoyaltyEntries } from '../../../../hooks/useLoyaltyEntries';
 import { useSession } from '../../../../hooks/useSession';
@@ -32,6 +33,7 @@ function OwnLoyalty() {
         renderItem={renderLoyaltyEntry}
         header={
           <>
+            {homeQuery.isPending ? <Skeleton height={116} shape="moneyCard" /> : null}
             {points === null ? null : <PointsCard points={points} />}
             <LoyaltyRules />
             <SectionHeader title="History" />
