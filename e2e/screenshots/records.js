@@ -17,6 +17,12 @@ async function findChatMedia(api) {
   return chats.length > 0 ? { chatId: chats[0].id } : null;
 }
 
+async function findSlot(api) {
+  const { id: branchId } = await findRecord(api, '/branches');
+  const today = new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return { branchId, start: `${today}T17:00:00`, workstation: 1 };
+}
+
 function getCurrentMonth() {
   return new Date().toISOString().slice(0, 'YYYY-MM'.length);
 }
@@ -33,6 +39,7 @@ const RECORD_FINDERS = {
   order: (api) => findRecord(api, '/orders', ({ stage }) => stage === 'painting'),
   payment: (api) => findRecord(api, '/payments'),
   salaryPeriod: (api) => findRecord(api, `/salary-periods?month=${getCurrentMonth()}`),
+  slot: findSlot,
   storageItem: (api) => findRecord(api, '/storage-items', ({ releasedAt }) => !releasedAt),
 };
 

@@ -35,7 +35,7 @@ const ROUTES = {
   schedule: { roles: MANAGERS },
   chats: { roles: STAFF },
   more: { roles: STAFF, isStatic: true },
-  'appointments/new': { roles: MANAGERS },
+  'appointments/new': { roles: MANAGERS, record: 'slot' },
   'appointments/[id]/index': { roles: MANAGERS, record: 'appointment' },
   'appointments/[id]/edit': { roles: MANAGERS, record: 'appointment' },
   'appointments/[id]/order': { roles: MANAGERS, record: 'appointment' },
