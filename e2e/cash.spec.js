@@ -20,7 +20,8 @@ test('acceptance 5: a manager hands over two cash payments and the owner confirm
   const managerPage = await openApp(manager);
   await tapButton(managerPage, 'Hand over');
   await tapButton(managerPage, 'Hand over €4,000');
-  await expect(getButton(managerPage, '€4,000 awaits confirmation')).toBeVisible();
+  await tapButton(managerPage, '€4,000 awaits confirmation');
+  await expect(getButton(managerPage, /€4,000 from Marta/)).toContainText('Pending');
 
   const ownerPage = await openApp(workshop.owner);
   await tapButton(ownerPage, '1 handover for you to confirm');
@@ -28,7 +29,6 @@ test('acceptance 5: a manager hands over two cash payments and the owner confirm
   await tapButton(ownerPage, 'Confirm €4,000');
   await expect(ownerPage.getByText('Nobody is holding cash')).toBeVisible();
 
-  await tapButton(managerPage, '€4,000 awaits confirmation');
   await expect(getButton(managerPage, /€4,000 from Marta/)).toContainText('Confirmed');
   expect((await manager.api.get('/home')).cash).toMatchObject({ amount: 0, pendingAmount: 0 });
 });
