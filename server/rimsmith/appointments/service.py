@@ -181,9 +181,10 @@ async def convert_appointment(context: Context, appointment_id: str, order: Orde
     """Link the appointment to its inserted order. Needs the lock of the order's client."""
     appointments = select_appointments(context.caller).filter_by(client_id=order.client_id)
     appointment = await get_by_id(context.session, appointments, appointment_id)
+    check_not_converted(appointment)
     if appointment.status not in OPEN_STATUSES:
-        # An order queued offline can arrive after another conversion, a cancellation or a no-show.
-        # Linking it would replace order_id, or occupy a slot that may have been booked again.
+        # An order queued offline can arrive after a cancellation or no-show. It stays unlinked,
+        # because status=converted would occupy a slot that may have been booked again.
         return
     appointment.status = AppointmentStatus.CONVERTED
     appointment.order_id = order.id
