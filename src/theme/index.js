@@ -4,4 +4,4 @@ export { getTabBarOptions } from './navigation';
 export { radius } from './radius';
 export { shadows } from './shadows';
 export { CONTROL_HEIGHT, PAGE_MARGIN, spacing, TOUCH_TARGET } from './spacing';
-export { fontFamily, typography } from './typography';
+export { fontFamily, LONG_AMOUNT_LENGTH, typography } from './typography';
