@@ -1,6 +1,5 @@
 import { useBranchStore } from '../stores/branchStore';
 import { useSessionStore } from '../stores/sessionStore';
-import { ApiError } from '../utils/errors';
 import { createSerialRunner } from '../utils/serialRunner';
 import { fetchProfile, revokeToken } from './api/auth';
 import { setBearerToken } from './api/httpClient';

@@ -19,3 +19,6 @@ export const typography = {
   label: { fontFamily: fontFamily.semibold, fontSize: 12, lineHeight: 16 },
   micro: { fontFamily: fontFamily.semibold, fontSize: 11, lineHeight: 14 },
 };
+
+/** A formatted amount with more characters takes a smaller variant, to fit at 320 points. */
+export const LONG_AMOUNT_LENGTH = 11;

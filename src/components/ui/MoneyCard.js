@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { radius, spacing } from '../../theme';
+import { LONG_AMOUNT_LENGTH, radius, spacing } from '../../theme';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
@@ -28,7 +28,11 @@ export function MoneyCard({ label, amount, caption, right, onPress, children }) 
           <Typography variant="caption" color="onNavyMuted">
             {label}
           </Typography>
-          <Typography fit variant="display" color="onNavy">
+          <Typography
+            fit
+            variant={amount.length > LONG_AMOUNT_LENGTH ? 'title' : 'display'}
+            color="onNavy"
+          >
             {amount}
           </Typography>
           {caption ? (

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { PAGE_MARGIN, spacing } from '../../theme';
+import { LONG_AMOUNT_LENGTH, PAGE_MARGIN, spacing } from '../../theme';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Typography } from './Typography';
@@ -28,7 +28,7 @@ export function ScreenFooter({ label, amount, children }) {
           <Typography variant="caption" color="mutedText">
             {label}
           </Typography>
-          <Typography fit variant="heading">
+          <Typography fit variant={amount.length > LONG_AMOUNT_LENGTH ? 'bodyStrong' : 'heading'}>
             {amount}
           </Typography>
         </Column>
