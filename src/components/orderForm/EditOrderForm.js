@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useClient } from '../../hooks/useClients';
+import { fetchOrder } from '../../services/api/orders';
 import { updateOrder } from '../../services/orders/orderWrites';
 import { showToast } from '../../stores/toastStore';
 import { OrderForm } from './OrderForm';
 import { getChangedValues, hasChangedValues, toFormValues } from './orderValues';
 import { useOrderForm } from './useOrderForm';
 
-export function EditOrderForm({ order, refetchOrder }) {
+export function EditOrderForm({ order }) {
   // A background refetch must not advance the version past the one that the form shows.
   const [baseOrder, setBaseOrder] = useState(order);
   const { data: client } = useClient(order.clientId, { vehicles: [], ...order.client });
@@ -17,7 +18,8 @@ export function EditOrderForm({ order, refetchOrder }) {
   const { form, guard } = orderForm;
 
   async function mergeLatestOrder() {
-    const { data: latestOrder } = await refetchOrder({ throwOnError: true });
+    // A live update can cancel a query refetch, which then resolves with the outdated order.
+    const latestOrder = await fetchOrder(order.id);
     const changes = getChangedValues(initialValues, form.getValues());
     setBaseOrder(latestOrder);
     form.reset({ ...toFormValues(latestOrder), ...changes });

@@ -12,7 +12,7 @@ export function EditOrderScreen({ orderId }) {
   const orderQuery = useOrder(orderId);
 
   if (orderQuery.data && isOrderOpen(orderQuery.data)) {
-    return <EditOrderForm order={orderQuery.data} refetchOrder={orderQuery.refetch} />;
+    return <EditOrderForm order={orderQuery.data} />;
   }
   return (
     <Screen header={<ScreenHeader title="Edit order" />}>
