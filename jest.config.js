@@ -10,6 +10,8 @@ const sharedConfig = {
 module.exports = {
   // With a cold cache, the first screen test of a worker transforms the whole app.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios' },
     {

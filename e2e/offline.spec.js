@@ -34,7 +34,7 @@ async function createOrderForNewClient(page) {
   await getField(page, 'Make and model').fill('BMW 330i');
   await getField(page, 'Plate').fill('KL 482 RT');
   await tapButton(page, 'Save vehicle');
-  await tapButton(page, 'Add Kerb damage repair');
+  await tapButton(page, 'Add Curb damage repair');
   await tapButton(page, 'Save order');
 }
 
@@ -178,7 +178,7 @@ test('damage marked offline shows on the order card and reaches the server', asy
 
   await tapButton(page, 'New order');
   await tapButton(page, /Clara Jensen/);
-  await tapButton(page, 'Add Kerb damage repair');
+  await tapButton(page, 'Add Curb damage repair');
   await tapButton(page, 'Rear left: no damage marked');
   await page.getByRole('checkbox', { name: 'Unsafe to repair' }).click();
   await getField(page, 'Damage note').fill('Cracked spoke');

@@ -45,7 +45,7 @@ test('a returning client’s order takes 4 taps from Home', async ({ workshop, o
   await tapButton(page, 'New order');
   await expect(getField(page, 'Client name, phone or plate')).toBeFocused();
   await tapButton(page, /Clara Jensen/);
-  await tapButton(page, 'Add Kerb damage repair');
+  await tapButton(page, 'Add Curb damage repair');
   const order = await saveOrder(page, workshop);
 
   expect(order).toMatchObject({ vehicleId, wheelCount: 2, diameter: 20, total: 10_000 });
@@ -98,7 +98,7 @@ test('an edit changes the price, technician and due date', async ({ workshop, op
     timezoneId: 'Asia/Tokyo',
   });
 
-  await tapButton(page, /^Kerb damage repair/);
+  await tapButton(page, /^Curb damage repair/);
   await getField(page, 'Price each').fill('62,50');
   await tapButton(page, 'Apply');
   await tapButton(page, /^Technician/);

@@ -101,7 +101,7 @@ class Workshop {
   }
 
   getDefaultService() {
-    this.defaultServicePromise ??= this.addService({ name: 'Kerb damage repair' });
+    this.defaultServicePromise ??= this.addService({ name: 'Curb damage repair' });
     return this.defaultServicePromise;
   }
 }
