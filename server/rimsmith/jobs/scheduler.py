@@ -1,6 +1,5 @@
 """Runs the periodic jobs. Each is safe to run in several processes at once."""
 
-import logging
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
@@ -23,15 +22,6 @@ from rimsmith.realtime.connections import ConnectionRegistry
 Job = Callable[[Runtime], Coroutine[Any, Any, None]]
 
 
-def filter_skipped_call_expiry(record: logging.LogRecord) -> bool:
-    """Drop the warning about a skipped expire_call_participants run.
-
-    Under load a run outlasts its 1 s interval, and the next run covers the skipped one.
-    """
-    is_call_expiry = expire_call_participants.__name__ in record.getMessage()
-    return not (is_call_expiry and record.levelno == logging.WARNING)
-
-
 async def run_job(job: Job, runtime: Runtime) -> None:
     task = await start_background_task(partial(job, runtime))
     await task
@@ -39,7 +29,6 @@ async def run_job(job: Job, runtime: Runtime) -> None:
 
 @asynccontextmanager
 async def run_scheduler(runtime: Runtime, registry: ConnectionRegistry) -> AsyncIterator[None]:
-    logging.getLogger("apscheduler.scheduler").addFilter(filter_skipped_call_expiry)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
 
     def add_job(job: Job, **options: int) -> None:
