@@ -7,6 +7,7 @@ import { EmptyView } from '../../../../components/ui/EmptyView';
 import { PagedList } from '../../../../components/ui/PagedList';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { Skeleton } from '../../../../components/ui/Skeleton';
+import { SkeletonList } from '../../../../components/ui/SkeletonList';
 import { useClientHome } from '../../../../hooks/useClientHome';
 import { useLoyaltyEntries } from '../../../../hooks/useLoyaltyEntries';
 import { useSession } from '../../../../hooks/useSession';
@@ -31,6 +32,7 @@ function OwnLoyalty() {
         query={{ ...query, refetch }}
         items={query.items}
         renderItem={renderLoyaltyEntry}
+        skeleton={<SkeletonList count={2} />}
         header={
           <>
             {homeQuery.isPending ? <Skeleton height={116} shape="moneyCard" /> : null}
