@@ -13,6 +13,8 @@ const DIRECT_CHAT = {
   memberIds: ['user-owner', 'user-technician'],
 };
 
+const NAMED_CHAT = { ...DIRECT_CHAT, name: 'Booth', title: 'Booth' };
+
 async function openMembers(chat) {
   const view = await renderThread({ chat });
   await pressButton(new RegExp(chat.title));
@@ -58,11 +60,18 @@ test('a branch chat lists its members without actions', async () => {
   expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
 });
 
+test('a direct chat cannot take more members', async () => {
+  await openMembers(DIRECT_CHAT);
+
+  expect(await screen.findByText('Only its members can read this chat.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add colleagues' })).toBeNull();
+});
+
 test('Rename changes the title', async () => {
   mockApi
     .onPatch('/chats/chat-1', { name: 'Paint shop' })
-    .reply(200, { ...DIRECT_CHAT, name: 'Paint shop', title: 'Paint shop' });
-  await openMembers(DIRECT_CHAT);
+    .reply(200, { ...NAMED_CHAT, name: 'Paint shop', title: 'Paint shop' });
+  await openMembers(NAMED_CHAT);
 
   await pressButton('Rename');
   fireEvent.changeText(await screen.findByLabelText('Chat name'), ' Paint shop ');
@@ -73,7 +82,7 @@ test('Rename changes the title', async () => {
 
 test('Add offers only colleagues who are not members', async () => {
   mockApi.onGet('/chat-contacts').reply(200, { items: [MANAGER, CHAT.members[1]] });
-  await openMembers(DIRECT_CHAT);
+  await openMembers(NAMED_CHAT);
 
   await pressButton('Add colleagues');
 
@@ -84,8 +93,8 @@ test('an added colleague becomes a member', async () => {
   mockApi.onGet('/chat-contacts').reply(200, { items: [MANAGER] });
   mockApi
     .onPost('/chats/chat-1/members', { memberIds: ['user-manager'] })
-    .reply(200, { ...DIRECT_CHAT, members: [...CHAT.members, MANAGER] });
-  await openMembers(DIRECT_CHAT);
+    .reply(200, { ...NAMED_CHAT, members: [...CHAT.members, MANAGER] });
+  await openMembers(NAMED_CHAT);
 
   await pressButton('Add colleagues');
   fireEvent.press(await screen.findByRole('checkbox'));
@@ -96,7 +105,7 @@ test('an added colleague becomes a member', async () => {
 
 test('Leave closes the thread after a confirmation', async () => {
   mockApi.onPost('/chats/chat-1/leave').reply(204);
-  const { getPathname } = await openMembers(DIRECT_CHAT);
+  const { getPathname } = await openMembers(NAMED_CHAT);
 
   await pressButton('Leave');
   await pressButton('Leave chat');

@@ -1,4 +1,4 @@
-"""Team chats whose members are picked by staff. Every member may change one."""
+"""Team chats whose members are picked by staff. Every member may change a named one."""
 
 from sqlalchemy import Select, delete, func, select
 
@@ -86,8 +86,9 @@ def insert_members(context: Context, chat: Chat, user_ids: set[str]) -> None:
 async def lock_custom_chat(context: Context, chat_id: str) -> tuple[Chat, set[str]]:
     """Return the locked chat and the ids of its stored members."""
     chat = await lock_chat(context, chat_id)
-    if chat.kind != ChatKind.TEAM or chat.branch_id:
-        raise ForbiddenError(f"chat_id={chat.id} is not a custom team chat")
+    # An unnamed chat is private to its members, and an added member would read its history.
+    if chat.kind != ChatKind.TEAM or chat.branch_id or chat.name is None:
+        raise ForbiddenError(f"chat_id={chat.id} is not a named custom team chat")
     return chat, (await load_custom_member_ids(context.session, [chat]))[chat.id]
 
 

@@ -4,30 +4,30 @@ from tests.support.api import read_body, read_invalid_fields
 
 
 @pytest.fixture
-def chat_url(custom_chat):
-    return f"/chats/{custom_chat['id']}"
+def chat_url(named_chat):
+    return f"/chats/{named_chat['id']}"
 
 
-def test_rename_changes_title_for_every_member(manager_api, technician_api, custom_chat, chat_url):
+def test_rename_changes_title_for_every_member(manager_api, technician_api, named_chat, chat_url):
     read_body(technician_api.patch(chat_url, name="  Paint shop "))
 
-    assert manager_api.fetch_chat(custom_chat)["title"] == "Paint shop"
+    assert manager_api.fetch_chat(named_chat)["title"] == "Paint shop"
 
 
-def test_blank_name_restores_member_title(manager_api, custom_chat, chat_url):
+def test_blank_name_restores_member_title(manager_api, named_chat, chat_url):
     read_body(manager_api.patch(chat_url, name="Paint shop"))
 
     chat = read_body(manager_api.patch(chat_url, name=" "))
 
-    assert (chat["name"], chat["title"]) == (None, custom_chat["title"])
+    assert (chat["name"], chat["title"]) == (None, "Tom Technician")
 
 
 def test_overlong_name_is_refused(manager_api, chat_url):
     assert list(read_invalid_fields(manager_api.patch(chat_url, name="a" * 1000))) == ["name"]
 
 
-def test_added_member_reads_history(owner_api, manager_api, custom_chat, chat_url, send_message):
-    send_message(manager_api, custom_chat, "Before")
+def test_added_member_reads_history(owner_api, manager_api, named_chat, chat_url, send_message):
+    send_message(manager_api, named_chat, "Before")
 
     read_body(manager_api.post(f"{chat_url}/members", memberIds=[owner_api.user_id]))
 
@@ -61,24 +61,26 @@ def test_leaving_ends_access(technician_api, chat_url):
 
 
 def test_leaving_withdraws_queued_pushes(
-    manager_api, technician_api, custom_chat, send_message, register_devices, deliver_pushes
+    manager_api, technician_api, named_chat, send_message, register_devices, deliver_pushes
 ):
     register_devices(technician=technician_api)
-    send_message(manager_api, custom_chat)
+    send_message(manager_api, named_chat)
 
-    technician_api.post(f"/chats/{custom_chat['id']}/leave")
+    technician_api.post(f"/chats/{named_chat['id']}/leave")
 
     assert deliver_pushes() == []
 
 
-@pytest.mark.parametrize("chat_fixture", ["branch_chat", "order_chat", "client_chat"])
-def test_chat_with_derived_members_cannot_be_changed(request, owner_api, manager_api, chat_fixture):
+@pytest.mark.parametrize(
+    "chat_fixture", ["branch_chat", "order_chat", "client_chat", "custom_chat"]
+)
+def test_unnamed_chat_cannot_be_changed(request, owner_api, manager_api, chat_fixture):
     url = f"/chats/{request.getfixturevalue(chat_fixture)['id']}"
 
     responses = [
-        owner_api.patch(url, name="Paint shop"),
-        owner_api.post(f"{url}/members", memberIds=[manager_api.user_id]),
-        owner_api.post(f"{url}/leave"),
+        manager_api.patch(url, name="Paint shop"),
+        manager_api.post(f"{url}/members", memberIds=[owner_api.user_id]),
+        manager_api.post(f"{url}/leave"),
     ]
 
     assert [response.status_code for response in responses] == [403, 403, 403]

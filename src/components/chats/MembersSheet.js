@@ -22,7 +22,7 @@ export function MembersSheet({ chat, userId, visible, onClose, onOpenSheet }) {
       title={chat.title}
       subtitle={isCustomChat ? 'Only its members can read this chat.' : MEMBERSHIP_RULES[chat.kind]}
     >
-      {isCustomChat ? (
+      {isCustomChat && chat.name ? (
         <ActionTileRow>
           <ActionTile
             icon="person-add-outline"

@@ -75,14 +75,14 @@ EXPECTATIONS = [
     Expectation(
         "renameChat",
         {200: "manager technician", **CUSTOM_CHAT_REFUSALS},
-        lambda custom_chat: {"chat_id": custom_chat["id"], "name": "Paint shop"},
+        lambda named_chat: {"chat_id": named_chat["id"], "name": "Paint shop"},
         sections="chats",
     ),
     Expectation(
         "addChatMembers",
         {200: "manager technician", **CUSTOM_CHAT_REFUSALS},
-        lambda custom_chat, owner_api: {
-            "chat_id": custom_chat["id"],
+        lambda named_chat, owner_api: {
+            "chat_id": named_chat["id"],
             "memberIds": [owner_api.user_id],
         },
         sections="chats",
@@ -90,7 +90,7 @@ EXPECTATIONS = [
     Expectation(
         "leaveChat",
         {204: "manager technician", **CUSTOM_CHAT_REFUSALS},
-        lambda custom_chat: {"chat_id": custom_chat["id"]},
+        lambda named_chat: {"chat_id": named_chat["id"]},
         sections="chats",
     ),
     Expectation(
